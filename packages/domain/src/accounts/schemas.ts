@@ -1,0 +1,55 @@
+import { createTextSchema, Id, Instant, normalizeDigits, type } from '../values/index.ts';
+
+export const LANGUAGES = ['en'] as const;
+export const Language = type.enumerated(...LANGUAGES);
+export type Language = typeof Language.infer;
+
+export const Role = type("'renter' | 'professional' | 'verifier'");
+export type Role = typeof Role.infer;
+
+export const Email = type.string.pipe(
+  (text) => text.trim().toLowerCase(),
+  type(/^[\w.!#$%&'*+/=?^`{|}~-]{1,64}@[a-z\d-]{1,63}(?:\.[a-z\d-]{1,63}){1,8}$/)
+    .describe('an email address')
+    .atMostLength(254),
+);
+
+export const EmailCode = type.string.pipe(
+  (text) => normalizeDigits(text).replace(/[\s-]/g, ''),
+  type(/^\d{6}$/).describe('6 digits'),
+);
+
+export const EmailCodePurpose = type("'sign_in' | 'set_password' | 'delete_account'");
+export type EmailCodePurpose = typeof EmailCodePurpose.infer;
+
+export const Password = type('8 <= string <= 128');
+export const PersonName = createTextSchema(1, 120);
+
+export const SignInMethod = type("'code' | 'password'");
+export type SignInMethod = typeof SignInMethod.infer;
+
+/** What a first sign-in needs in order to create the account. */
+export const Registration = type({
+  role: "'renter' | 'professional'",
+  displayName: PersonName,
+  language: Language,
+});
+export type Registration = typeof Registration.infer;
+
+export const User = type({
+  id: Id,
+  role: Role,
+  email: 'string',
+  displayName: 'string',
+  language: Language,
+  hasPassword: 'boolean',
+  isVerified: 'boolean',
+  createdAt: Instant,
+});
+export type User = typeof User.infer;
+
+export const SessionTokens = type({ accessToken: 'string', refreshToken: 'string' });
+export type SessionTokens = typeof SessionTokens.infer;
+
+export const SignInResult = type({ tokens: SessionTokens, user: User });
+export type SignInResult = typeof SignInResult.infer;
