@@ -1,0 +1,35 @@
+import { join } from 'node:path';
+import cors from '@fastify/cors';
+import { createApp, type App } from '../src/app.ts';
+import type { Dependencies } from '../src/infrastructure/context.ts';
+import { createPool } from '../src/infrastructure/database/connection.ts';
+import { createDiskFileStore } from '../src/infrastructure/files/disk-file-store.ts';
+import { createEncryptedFileStore } from '../src/infrastructure/files/encrypted-file-store.ts';
+import { createLogger } from '../src/infrastructure/logger.ts';
+import { createMediaPool } from '../src/infrastructure/media/media-pool.ts';
+
+const LOCAL_SECRET = 'for-development-and-testing-only';
+
+interface LocalAppOptions extends Pick<Dependencies, 'clock' | 'mailer'> {
+  databaseUrl: string;
+  fileDirectory: string;
+}
+
+/** The real app on real PostgreSQL and real files, with the stand-ins that development and tests pass in. */
+export function createLocalApp({ databaseUrl, fileDirectory, ...standIns }: LocalAppOptions): App {
+  const logger = createLogger('error');
+  const app = createApp({
+    ...standIns,
+    logger,
+    pool: createPool(databaseUrl, logger),
+    media: createMediaPool(),
+    publicFiles: createDiskFileStore(join(fileDirectory, 'public')),
+    privateFiles: createEncryptedFileStore(createDiskFileStore(join(fileDirectory, 'private')), [
+      Buffer.from(LOCAL_SECRET),
+    ]),
+    signingSecret: LOCAL_SECRET,
+  });
+  // The preview runs on another origin.
+  app.server.register(cors, { methods: ['GET', 'POST', 'PUT', 'DELETE'] });
+  return app;
+}

@@ -1,0 +1,49 @@
+import { createCipheriv, createDecipheriv, createHash, randomBytes } from 'node:crypto';
+import type { FileStore } from './file-store.ts';
+
+// A stored file is: format version (1 byte), key id (8), nonce (12), ciphertext, authentication tag (16).
+const FORMAT_VERSION = 1;
+const KEY_ID_BYTES = 8;
+const NONCE_BYTES = 12;
+const TAG_BYTES = 16;
+const NONCE_OFFSET = 1 + KEY_ID_BYTES;
+const CIPHERTEXT_OFFSET = NONCE_OFFSET + NONCE_BYTES;
+
+/** 256-bit keys. The first encrypts; any of them decrypts. */
+export type EncryptionKeys = [Buffer, ...Buffer[]];
+
+function createHeader(encryptionKey: Buffer): Buffer {
+  const keyId = createHash('sha256').update(encryptionKey).digest().subarray(0, KEY_ID_BYTES);
+  return Buffer.concat([Buffer.of(FORMAT_VERSION), keyId]);
+}
+
+// `fileKey` is authenticated, so a file that is moved to another key does not decrypt.
+function encryptFile([encryptionKey]: EncryptionKeys, fileKey: string, content: Uint8Array): Buffer {
+  const nonce = randomBytes(NONCE_BYTES);
+  const cipher = createCipheriv('aes-256-gcm', encryptionKey, nonce).setAAD(Buffer.from(fileKey));
+  const ciphertext = [cipher.update(content), cipher.final()];
+  return Buffer.concat([createHeader(encryptionKey), nonce, ...ciphertext, cipher.getAuthTag()]);
+}
+
+function decryptFile(encryptionKeys: EncryptionKeys, fileKey: string, file: Buffer): Buffer {
+  const header = file.subarray(0, NONCE_OFFSET);
+  const encryptionKey = encryptionKeys.find((candidate) => createHeader(candidate).equals(header));
+  if (!encryptionKey) {
+    throw new Error(`No encryption key matches the header ${header.toString('hex')} of the file ${fileKey}`);
+  }
+  const decipher = createDecipheriv('aes-256-gcm', encryptionKey, file.subarray(NONCE_OFFSET, CIPHERTEXT_OFFSET))
+    .setAAD(Buffer.from(fileKey))
+    .setAuthTag(file.subarray(-TAG_BYTES));
+  return Buffer.concat([decipher.update(file.subarray(CIPHERTEXT_OFFSET, -TAG_BYTES)), decipher.final()]);
+}
+
+export function createEncryptedFileStore(store: FileStore, encryptionKeys: EncryptionKeys): FileStore {
+  return {
+    create: (key, content) => store.create(key, encryptFile(encryptionKeys, key, content)),
+    async read(key) {
+      const file = await store.read(key);
+      return file && decryptFile(encryptionKeys, key, file);
+    },
+    delete: (key) => store.delete(key),
+  };
+}

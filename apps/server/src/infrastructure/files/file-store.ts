@@ -1,0 +1,9 @@
+/** Keys are relative paths that the server builds from ids. */
+export interface FileStore {
+  /** Stores `content` unless `key` exists. Returns whether it was stored. */
+  create(key: string, content: Uint8Array): Promise<boolean>;
+  /** Returns undefined if `key` does not exist. */
+  read(key: string): Promise<Buffer | undefined>;
+  /** Succeeds if `key` does not exist. */
+  delete(key: string): Promise<void>;
+}

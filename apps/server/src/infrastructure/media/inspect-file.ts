@@ -1,0 +1,24 @@
+import { MAX_PDF_PAGE_COUNT, type DocumentMime } from '@rental/domain/documents';
+import { decodeImage } from './decode-image.ts';
+import { detectMime } from './detect-mime.ts';
+import { MediaError } from './media-error.ts';
+import { openPdf } from './open-pdf.ts';
+
+const TRIAL_DECODE_EDGE = 64;
+
+/** Opens the whole file, so that a damaged one is refused at upload and not at its first preview. */
+export async function inspectFile(content: Uint8Array): Promise<{ mime: DocumentMime; pageCount: number }> {
+  const mime = await detectMime(content);
+  if (mime !== 'application/pdf') {
+    await decodeImage(content, TRIAL_DECODE_EDGE);
+    return { mime, pageCount: 1 };
+  }
+
+  const pdf = await openPdf(content);
+  const pageCount = pdf.getPageCount();
+  pdf.destroy();
+  if (pageCount > MAX_PDF_PAGE_COUNT) {
+    throw new MediaError('PDF_TOO_LONG', `A PDF may have at most ${MAX_PDF_PAGE_COUNT} pages, received ${pageCount}`);
+  }
+  return { mime, pageCount };
+}

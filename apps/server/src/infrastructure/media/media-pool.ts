@@ -1,0 +1,37 @@
+import { availableParallelism } from 'node:os';
+import { Piscina } from 'piscina';
+import { ApiError } from '../api-error.ts';
+import type * as tasks from './tasks.ts';
+import type { TaskRequest, TaskResponse } from './worker.ts';
+
+const IDLE_TIMEOUT_MS = 30_000;
+const TASK_TIMEOUT_MS = 120_000;
+
+type Tasks = typeof tasks;
+
+/** Runs image and PDF work off the request thread. A `Buffer` crosses threads as a plain `Uint8Array`. */
+export interface MediaPool {
+  run<Name extends keyof Tasks>(name: Name, input: Parameters<Tasks[Name]>[0]): ReturnType<Tasks[Name]>;
+  close(): Promise<void>;
+}
+
+export function createMediaPool(): MediaPool {
+  const pool = new Piscina<TaskRequest, TaskResponse>({
+    filename: new URL('worker.ts', import.meta.url).href,
+    minThreads: 0,
+    // Decoding a HEIC photo takes about 320 MB, and requests need the other cores.
+    maxThreads: Math.min(2, Math.ceil(availableParallelism() / 2)),
+    idleTimeout: IDLE_TIMEOUT_MS,
+  });
+
+  async function runTask(name: keyof Tasks, input: unknown): Promise<unknown> {
+    const response = await pool.run({ name, input }, { signal: AbortSignal.timeout(TASK_TIMEOUT_MS) });
+    if ('errorCode' in response) {
+      throw new ApiError(response.errorCode, response.message);
+    }
+    return response.result;
+  }
+
+  // Types do not cross the thread boundary; the worker runs the task that `name` selects.
+  return { run: runTask as MediaPool['run'], close: () => pool.destroy() };
+}

@@ -1,0 +1,74 @@
+import {
+  createClient,
+  createEmail,
+  createRenter,
+  setPassword,
+  signIn,
+} from '@rental/server/testing/factories/accounts';
+
+const PASSWORD = 'café by the canal';
+
+function signInWithPassword(email, password) {
+  return createClient().accounts.signInWithPassword({ email, password, deviceName: 'Test phone' });
+}
+
+test('signs in with the password that was set', async () => {
+  const renter = await setPassword(await createRenter(), PASSWORD);
+
+  await expect(signInWithPassword(renter.email, PASSWORD)).resolves.toMatchObject({ user: { id: renter.id } });
+});
+
+test('accepts the password in another Unicode normal form', async () => {
+  const renter = await setPassword(await createRenter(), PASSWORD);
+
+  await expect(signInWithPassword(renter.email, PASSWORD.normalize('NFD'))).resolves.toBeDefined();
+});
+
+test('an unknown address gets the same error as a wrong password', async () => {
+  const renter = await setPassword(await createRenter(), PASSWORD);
+
+  const wrongPasswordError = await signInWithPassword(renter.email, 'wrong').catch((error) => error.toJSON());
+  const unknownEmailError = await signInWithPassword(createEmail(), 'wrong').catch((error) => error.toJSON());
+
+  expect(unknownEmailError).toEqual({ ...wrongPasswordError, code: 'CREDENTIALS_INVALID' });
+});
+
+test('a password is not set without the right code', async () => {
+  const { email } = await createRenter();
+  const input = { email, code: '000000', password: PASSWORD, deviceName: 'Test phone' };
+  await expect(createClient().accounts.resetPassword(input)).rejects.toMatchObject({ code: 'CODE_INVALID' });
+
+  await expect(signInWithPassword(email, PASSWORD)).rejects.toMatchObject({ code: 'CREDENTIALS_INVALID' });
+});
+
+test.each([
+  ['Password1', 'PASSWORD_TOO_COMMON'],
+  ['7 chars', 'BAD_REQUEST'],
+  ['x'.repeat(129), 'BAD_REQUEST'],
+])('refuses the new password %s', async (password, code) => {
+  await expect(setPassword(await createRenter(), password)).rejects.toMatchObject({ code });
+});
+
+test('setting a password signs out the other devices', async () => {
+  const renter = await createRenter();
+  await setPassword(renter, PASSWORD);
+
+  await expect(renter.api.sync.pull({})).rejects.toMatchObject({ code: 'UNAUTHORIZED' });
+});
+
+describe('after 10 wrong passwords', () => {
+  let renter;
+
+  beforeAll(async () => {
+    renter = await setPassword(await createRenter(), PASSWORD);
+    await Promise.allSettled(Array.from({ length: 10 }, () => signInWithPassword(renter.email, 'wrong')));
+  });
+
+  test('refuses the right password', async () => {
+    await expect(signInWithPassword(renter.email, PASSWORD)).rejects.toMatchObject({ code: 'PASSWORD_LIMIT_REACHED' });
+  });
+
+  test('a code still signs in', async () => {
+    await expect(signIn(renter.email)).resolves.toMatchObject({ id: renter.id });
+  });
+});

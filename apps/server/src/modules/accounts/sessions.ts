@@ -1,0 +1,95 @@
+import { randomBytes, randomUUID } from 'node:crypto';
+import type { SessionTokens, SignInMethod } from '@rental/domain/accounts';
+import { DAY_MS, MINUTE_MS } from '@rental/domain/values';
+import { ApiError } from '../../infrastructure/api-error.ts';
+import { getInstant, type Clock } from '../../infrastructure/clock.ts';
+import type { AppContext, Authentication } from '../../infrastructure/context.ts';
+import type { Database } from '../../infrastructure/database/connection.ts';
+import type { Schema } from '../../infrastructure/database/schema.ts';
+import { calculateSha256 } from '../../infrastructure/hashing.ts';
+
+export const ACCESS_TOKEN_LIFETIME_MS = 30 * MINUTE_MS;
+const REFRESH_TOKEN_LIFETIME_MS = 90 * DAY_MS;
+
+type TokenColumns = Pick<
+  Schema['session'],
+  'accessTokenHash' | 'accessExpiresAt' | 'refreshTokenHash' | 'refreshExpiresAt' | 'refreshedAt'
+>;
+
+function generateTokens(): SessionTokens {
+  return { accessToken: randomBytes(32).toString('base64url'), refreshToken: randomBytes(32).toString('base64url') };
+}
+
+function getTokenColumns(clock: Clock, tokens: SessionTokens): TokenColumns {
+  return {
+    accessTokenHash: calculateSha256(tokens.accessToken),
+    accessExpiresAt: getInstant(clock, ACCESS_TOKEN_LIFETIME_MS),
+    refreshTokenHash: calculateSha256(tokens.refreshToken),
+    refreshExpiresAt: getInstant(clock, REFRESH_TOKEN_LIFETIME_MS),
+    refreshedAt: getInstant(clock),
+  };
+}
+
+export async function createSession(
+  database: Database,
+  clock: Clock,
+  fields: { userId: string; signInMethod: SignInMethod; deviceName: string },
+): Promise<SessionTokens> {
+  const tokens = generateTokens();
+  await database
+    .insertInto('session')
+    .values({ id: randomUUID(), ...fields, ...getTokenColumns(clock, tokens), createdAt: getInstant(clock) })
+    .execute();
+  return tokens;
+}
+
+/** Rotates the tokens. `refreshToken` stays valid until a successor is used, so a lost response is harmless. */
+export async function refreshSession({ database, clock }: AppContext, refreshToken: string): Promise<SessionTokens> {
+  const tokens = generateTokens();
+  const tokenHash = calculateSha256(refreshToken);
+  const session = await database
+    .updateTable('session')
+    .set({ ...getTokenColumns(clock, tokens), previousRefreshTokenHash: tokenHash })
+    .where(({ or }) => or({ refreshTokenHash: tokenHash, previousRefreshTokenHash: tokenHash }))
+    .where('refreshExpiresAt', '>', getInstant(clock))
+    .returning('id')
+    .executeTakeFirst();
+  if (!session) {
+    throw new ApiError('REFRESH_TOKEN_INVALID', 'refreshToken is unknown or has expired');
+  }
+  return tokens;
+}
+
+export async function authenticateToken({ database, clock }: AppContext, accessToken: string): Promise<Authentication> {
+  const tokenHash = calculateSha256(accessToken);
+  const session = await database
+    .selectFrom('session')
+    .innerJoin('user', 'user.id', 'session.userId')
+    .select(['session.id', 'signInMethod', 'previousRefreshTokenHash', 'userId', 'role'])
+    .where('accessTokenHash', '=', tokenHash)
+    .where('accessExpiresAt', '>', getInstant(clock))
+    .executeTakeFirst();
+  if (!session) {
+    throw new ApiError('UNAUTHORIZED', 'The access token is unknown or has expired');
+  }
+
+  if (session.previousRefreshTokenHash) {
+    await database
+      .updateTable('session')
+      .set({ previousRefreshTokenHash: null })
+      .where('accessTokenHash', '=', tokenHash)
+      .execute();
+  }
+  return {
+    user: { id: session.userId, role: session.role },
+    session: { id: session.id, signInMethod: session.signInMethod },
+  };
+}
+
+export async function deleteSession(database: Database, sessionId: string): Promise<void> {
+  await database.deleteFrom('session').where('id', '=', sessionId).execute();
+}
+
+export async function deleteUserSessions(database: Database, userId: string): Promise<void> {
+  await database.deleteFrom('session').where('userId', '=', userId).execute();
+}

@@ -1,0 +1,18 @@
+import type { ApiInputs } from '@rental/contract';
+import type { SignInResult } from '@rental/domain/accounts';
+import type { AppContext } from '../../infrastructure/context.ts';
+import { createSession } from './sessions.ts';
+import { verifyCredentials } from './verify-credentials.ts';
+
+export async function signInWithPassword(
+  context: AppContext,
+  input: ApiInputs['accounts']['signInWithPassword'],
+): Promise<SignInResult> {
+  const user = await verifyCredentials(context, input.email, input.password);
+  const tokens = await createSession(context.database, context.clock, {
+    userId: user.id,
+    signInMethod: 'password',
+    deviceName: input.deviceName,
+  });
+  return { tokens, user };
+}

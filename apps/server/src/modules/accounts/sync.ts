@@ -1,0 +1,3 @@
+import { loadSyncedUsers } from './queries.ts';
+
+export const loaders = { users: loadSyncedUsers };

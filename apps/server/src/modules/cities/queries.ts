@@ -1,0 +1,45 @@
+import type { City } from '@rental/domain/cities';
+import { sql, type RawBuilder } from 'kysely';
+import { ApiError } from '../../infrastructure/api-error.ts';
+import type { Database } from '../../infrastructure/database/connection.ts';
+import { createSearchKey } from './search-key.ts';
+
+const MAX_RESULT_COUNT = 20;
+const EXACT_MATCH_WEIGHT = 100;
+
+/** Selects the `City` whose id is in `cityIdColumn`, as part of another record. */
+export function selectCity(cityIdColumn: string): RawBuilder<City> {
+  return sql`(
+    SELECT json_build_object('id', id, 'name', name, 'region', region, 'country', country, 'timeZone', time_zone)
+    FROM city WHERE city.id = ${sql.ref(cityIdColumn)}
+  )`;
+}
+
+export async function assertCityExists(database: Database, cityId: number): Promise<void> {
+  if (!(await database.selectFrom('city').select('id').where('id', '=', cityId).executeTakeFirst())) {
+    throw new ApiError('BAD_REQUEST', `cityId must be the GeoNames id of a city, received ${cityId}`);
+  }
+}
+
+/** Finds the cities that have a name starting with `query`, in any language. Larger cities come first. */
+export async function searchCities(database: Database, country: string, query: string): Promise<City[]> {
+  const searchKey = createSearchKey(query);
+  if (searchKey === '') {
+    return [];
+  }
+  const score = sql<number>`max(weight::bigint * CASE WHEN search_key = ${searchKey} THEN ${EXACT_MATCH_WEIGHT} ELSE 1 END)`;
+  const matches = database
+    .selectFrom('cityName')
+    .select(['cityId', score.as('score')])
+    .where('country', '=', country)
+    .where('searchKey', 'like', `${searchKey}%`)
+    .groupBy('cityId')
+    .orderBy('score', 'desc')
+    .limit(MAX_RESULT_COUNT);
+  return database
+    .selectFrom(matches.as('match'))
+    .innerJoin('city', 'city.id', 'match.cityId')
+    .selectAll('city')
+    .orderBy('match.score', 'desc')
+    .execute();
+}

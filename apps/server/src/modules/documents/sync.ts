@@ -1,0 +1,3 @@
+import { loadSyncedDocuments } from './queries.ts';
+
+export const loaders = { documents: loadSyncedDocuments };

@@ -1,0 +1,17 @@
+import { getNextListingStatus, type Listing } from '@rental/domain/listings';
+import type { SyncChange } from '../../infrastructure/change-log.ts';
+import { getInstant, type Clock } from '../../infrastructure/clock.ts';
+import type { Transaction } from '../../infrastructure/database/connection.ts';
+import { getListingChanges, updateListingColumns } from './queries.ts';
+
+/** Takes a locked listing off the market. Every use case that archives or lets a listing goes through here. */
+export async function closeListing(
+  transaction: Transaction,
+  clock: Clock,
+  listing: Pick<Listing, 'id' | 'status'>,
+  event: 'archive' | 'let',
+): Promise<SyncChange[]> {
+  const status = getNextListingStatus(listing.status, event);
+  await updateListingColumns(transaction, listing.id, { status, updatedAt: getInstant(clock) });
+  return getListingChanges(transaction, [listing.id]);
+}

@@ -1,0 +1,123 @@
+import type { Listing } from '@rental/domain/listings';
+import { sql, type Insertable, type RawBuilder, type SelectQueryBuilder, type Updateable } from 'kysely';
+import { requireFound } from '../../infrastructure/api-error.ts';
+import type { SyncChange } from '../../infrastructure/change-log.ts';
+import type { Database, Transaction } from '../../infrastructure/database/connection.ts';
+import type { Schema } from '../../infrastructure/database/schema.ts';
+import { selectIsVerified } from '../accounts/queries.ts';
+import { selectCity } from '../cities/queries.ts';
+
+function selectListings(database: Database): SelectQueryBuilder<Schema, 'listing', Listing> {
+  return database
+    .selectFrom('listing')
+    .selectAll()
+    .select([
+      sql<string>`(SELECT display_name FROM "user" WHERE "user".id = listing.owner_id)`.as('ownerName'),
+      selectIsVerified('listing.ownerId').as('isOwnerVerified'),
+      selectCity('listing.cityId').as('city'),
+    ]);
+}
+
+function isSyncedTo(userId: string): RawBuilder<boolean> {
+  return sql`(
+    listing.owner_id = ${userId}
+    OR EXISTS (SELECT FROM listing_reader WHERE listing_id = listing.id AND user_id = ${userId})
+  )`;
+}
+
+export function loadSyncedListings(database: Database, userId: string, ids: string[]): Promise<Listing[]> {
+  return selectListings(database).where('id', 'in', ids).where(isSyncedTo(userId)).execute();
+}
+
+/** Everyone can read an active listing. Its owner and its readers can read it in any status. */
+export function findReadableListings(database: Database, listingIds: string[], userId: string): Promise<Listing[]> {
+  return selectListings(database)
+    .where('id', 'in', listingIds)
+    .where(sql<boolean>`(status = 'active' OR ${isSyncedTo(userId)})`)
+    .execute();
+}
+
+export async function getReadableListing(database: Database, listingId: string, userId: string): Promise<Listing> {
+  const [listing] = await findReadableListings(database, [listingId], userId);
+  return requireFound(listing, 'Listing', listingId);
+}
+
+export async function getOwnerListing(database: Database, listingId: string, ownerId: string): Promise<Listing> {
+  const query = selectListings(database).where('id', '=', listingId).where('ownerId', '=', ownerId);
+  return requireFound(await query.executeTakeFirst(), 'Listing', listingId);
+}
+
+export async function lockListings(transaction: Transaction, listingIds: string[]): Promise<void> {
+  await transaction
+    .selectFrom('listing')
+    .select('id')
+    .where('id', '=', sql<string>`ANY(${listingIds})`)
+    .orderBy('id')
+    .forNoKeyUpdate()
+    .execute();
+}
+
+export async function lockOwnerListing(transaction: Transaction, listingId: string, ownerId: string): Promise<Listing> {
+  await lockListings(transaction, [listingId]);
+  return getOwnerListing(transaction, listingId, ownerId);
+}
+
+export async function lockReadableListing(
+  transaction: Transaction,
+  listingId: string,
+  userId: string,
+): Promise<Listing> {
+  await lockListings(transaction, [listingId]);
+  return getReadableListing(transaction, listingId, userId);
+}
+
+export async function findOwnerListingIds(database: Database, ownerId: string): Promise<string[]> {
+  const listings = await database.selectFrom('listing').select('id').where('ownerId', '=', ownerId).execute();
+  return listings.map(({ id }) => id);
+}
+
+/** Does nothing if the id exists, so that a retried request creates one listing. */
+export async function insertListing(transaction: Transaction, listing: Insertable<Schema['listing']>): Promise<void> {
+  await transaction
+    .insertInto('listing')
+    .values(listing)
+    .onConflict((conflict) => conflict.column('id').doNothing())
+    .execute();
+}
+
+export async function updateListingColumns(
+  transaction: Transaction,
+  listingId: string,
+  columns: Updateable<Schema['listing']> & { updatedAt: string },
+): Promise<Listing> {
+  await transaction.updateTable('listing').set(columns).where('id', '=', listingId).execute();
+  return selectListings(transaction).where('id', '=', listingId).executeTakeFirstOrThrow();
+}
+
+export async function deleteListing(transaction: Transaction, listingId: string): Promise<void> {
+  await transaction.deleteFrom('listing').where('id', '=', listingId).execute();
+}
+
+/** Lets `userId` read and sync the listing from now on. The caller must hold the listing's lock. */
+export async function addListingReader(
+  transaction: Transaction,
+  listingId: string,
+  userId: string,
+): Promise<SyncChange> {
+  await transaction
+    .insertInto('listingReader')
+    .values({ listingId, userId })
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
+  return { collection: 'listings', recordId: listingId, userIds: [userId] };
+}
+
+export async function getListingChanges(database: Database, listingIds: string[]): Promise<SyncChange[]> {
+  const readerIds = sql<string[]>`owner_id || ARRAY(SELECT user_id FROM listing_reader WHERE listing_id = listing.id)`;
+  const listings = await database
+    .selectFrom('listing')
+    .select(['id', readerIds.as('userIds')])
+    .where('id', '=', sql<string>`ANY(${listingIds})`)
+    .execute();
+  return listings.map(({ id, userIds }) => ({ collection: 'listings', recordId: id, userIds }));
+}

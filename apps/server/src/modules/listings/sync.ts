@@ -1,0 +1,3 @@
+import { loadSyncedListings } from './queries.ts';
+
+export const loaders = { listings: loadSyncedListings };

@@ -1,0 +1,18 @@
+import type { ApiInputs } from '@rental/contract';
+import type { Listing } from '@rental/domain/listings';
+import { appendSyncChanges } from '../../infrastructure/change-log.ts';
+import { getInstant } from '../../infrastructure/clock.ts';
+import type { UserContext } from '../../infrastructure/context.ts';
+import { prepareListingColumns } from './prepare-listing-columns.ts';
+import { getListingChanges, lockOwnerListing, updateListingColumns } from './queries.ts';
+
+export function updateListing(context: UserContext, input: ApiInputs['listings']['update']): Promise<Listing> {
+  const { id, ...fields } = input;
+  return context.database.transaction().execute(async (transaction) => {
+    await lockOwnerListing(transaction, id, context.user.id);
+    const columns = await prepareListingColumns(transaction, fields, context.user.id);
+    const listing = await updateListingColumns(transaction, id, { ...columns, updatedAt: getInstant(context.clock) });
+    await appendSyncChanges(transaction, await getListingChanges(transaction, [id]));
+    return listing;
+  });
+}

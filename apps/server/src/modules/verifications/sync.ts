@@ -1,0 +1,3 @@
+import { loadSyncedVerifications } from './queries.ts';
+
+export const loaders = { verifications: loadSyncedVerifications };
