@@ -1,0 +1,4 @@
+import { createDeviceServices } from './src/device/create-device-services';
+import { registerApp } from './src/register-app';
+
+registerApp(createDeviceServices());

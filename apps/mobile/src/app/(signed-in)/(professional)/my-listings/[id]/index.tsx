@@ -1,0 +1,1 @@
+export { ManageListingScreen as default } from '../../../../../features/listings/manage-listing-screen';

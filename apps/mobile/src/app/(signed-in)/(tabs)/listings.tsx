@@ -1,0 +1,1 @@
+export { OwnerListingsScreen as default } from '../../../features/listings/owner-listings-screen';

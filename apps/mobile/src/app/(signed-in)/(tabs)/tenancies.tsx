@@ -1,0 +1,1 @@
+export { TenanciesScreen as default } from '../../../features/tenancies/tenancies-screen';

@@ -1,0 +1,17 @@
+import { createStore, type StoreApi } from 'zustand';
+
+interface ConnectionState {
+  /** What the device reports. */
+  hasNetwork: boolean;
+  /** Whether the last request got a response. A network can be connected and reach no server. */
+  isServerReachable: boolean;
+}
+
+export type Connection = StoreApi<ConnectionState>;
+
+/** A request got no response from the server. It may or may not have taken effect. */
+export class NetworkError extends Error {}
+
+export function createConnection(): Connection {
+  return createStore<ConnectionState>(() => ({ hasNetwork: true, isServerReachable: true }));
+}

@@ -1,0 +1,42 @@
+import { randomUUID } from 'expo-crypto';
+import { modelName } from 'expo-device';
+import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
+import { getCalendars, getLocales } from 'expo-localization';
+import { Platform } from 'react-native';
+import { biometrics } from './biometrics';
+import { DatePicker } from './date-picker';
+import type { DeviceServices } from './device-services';
+import { dialogs } from './dialogs';
+import { files } from './files';
+import { links } from './links';
+import { monitoring } from './monitoring';
+import { network } from './network';
+import { screenProtection } from './screen-protection';
+import { secureStorage } from './secure-storage';
+import { openEncryptedDatabase } from './sqlite';
+
+export function createDeviceServices(): DeviceServices {
+  const apiUrl = process.env.EXPO_PUBLIC_API_URL;
+  if (!apiUrl) {
+    throw new Error("EXPO_PUBLIC_API_URL must be set to the server's origin when the app is bundled");
+  }
+  const [{ languageTag, regionCode }] = getLocales();
+  return {
+    apiUrl: new URL(apiUrl).origin,
+    deviceName: modelName ?? Platform.OS,
+    locale: { languageTag, regionCode, timeZone: getCalendars()[0].timeZone ?? 'UTC' },
+    clock: { now: () => new Date() },
+    biometrics,
+    dialogs,
+    files,
+    links,
+    monitoring,
+    network,
+    screenProtection,
+    secureStorage,
+    DatePicker,
+    createId: randomUUID,
+    openDatabase: openEncryptedDatabase,
+    playSuccessHaptic: () => void notificationAsync(NotificationFeedbackType.Success),
+  };
+}

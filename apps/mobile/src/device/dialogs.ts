@@ -1,0 +1,21 @@
+import { Alert } from 'react-native';
+
+export interface Dialogs {
+  /** Asks before a destructive action. Resolves to true if the user confirms. */
+  confirm(options: { title: string; message: string; confirmLabel: string; cancelLabel: string }): Promise<boolean>;
+}
+
+export const dialogs: Dialogs = {
+  confirm: ({ title, message, confirmLabel, cancelLabel }) =>
+    new Promise((resolve) => {
+      Alert.alert(
+        title,
+        message,
+        [
+          { text: cancelLabel, style: 'cancel', onPress: () => resolve(false) },
+          { text: confirmLabel, style: 'destructive', onPress: () => resolve(true) },
+        ],
+        { cancelable: true, onDismiss: () => resolve(false) },
+      );
+    }),
+};

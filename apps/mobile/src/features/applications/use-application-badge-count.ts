@@ -1,0 +1,3 @@
+export function useApplicationBadgeCount(): number | undefined {
+  return undefined;
+}

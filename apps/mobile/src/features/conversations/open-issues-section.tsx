@@ -1,0 +1,5 @@
+import type { ReactNode } from 'react';
+
+export function OpenIssuesSection(props: { listingId?: string }): ReactNode {
+  return null;
+}

@@ -1,0 +1,5 @@
+import type { ReactNode } from 'react';
+
+export function ReportIssueButton(props: { listingId: string }): ReactNode {
+  return null;
+}

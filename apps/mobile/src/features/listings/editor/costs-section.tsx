@@ -1,0 +1,56 @@
+import { MAX_FEE_COUNT, type ListingFields } from '@rental/domain/listings';
+import type { ReactNode } from 'react';
+import { useFieldArray, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../ui/button';
+import { Card } from '../../../ui/card';
+import { AmountField } from '../../../ui/form/amount-field';
+import { ChoiceField } from '../../../ui/form/choice-field';
+import { TextField } from '../../../ui/form/text-field';
+import type { FormControl } from '../../../ui/form/use-schema-form';
+import { Section } from '../../../ui/section';
+import { CurrencyField } from '../../cities/currency-field';
+
+export function CostsSection({ control }: { control: FormControl<ListingFields> }): ReactNode {
+  const { t } = useTranslation();
+  const currency = useWatch({ control, name: 'currency' }) ?? '';
+  const fees = useFieldArray({ control, name: 'fees' });
+  const frequencyOptions = [
+    { value: 'monthly', label: t('listings.fees.monthly') },
+    { value: 'one_time', label: t('listings.fees.one_time') },
+  ];
+
+  return (
+    <Section title={t('listings.sections.costs')}>
+      <CurrencyField control={control} name="currency" />
+      <AmountField control={control} name="rent" label={t('listings.fields.rent')} currency={currency} />
+      <AmountField control={control} name="deposit" label={t('listings.fields.deposit')} currency={currency} />
+      {fees.fields.map(({ id }, index) => (
+        <Card key={id}>
+          <TextField control={control} name={`fees.${index}.label`} label={t('listings.fees.label')} />
+          <AmountField
+            control={control}
+            name={`fees.${index}.amount`}
+            label={t('listings.fees.amount')}
+            currency={currency}
+          />
+          <ChoiceField
+            control={control}
+            name={`fees.${index}.frequency`}
+            label={t('listings.fees.frequency')}
+            options={frequencyOptions}
+          />
+          <Button variant="plain" label={t('listings.fees.remove')} onPress={() => fees.remove(index)} />
+        </Card>
+      ))}
+      {fees.fields.length < MAX_FEE_COUNT && (
+        <Button
+          variant="secondary"
+          icon="add"
+          label={t('listings.fees.add')}
+          onPress={() => fees.append({ label: '', amount: null, frequency: 'monthly' })}
+        />
+      )}
+    </Section>
+  );
+}

@@ -1,0 +1,147 @@
+import {
+  fillField,
+  pickDate,
+  pickOption,
+  pressControl,
+  waitUntilTextIsGone,
+} from '@rental/mobile/testing/interactions';
+import { renderApp } from '@rental/mobile/testing/render-app';
+import { createRenter } from '@rental/server/testing/factories/accounts';
+import { createImage } from '@rental/server/testing/factories/documents';
+import {
+  cityIds,
+  createActiveListing,
+  createDraftListing,
+  createPhoto,
+} from '@rental/server/testing/factories/listings';
+import { createVerifiedProfessional } from '@rental/server/testing/factories/verifications';
+import { screen } from '@testing-library/react-native';
+
+let owner;
+
+beforeEach(async () => {
+  owner = await createVerifiedProfessional();
+});
+
+async function openEditor(fields) {
+  const { id } = await createDraftListing(owner, fields);
+  const device = await renderApp({ user: owner, path: `/my-listings/${id}` });
+  await pressControl('Edit');
+  return { id, device };
+}
+
+async function saveListing(id) {
+  await pressControl('Save');
+  await screen.findByRole('button', { name: 'Publish' });
+  return owner.api.listings.get({ id });
+}
+
+describe('the editor', () => {
+  test('a new listing can be published', async () => {
+    await renderApp({ user: owner });
+    await pressControl('New listing');
+
+    await fillField('Title', 'Attic studio');
+    await pickOption('City', 'muenchen', 'Munich, Bavaria');
+    await fillField('Street address', 'Türkenstraße 5');
+    await fillField('Monthly rent', '1.400,50');
+    await fillField('Deposit', '0');
+    await fillField('Bedrooms', '0');
+    await pickDate('Available from', '2027-03-01');
+    await pressControl('Save draft');
+    await pressControl('Publish');
+
+    expect(await screen.findByText('Active')).toBeOnTheScreen();
+    expect(screen.getByText('€1,400.50')).toBeOnTheScreen();
+  });
+
+  test('names excess decimals beside the field', async () => {
+    await openEditor();
+
+    await fillField('Monthly rent', '1400.505');
+
+    expect(await screen.findByText('Use at most 2 decimal places')).toBeOnTheScreen();
+  });
+
+  test('a change of currency keeps the digits that were typed', async () => {
+    const { id } = await openEditor({ rent: 140_000, currency: 'EUR' });
+
+    await pickOption('Currency', 'jpy', 'Japanese Yen');
+
+    expect(await saveListing(id)).toMatchObject({ rent: 1400, currency: 'JPY' });
+  });
+
+  test('adds a photo from the library', async () => {
+    const { id, device } = await openEditor();
+    device.files.setNextPick([{ name: 'kitchen.jpg', content: await createImage() }]);
+
+    await pressControl('Add photos');
+    await pressControl('Choose from photos');
+    await screen.findByRole('button', { name: 'Photo 1 of 1' });
+
+    expect((await saveListing(id)).photoIds).toHaveLength(1);
+  });
+
+  test('makes another photo the cover', async () => {
+    const [firstId, secondId] = [await createPhoto(owner), await createPhoto(owner)];
+    const { id } = await openEditor({ photoIds: [firstId, secondId] });
+
+    await pressControl('Photo 2 of 2');
+    await pressControl('Make it the cover');
+
+    expect((await saveListing(id)).photoIds).toEqual([secondId, firstId]);
+  });
+
+  test('a failed save keeps the input', async () => {
+    const { device } = await openEditor();
+    await fillField('Title', 'Renovated flat');
+    device.network.setState('offline');
+
+    await pressControl('Save');
+
+    expect(await screen.findByText("You're offline — try again when connected")).toBeOnTheScreen();
+    expect(screen.getByLabelText('Title')).toHaveDisplayValue('Renovated flat');
+  });
+});
+
+describe('the list', () => {
+  test('shows a listing that another device creates', async () => {
+    await renderApp({ user: owner, path: '/listings' });
+    await screen.findByText('No listings yet');
+
+    await createDraftListing(owner, { title: 'Garden flat' });
+
+    expect(await screen.findByRole('button', { name: 'Garden flat' })).toBeOnTheScreen();
+  });
+
+  test('a search ignores accents', async () => {
+    await createDraftListing(owner, { title: 'Attic', addressLine: 'Müllerstraße 1' });
+    await createDraftListing(owner, { title: 'Loft' });
+    await renderApp({ user: owner, path: '/listings' });
+    await screen.findByText('Loft');
+
+    await fillField('Search by title or address', 'muller');
+    await waitUntilTextIsGone('Loft');
+
+    expect(screen.getByText('Attic')).toBeOnTheScreen();
+  });
+});
+
+describe('the detail', () => {
+  test('shows the size in square feet where that is the habit', async () => {
+    const { id } = await createActiveListing(owner, { cityId: cityIds.toronto, sizeM2: 92.9 });
+
+    await renderApp({ user: await createRenter(), path: `/listings/${id}` });
+
+    expect(await screen.findByText('2 beds · 1 bath · 1,000 sq ft')).toBeOnTheScreen();
+  });
+
+  test('adds the fees to what is due at move-in', async () => {
+    const fees = [{ label: 'Keys', amount: 5_000, frequency: 'one_time' }];
+    const { id } = await createActiveListing(owner, { rent: 100_000, deposit: 200_000, fees });
+
+    await renderApp({ user: await createRenter(), path: `/listings/${id}` });
+
+    expect(await screen.findByLabelText('Due at move-in: €3,050')).toBeOnTheScreen();
+  });
+});

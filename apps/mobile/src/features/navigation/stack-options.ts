@@ -1,0 +1,7 @@
+import type { NativeStackNavigationOptions } from 'expo-router';
+
+export const stackOptions: NativeStackNavigationOptions = {
+  title: '',
+  headerShadowVisible: false,
+  headerBackButtonDisplayMode: 'minimal',
+};

@@ -1,0 +1,50 @@
+export const texts = {
+  welcome: {
+    headline: 'Rent with people you can trust',
+    subline: 'Find a home, apply and sign in one place. Every landlord and agent is verified and licensed.',
+    sendCode: 'Email me a code',
+    usePassword: 'Use a password',
+    useCode: 'Use an emailed code',
+    signIn: 'Sign in',
+    resetPassword: 'Forgot or need a password?',
+  },
+  email: 'Email',
+  emailInvalid: 'Enter an email address like name@example.com',
+  password: 'Password',
+  newPassword: 'New password',
+  newPasswordHint: 'At least 8 characters. Your other devices will be signed out.',
+  code: {
+    title: 'Check your email',
+    sent: 'We sent a 6-digit code to {{email}}. It works for 10 minutes.',
+    label: 'Code',
+    invalid: 'Enter the 6 digits from the email',
+    resend: 'Send a new code',
+    resent: 'We sent a new code.',
+  },
+  registration: {
+    title: 'What brings you here?',
+    role: 'Account type',
+    renter: 'Renter',
+    renterHint: "I'm looking for a home.",
+    professional: 'Professional',
+    professionalHint: "I'm a licensed landlord or agent.",
+    name: 'Full name',
+    submit: 'Create account',
+  },
+  signInUnavailable: "Can't sign in right now",
+  signOut: {
+    confirmLabel: 'Sign out',
+    title: 'Sign out?',
+    message: 'Your information will be removed from this phone.',
+  },
+} as const;
+
+export const errors = {
+  CODE_INVALID: 'That code is wrong or has expired. After 5 wrong tries you need a new one.',
+  CODE_LIMIT_REACHED: 'You can ask for 5 codes in 15 minutes. Try again a little later.',
+  CREDENTIALS_INVALID: "That email and password don't match.",
+  PASSWORD_LIMIT_REACHED: 'That was 10 wrong passwords. Wait 15 minutes, or use an emailed code.',
+  PASSWORD_TOO_COMMON: 'That password is too common. Choose one that is harder to guess.',
+  REFRESH_TOKEN_INVALID: 'Session expired',
+  REGISTRATION_REQUIRED: 'Choose an account type to finish signing up.',
+} as const;

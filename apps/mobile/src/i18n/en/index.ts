@@ -1,0 +1,48 @@
+import type { ErrorCode } from '@rental/contract';
+import * as accounts from './accounts';
+import * as applications from './applications';
+import * as cities from './cities';
+import * as common from './common';
+import * as conversations from './conversations';
+import * as documents from './documents';
+import * as leases from './leases';
+import * as listings from './listings';
+import * as matches from './matches';
+import * as moderation from './moderation';
+import * as navigation from './navigation';
+import * as notifications from './notifications';
+import * as profiles from './profiles';
+import * as tenancies from './tenancies';
+import * as verifications from './verifications';
+
+export const en = {
+  accounts: accounts.texts,
+  applications: applications.texts,
+  cities: cities.texts,
+  common: common.texts,
+  conversations: conversations.texts,
+  documents: documents.texts,
+  leases: leases.texts,
+  listings: listings.texts,
+  matches: matches.texts,
+  moderation: moderation.texts,
+  navigation: navigation.texts,
+  notifications: notifications.texts,
+  profiles: profiles.texts,
+  tenancies: tenancies.texts,
+  verifications: verifications.texts,
+  errors: {
+    ...accounts.errors,
+    ...applications.errors,
+    ...common.errors,
+    ...conversations.errors,
+    ...documents.errors,
+    ...leases.errors,
+    ...matches.errors,
+    ...moderation.errors,
+    ...notifications.errors,
+    ...profiles.errors,
+    ...tenancies.errors,
+    ...verifications.errors,
+  } satisfies Record<ErrorCode, string>,
+};

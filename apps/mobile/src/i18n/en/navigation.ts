@@ -1,0 +1,21 @@
+export const texts = {
+  tabs: {
+    matches: 'Matches',
+    applications: 'Applications',
+    messages: 'Messages',
+    home: 'Home',
+    profile: 'Profile',
+    dashboard: 'Dashboard',
+    listings: 'Listings',
+    tenancies: 'Tenancies',
+    account: 'Account',
+    queue: 'Queue',
+    professionals: 'Professionals',
+  },
+  tabWithBadge: '{{title}}, {{badgeCount}} new',
+  startupError: {
+    title: "The app couldn't start",
+    message: 'Check that your phone has free storage, then open the app again.',
+  },
+  crash: { title: 'Something went wrong', message: 'Everything you saved is safe.' },
+} as const;

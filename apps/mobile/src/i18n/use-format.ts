@@ -1,0 +1,30 @@
+import { formatMoney } from '@rental/domain/values';
+import { useServices } from '../data/use-runtime';
+
+const DATE_OPTIONS: Intl.DateTimeFormatOptions = { day: 'numeric', month: 'short', year: 'numeric' };
+const DATE_TIME_OPTIONS: Intl.DateTimeFormatOptions = { ...DATE_OPTIONS, hour: 'numeric', minute: '2-digit' };
+
+interface Formatters {
+  formatMoney(amount: number, currency: string): string;
+  formatNumber(value: number, options?: Intl.NumberFormatOptions): string;
+  /** Formats a `YYYY-MM-DD` date. */
+  formatDate(date: string, options?: Intl.DateTimeFormatOptions): string;
+  /** Formats a UTC instant, in the device's time zone unless `options` names another. */
+  formatInstant(instant: string, options?: Intl.DateTimeFormatOptions): string;
+  /** Formats the day of a UTC instant, in the device's time zone. */
+  formatInstantDate(instant: string): string;
+}
+
+/** Returns formatters for the device's locale. */
+export function useFormat(): Formatters {
+  const { languageTag, timeZone } = useServices().locale;
+  const formatInstant = (instant: string, options = DATE_TIME_OPTIONS): string =>
+    new Intl.DateTimeFormat(languageTag, { timeZone, ...options }).format(new Date(instant));
+  return {
+    formatMoney: (amount, currency) => formatMoney(amount, currency, languageTag),
+    formatNumber: (value, options) => new Intl.NumberFormat(languageTag, options).format(value),
+    formatDate: (date, options = DATE_OPTIONS) => formatInstant(date, { ...options, timeZone: 'UTC' }),
+    formatInstant,
+    formatInstantDate: (instant) => formatInstant(instant, DATE_OPTIONS),
+  };
+}

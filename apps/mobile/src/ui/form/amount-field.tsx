@@ -1,0 +1,31 @@
+import { convertToMajorUnits, getCurrencyDecimalCount, parseAmount } from '@rental/domain/values';
+import type { ReactNode } from 'react';
+import type { FieldValues } from 'react-hook-form';
+import { useServices } from '../../data/use-runtime';
+import { useFormat } from '../../i18n/use-format';
+import type { FieldProps } from './field';
+import { NumericField } from './numeric-field';
+
+/** The form holds the amount in minor units of `currency`. */
+export function AmountField<Values extends FieldValues>(props: FieldProps<Values> & { currency: string }): ReactNode {
+  const { currency, ...fieldProps } = props;
+  const { languageTag } = useServices().locale;
+  const { formatNumber } = useFormat();
+  const decimalCount = getCurrencyDecimalCount(currency);
+
+  function formatAmount(amount: number): string {
+    const majorUnits = convertToMajorUnits(amount, currency);
+    const minimumFractionDigits = Number.isInteger(majorUnits) ? 0 : decimalCount;
+    return formatNumber(majorUnits, { useGrouping: false, minimumFractionDigits });
+  }
+
+  return (
+    <NumericField
+      {...fieldProps}
+      unit={currency}
+      decimalCount={decimalCount}
+      formatValue={formatAmount}
+      parseText={(text) => parseAmount({ text, currency, locale: languageTag })}
+    />
+  );
+}

@@ -1,0 +1,65 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Modal, Pressable, ScrollView } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IconButton } from './button';
+import { Column, Row } from './layout';
+import { Text } from './text';
+import { createStylesHook } from './theme';
+import { radii, spacing } from './tokens';
+
+interface SheetProps {
+  title: string;
+  /** `padded` fits and scrolls its children. `fixed` fills the screen, for a child that scrolls by itself. */
+  layout?: 'padded' | 'fixed';
+  onClose(): void;
+  children: ReactNode;
+}
+
+/** A bottom sheet for a menu, a picker or a short form. It is open while it is mounted. */
+export function Sheet({ title, layout = 'padded', onClose, children }: SheetProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const isFixed = layout === 'fixed';
+  return (
+    <Modal transparent statusBarTranslucent navigationBarTranslucent animationType="fade" onRequestClose={onClose}>
+      <KeyboardAvoidingView aria-modal behavior="padding" style={styles.scrim}>
+        <Pressable
+          accessible={false}
+          onPress={onClose}
+          style={{ flexGrow: isFixed ? 0 : 1, minHeight: insets.top + spacing.xl }}
+        />
+        <Column gap="none" style={[styles.sheet, isFixed && styles.fixed, { paddingBottom: insets.bottom }]}>
+          <Row justify="space-between" style={styles.header}>
+            <Text role="heading" variant="heading">
+              {title}
+            </Text>
+            <IconButton label={t('common.close')} icon="close" onPress={onClose} />
+          </Row>
+          {isFixed ? (
+            children
+          ) : (
+            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+              {children}
+            </ScrollView>
+          )}
+        </Column>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  scrim: { flex: 1, backgroundColor: colors.scrim },
+  sheet: {
+    flexShrink: 1,
+    borderTopLeftRadius: radii.lg,
+    borderTopRightRadius: radii.lg,
+    backgroundColor: colors.background,
+  },
+  fixed: { flex: 1 },
+  header: { padding: spacing.sm, paddingLeft: spacing.lg },
+  content: { gap: spacing.lg, padding: spacing.lg, paddingTop: 0 },
+}));
