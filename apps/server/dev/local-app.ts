@@ -10,7 +10,7 @@ import { createMediaPool } from '../src/infrastructure/media/media-pool.ts';
 
 const LOCAL_SECRET = 'for-development-and-testing-only';
 
-interface LocalAppOptions extends Pick<Dependencies, 'clock' | 'mailer'> {
+interface LocalAppOptions extends Pick<Dependencies, 'clock' | 'mailer' | 'pushSender'> {
   databaseUrl: string;
   fileDirectory: string;
 }

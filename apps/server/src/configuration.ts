@@ -24,6 +24,7 @@ const Configuration = type({
   'SMTP_USER?': 'string',
   'SMTP_PASSWORD?': 'string',
   MAIL_FROM: 'string > 0',
+  'EXPO_ACCESS_TOKEN?': 'string',
 });
 export type Configuration = typeof Configuration.infer;
 

@@ -8,6 +8,7 @@ import { createEncryptedFileStore } from './infrastructure/files/encrypted-file-
 import { createLogger } from './infrastructure/logger.ts';
 import { createSmtpMailer } from './infrastructure/mailer.ts';
 import { createMediaPool } from './infrastructure/media/media-pool.ts';
+import { createExpoPushSender } from './infrastructure/push/expo-push-sender.ts';
 
 export function createProductionDependencies(configuration: Configuration): Dependencies {
   const logger = createLogger(configuration.LOG_LEVEL);
@@ -23,6 +24,7 @@ export function createProductionDependencies(configuration: Configuration): Depe
       password: configuration.SMTP_PASSWORD,
       from: configuration.MAIL_FROM,
     }),
+    pushSender: createExpoPushSender(logger, configuration.EXPO_ACCESS_TOKEN),
     media: createMediaPool(),
     publicFiles: createDiskFileStore(join(configuration.FILE_DIRECTORY, 'public')),
     privateFiles: createEncryptedFileStore(

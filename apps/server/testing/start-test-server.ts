@@ -14,6 +14,7 @@ import { jobs } from '../src/jobs.ts';
 import { createVerifier } from '../src/modules/accounts/create-verifier.ts';
 import { createFakeClock, type FakeClock } from './fake-clock.ts';
 import { createFakeMailer, type FakeMailer } from './fake-mailer.ts';
+import { createFakePushSender, type FakePushSender } from './fake-push-sender.ts';
 
 export interface TestServer {
   url: string;
@@ -22,6 +23,7 @@ export interface TestServer {
   context: AppContext;
   clock: FakeClock;
   mailer: FakeMailer;
+  pushSender: FakePushSender;
   /** Node's own implementations. The phone presets replace these globals with stubs. */
   fetch: typeof fetch;
   WebSocket: typeof WebSocket;
@@ -72,6 +74,7 @@ export async function startTestServer(): Promise<TestServer> {
     fileDirectory: await mkdtemp(join(tmpdir(), 'rental-files-')),
     clock: createFakeClock(),
     mailer: createFakeMailer(),
+    pushSender: createFakePushSender(),
   };
   const app = createLocalApp(options);
   const { context } = app;

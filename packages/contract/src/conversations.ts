@@ -1,5 +1,7 @@
+import { Conversation, Message } from '@rental/domain/conversations';
+
 export const routes = {};
 
-export const collections = {};
+export const collections = { conversations: Conversation, messages: Message };
 
 export const errorStatuses = {};

@@ -6,6 +6,7 @@ import type { FileStore } from './files/file-store.ts';
 import type { Logger } from './logger.ts';
 import type { Mailer } from './mailer.ts';
 import type { MediaPool } from './media/media-pool.ts';
+import type { PushSender } from './push/push-sender.ts';
 
 /** Everything that touches the outside world. Each entry point passes in its own implementations. */
 export interface Dependencies {
@@ -13,6 +14,7 @@ export interface Dependencies {
   clock: Clock;
   logger: Logger;
   mailer: Mailer;
+  pushSender: PushSender;
   media: MediaPool;
   publicFiles: FileStore;
   privateFiles: FileStore;

@@ -1,1 +1,3 @@
-export const loaders = {};
+import { loadSyncedNotifications, loadSyncedSettings } from './queries.ts';
+
+export const loaders = { notifications: loadSyncedNotifications, notificationSettings: loadSyncedSettings };

@@ -1,0 +1,37 @@
+import type { Language } from '@rental/domain/accounts';
+import type { NotificationType } from '@rental/domain/notifications';
+
+interface NotificationTexts {
+  /** Shown on the lock screen, so a title takes no parameters. */
+  titles: Record<NotificationType, string>;
+  linkInstruction: string;
+  emailFooter: string;
+}
+
+export const notificationTexts: Record<Language, NotificationTexts> = {
+  en: {
+    titles: {
+      message: 'You have a new message',
+      issue_reported: 'An issue was reported',
+      urgent_issue_reported: 'An urgent issue was reported',
+      issue_resolved: 'An issue was marked as resolved',
+      issue_reopened: 'An issue was reopened',
+      new_matches: 'New homes match your search',
+      application_submitted: 'You have a new application',
+      application_shortlisted: 'Your application was shortlisted',
+      application_declined: 'There is a decision on your application',
+      application_withdrawn: 'An application was withdrawn',
+      lease_sent: 'You have a lease to review and sign',
+      lease_signed_by_renter: 'A lease is ready for your signature',
+      lease_fully_signed: 'Your lease is fully signed',
+      lease_voided: 'A lease was cancelled',
+      payment_received: 'Your payment was received',
+      charge_added: 'A charge was added to your home',
+      verification_approved: "You're verified",
+      verification_rejected: 'Your verification needs attention',
+      verification_revoked: 'Your verification has changed',
+    },
+    linkInstruction: 'Open Rental Companion on your phone to see it:',
+    emailFooter: 'You can turn these emails off in the app, under notification settings.',
+  },
+};
