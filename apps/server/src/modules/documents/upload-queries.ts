@@ -16,13 +16,20 @@ export async function hasUpload(database: Database, uploadId: string, ownerId: s
   return upload !== undefined;
 }
 
-/** Ends the upload, so that neither a second confirmation nor the clean-up job can take its file. */
-export async function claimUpload(transaction: Transaction, uploadId: string, ownerId: string): Promise<void> {
-  const upload = await transaction
+export function deleteUpload(
+  transaction: Transaction,
+  uploadId: string,
+  ownerId: string,
+): Promise<{ id: string; ownerId: string } | undefined> {
+  return transaction
     .deleteFrom('upload')
     .where('id', '=', uploadId)
     .where('ownerId', '=', ownerId)
-    .returning('id')
+    .returningAll()
     .executeTakeFirst();
-  requireFound(upload, 'Upload', uploadId);
+}
+
+/** Ends the upload, so that neither a second confirmation nor the clean-up job can take its file. */
+export async function claimUpload(transaction: Transaction, uploadId: string, ownerId: string): Promise<void> {
+  requireFound(await deleteUpload(transaction, uploadId, ownerId), 'Upload', uploadId);
 }
