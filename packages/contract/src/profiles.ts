@@ -1,5 +1,10 @@
-export const routes = {};
+import { Profile, ProfileFacts } from '@rental/domain/profiles';
+import { defineRoute } from './define-route.ts';
 
-export const collections = {};
+export const routes = {
+  save: defineRoute('PUT', '/profile').input(ProfileFacts).output(Profile),
+};
 
-export const errorStatuses = {};
+export const collections = { profiles: Profile };
+
+export const errorStatuses = { BIRTH_DATE_NOT_PAST: 422 };

@@ -1,1 +1,4 @@
-export const loaders = {};
+import { loadSyncedNotes } from './note-queries.ts';
+import { loadSyncedApplications } from './queries.ts';
+
+export const loaders = { applications: loadSyncedApplications, applicationNotes: loadSyncedNotes };

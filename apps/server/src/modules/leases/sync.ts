@@ -1,1 +1,4 @@
-export const loaders = {};
+import { loadSyncedLeases } from './queries.ts';
+import { loadSyncedSavedSignatures } from './signature-queries.ts';
+
+export const loaders = { leases: loadSyncedLeases, savedSignatures: loadSyncedSavedSignatures };

@@ -2,9 +2,14 @@ import { getNextListingStatus, type Listing } from '@rental/domain/listings';
 import type { SyncChange } from '../../infrastructure/change-log.ts';
 import { getInstant, type Clock } from '../../infrastructure/clock.ts';
 import type { Transaction } from '../../infrastructure/database/connection.ts';
+import { closeApplications } from '../applications/close-applications.ts';
+import { findOpenApplications } from '../applications/queries.ts';
 import { getListingChanges, updateListingColumns } from './queries.ts';
 
-/** Takes a locked listing off the market. Every use case that archives or lets a listing goes through here. */
+/**
+ * Takes a locked listing off the market, declines its open applications and voids its pending lease.
+ * Every use case that archives or lets a listing goes through here.
+ */
 export async function closeListing(
   transaction: Transaction,
   clock: Clock,
@@ -12,6 +17,11 @@ export async function closeListing(
   event: 'archive' | 'let',
 ): Promise<SyncChange[]> {
   const status = getNextListingStatus(listing.status, event);
-  await updateListingColumns(transaction, listing.id, { status, updatedAt: getInstant(clock) });
-  return getListingChanges(transaction, [listing.id]);
+  const closedListing = await updateListingColumns(transaction, listing.id, { status, updatedAt: getInstant(clock) });
+  const applicationChanges = await closeApplications(transaction, clock, {
+    listing: closedListing,
+    applications: await findOpenApplications(transaction, { listingId: listing.id }),
+    reason: 'listing_closed',
+  });
+  return [...applicationChanges, ...(await getListingChanges(transaction, [listing.id]))];
 }

@@ -1,1 +1,3 @@
-export const loaders = {};
+import { loadSyncedProfiles } from './queries.ts';
+
+export const loaders = { profiles: loadSyncedProfiles };

@@ -1,0 +1,44 @@
+import type { User } from '@rental/domain/accounts';
+import type { Application } from '@rental/domain/applications';
+import type { Listing } from '@rental/domain/listings';
+import { ApiError } from '../../infrastructure/api-error.ts';
+import type { Transaction } from '../../infrastructure/database/connection.ts';
+import { findOpenApplications, findPartyApplication, insertApplication } from './queries.ts';
+
+interface NewApplication {
+  id: string;
+  renter: User;
+  listing: Listing;
+  moveIn: string;
+  now: string;
+}
+
+/**
+ * Returns the renter's open application for the locked listing, or the one that an earlier request with this `id`
+ * created. Otherwise it inserts an empty draft.
+ */
+export async function findOrStartApplication(
+  transaction: Transaction,
+  { id, renter, listing, moveIn, now }: NewApplication,
+): Promise<Application> {
+  const [openApplication] = await findOpenApplications(transaction, { listingId: listing.id, renterId: renter.id });
+  const existingApplication = openApplication ?? (await findPartyApplication(transaction, id, renter.id));
+  if (existingApplication?.listingId === listing.id) {
+    return existingApplication;
+  }
+  if (listing.status !== 'active') {
+    throw new ApiError('LISTING_UNAVAILABLE', `Listing ${listing.id} has status ${listing.status}`);
+  }
+  return insertApplication(transaction, {
+    id,
+    listingId: listing.id,
+    renterId: renter.id,
+    ownerId: listing.ownerId,
+    status: 'draft',
+    renterName: renter.displayName,
+    moveIn,
+    documents: '[]',
+    createdAt: now,
+    updatedAt: now,
+  });
+}

@@ -1,0 +1,20 @@
+import { appendSyncChanges } from '../../infrastructure/change-log.ts';
+import type { UserContext } from '../../infrastructure/context.ts';
+import { closeApplications } from '../applications/close-applications.ts';
+import { lockPartyLease } from './queries.ts';
+
+/** The renter declines a lease by withdrawing its application, which voids the lease. */
+export function declineLease(context: UserContext, leaseId: string): Promise<void> {
+  return context.database.transaction().execute(async (transaction) => {
+    const { listing, application, lease } = await lockPartyLease(transaction, leaseId, context.user.id);
+    if (lease.status === 'void') {
+      return;
+    }
+    const changes = await closeApplications(transaction, context.clock, {
+      listing,
+      applications: [application],
+      reason: 'withdrawn',
+    });
+    await appendSyncChanges(transaction, changes);
+  });
+}

@@ -1,0 +1,60 @@
+import type { ApiInputs } from '@rental/contract';
+import { getNextApplicationStatus } from '@rental/domain/applications';
+import { getLeaseParty, getNextLeaseStatus, type Lease } from '@rental/domain/leases';
+import { appendSyncChanges, type SyncChange } from '../../infrastructure/change-log.ts';
+import { getInstant, type Clock } from '../../infrastructure/clock.ts';
+import type { UserContext } from '../../infrastructure/context.ts';
+import type { Transaction } from '../../infrastructure/database/connection.ts';
+import { lockUser } from '../accounts/queries.ts';
+import { announceEvent } from '../applications/announce-event.ts';
+import { createApplicationChange, updateApplication } from '../applications/queries.ts';
+import { closeListing } from '../listings/close-listing.ts';
+import { startTenancy } from '../tenancies/start-tenancy.ts';
+import { createLeaseChange, getPartyLease, lockPartyLease, updateLease, type LockedLease } from './queries.ts';
+import { recordSignature } from './record-signature.ts';
+
+async function activateLease(
+  transaction: Transaction,
+  clock: Clock,
+  { listing, application, lease }: LockedLease,
+): Promise<SyncChange[]> {
+  const now = getInstant(clock);
+  const status = getNextApplicationStatus(application.status, 'lease');
+  // This comes first, because `closeListing` declines every application that is still open.
+  await updateApplication(transaction, application.id, { status, closedAt: now, updatedAt: now });
+  return [
+    createApplicationChange(application),
+    ...(await startTenancy(transaction, lease)),
+    ...(await closeListing(transaction, clock, listing, 'let')),
+  ];
+}
+
+/** The owner needs no verification check here: a revocation voids the owner's pending leases. */
+export function signLease(context: UserContext, { id, ...fields }: ApiInputs['leases']['sign']): Promise<Lease> {
+  return context.database.transaction().execute(async (transaction) => {
+    const signer = await lockUser(transaction, context.user.id);
+    const { listing, application, lease } = await lockPartyLease(transaction, id, signer.id);
+    const party = getLeaseParty(lease, signer.id);
+    if (lease[`${party}SignedAt`]) {
+      return lease;
+    }
+
+    const status = getNextLeaseStatus(lease.status, `${party}Sign`);
+    const isFullySigned = status === 'fully_signed';
+    const changes = [createLeaseChange(lease), await recordSignature(transaction, context, { signer, lease, fields })];
+    await updateLease(transaction, id, { status });
+    if (isFullySigned) {
+      changes.push(...(await activateLease(transaction, context.clock, { listing, application, lease })));
+    }
+    const eventChanges = await announceEvent(transaction, context.clock, {
+      event: isFullySigned ? 'lease_fully_signed' : 'lease_signed_by_renter',
+      path: `/leases/${id}`,
+      listing,
+      renterId: lease.renterId,
+      recipient: isFullySigned ? 'renter' : 'owner',
+    });
+    const signedLease = await getPartyLease(transaction, id, signer.id);
+    await appendSyncChanges(transaction, [...changes, ...eventChanges]);
+    return signedLease;
+  });
+}

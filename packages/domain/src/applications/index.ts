@@ -1,0 +1,4 @@
+export * from './application-machine.ts';
+export * from './income.ts';
+export * from './readiness.ts';
+export * from './schemas.ts';

@@ -1,0 +1,3 @@
+export * from './completeness.ts';
+export * from './phone-number.ts';
+export * from './schemas.ts';

@@ -1,0 +1,45 @@
+import { getCalendarDate } from '../values/index.ts';
+import { getEarliestDate } from './dates.ts';
+
+export type PaymentStatus = 'due' | 'paid' | 'overdue';
+
+interface PaymentBalance {
+  dueDate: string;
+  balance: number;
+}
+
+interface PropertyTime {
+  /** The property's time zone, which decides when a due date has passed. */
+  timeZone: string;
+  now: Date;
+}
+
+interface PaymentSummary {
+  arrears: number;
+  /** The total for the earliest date that is not yet overdue, or null if nothing more is due. */
+  nextDue: PaymentBalance | null;
+}
+
+export function getPaymentStatus({ dueDate, balance, timeZone, now }: PaymentBalance & PropertyTime): PaymentStatus {
+  if (balance <= 0) {
+    return 'paid';
+  }
+  return getCalendarDate(now, timeZone) > dueDate ? 'overdue' : 'due';
+}
+
+function sumBalances(payments: PaymentBalance[]): number {
+  return payments.reduce((total, payment) => total + payment.balance, 0);
+}
+
+export function summarizePayments(payments: PaymentBalance[], time: PropertyTime): PaymentSummary {
+  const filterByStatus = (status: PaymentStatus): PaymentBalance[] =>
+    payments.filter((payment) => getPaymentStatus({ ...payment, ...time }) === status);
+  const arrears = sumBalances(filterByStatus('overdue'));
+  const duePayments = filterByStatus('due');
+  if (duePayments.length === 0) {
+    return { arrears, nextDue: null };
+  }
+  const dueDate = getEarliestDate(...duePayments.map((payment) => payment.dueDate));
+  const balance = sumBalances(duePayments.filter((payment) => payment.dueDate === dueDate));
+  return { arrears, nextDue: { dueDate, balance } };
+}
