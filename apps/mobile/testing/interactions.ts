@@ -1,4 +1,4 @@
-import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 type Name = string | RegExp;
 
@@ -27,4 +27,9 @@ export async function pickOption(label: Name, query: string, optionName: Name = 
 
 export async function waitUntilTextIsGone(text: Name): Promise<void> {
   await waitFor(() => expect(screen.queryAllByText(text)).toHaveLength(0));
+}
+
+export async function pullToRefresh(): Promise<void> {
+  const scrollView = screen.container.queryAll((element) => Boolean(element.props.refreshControl)).at(-1);
+  await act(() => scrollView?.props.refreshControl.props.onRefresh());
 }

@@ -16,7 +16,7 @@ CREATE TABLE listing (
   district text NOT NULL,
   address_line text NOT NULL,
   rent bigint NOT NULL CHECK (rent > 0),
-  currency text NOT NULL,
+  currency text COLLATE "C" NOT NULL,
   deposit bigint NOT NULL CHECK (deposit >= 0),
   fees jsonb NOT NULL,
   beds smallint NOT NULL CHECK (beds >= 0),
@@ -46,3 +46,11 @@ CREATE TABLE listing_reader (
   PRIMARY KEY (listing_id, user_id)
 );
 CREATE INDEX ON listing_reader (user_id);
+
+-- Renters who saved a listing, booked a viewing or were invited. They sync only its preview.
+CREATE TABLE listing_follower (
+  listing_id uuid NOT NULL REFERENCES listing,
+  user_id uuid NOT NULL REFERENCES "user",
+  PRIMARY KEY (listing_id, user_id)
+);
+CREATE INDEX ON listing_follower (user_id);

@@ -1,4 +1,4 @@
-import { Listing, ListingFields, type PhotoSize } from '@rental/domain/listings';
+import { Listing, ListingFields, ListingPreview, type PhotoSize } from '@rental/domain/listings';
 import { Id, type } from '@rental/domain/values';
 import { ById, defineRoute, NoContent } from './define-route.ts';
 
@@ -17,7 +17,7 @@ export const routes = {
   confirmPhoto: defineRoute('POST', '/photos').input(ById).output(NoContent),
 };
 
-export const collections = { listings: Listing };
+export const collections = { listings: Listing, listingPreviews: ListingPreview };
 
 export function getPhotoPath(photoId: string, size: PhotoSize): string {
   return `/files/photos/${photoId}/${size}.webp`;

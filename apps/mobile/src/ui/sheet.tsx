@@ -13,12 +13,14 @@ interface SheetProps {
   title: string;
   /** `padded` fits and scrolls its children. `fixed` fills the screen, for a child that scrolls by itself. */
   layout?: 'padded' | 'fixed';
+  /** The main action of a form that may be too long for the screen. It stays visible below the content. */
+  footer?: ReactNode;
   onClose(): void;
   children: ReactNode;
 }
 
 /** A bottom sheet for a menu, a picker or a short form. It is open while it is mounted. */
-export function Sheet({ title, layout = 'padded', onClose, children }: SheetProps): ReactNode {
+export function Sheet({ title, layout = 'padded', footer, onClose, children }: SheetProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -44,6 +46,11 @@ export function Sheet({ title, layout = 'padded', onClose, children }: SheetProp
             <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
               {children}
             </ScrollView>
+          )}
+          {Boolean(footer) && (
+            <Column gap="sm" padding="lg">
+              {footer}
+            </Column>
           )}
         </Column>
       </KeyboardAvoidingView>

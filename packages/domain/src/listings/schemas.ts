@@ -12,7 +12,7 @@ import {
 
 export const MAX_PHOTO_COUNT = 20;
 export const MAX_FEE_COUNT = 10;
-export const MAX_ROOM_COUNT = 20;
+const MAX_ROOM_COUNT = 20;
 
 export const LISTING_STATUSES = ['draft', 'active', 'let', 'archived'] as const;
 export const ListingStatus = type.enumerated(...LISTING_STATUSES);
@@ -95,3 +95,30 @@ export const Listing = ListingFields.merge({
   updatedAt: Instant,
 });
 export type Listing = typeof Listing.infer;
+
+/** What a listing card shows. */
+export const ListingSummary = type({
+  id: 'string',
+  title: 'string',
+  rent: 'number',
+  currency: 'string',
+  beds: 'number',
+  baths: 'number',
+  sizeM2: 'number | null',
+  district: 'string',
+  cityName: 'string',
+  country: 'string',
+  availableFrom: 'string',
+  coverPhotoId: 'string | null',
+  coverThumbhash: 'string | null',
+});
+export type ListingSummary = typeof ListingSummary.infer;
+
+/** For a renter who saved the listing, booked a viewing or was invited. `summary` is null once it is gone. */
+export const ListingPreview = type({
+  id: Id,
+  title: 'string',
+  status: ListingStatus,
+  summary: ListingSummary.or('null'),
+});
+export type ListingPreview = typeof ListingPreview.infer;

@@ -14,7 +14,7 @@ import { Screen } from '../../ui/screen';
 import { ApplyButton } from '../applications/apply-button';
 import { ReportListingButton } from '../moderation/report-listing-button';
 import { ListingFacts } from './listing-facts';
-import { ListingSummary } from './listing-summary';
+import { ListingHeadline } from './listing-headline';
 import { PhotoGallery } from './photo-gallery';
 import { useListing } from './use-listing';
 import { VerifiedBadge } from './verified-badge';
@@ -58,7 +58,7 @@ export function ListingDetailScreen(): ReactNode {
         {listing.status !== 'active' && listing.status !== 'draft' && (
           <Banner tone="neutral" message={t('listings.detail.gone')} />
         )}
-        <ListingSummary listing={listing} />
+        <ListingHeadline listing={listing} />
         <RowGroup>
           <ListRow
             title={listing.ownerName}

@@ -8,9 +8,9 @@ import { Column } from '../../ui/layout';
 import { Screen } from '../../ui/screen';
 import { ListingApplicantsSection } from '../applications/listing-applicants-section';
 import { ListingActions } from './listing-actions';
+import { ListingHeadline } from './listing-headline';
 import { ListingPhoto } from './listing-photo';
 import { ListingStatusChip } from './listing-status-chip';
-import { ListingSummary } from './listing-summary';
 import { PublishButton } from './publish-button';
 
 export function ManageListingScreen(): ReactNode {
@@ -28,7 +28,7 @@ export function ManageListingScreen(): ReactNode {
     >
       <Column>
         <ListingPhoto photoId={listing.photoIds[0]} thumbhash={listing.coverThumbhash} size="card" />
-        <ListingSummary listing={listing} badge={<ListingStatusChip status={listing.status} />} />
+        <ListingHeadline listing={listing} badge={<ListingStatusChip status={listing.status} />} />
       </Column>
       <ListingApplicantsSection listing={listing} />
       <ListingActions listing={listing} />

@@ -1,3 +1,61 @@
-export const texts = {} as const;
+export const texts = {
+  onboarding: {
+    title: 'What are you looking for?',
+    message: "You'll only see homes that fit. You can change this at any time.",
+  },
+  fields: {
+    maxRent: 'Maximum rent',
+    minBeds: 'Bedrooms',
+    anyBeds: 'Any size',
+    atLeast: '{{bedCount}}+',
+    moveIn: 'Move-in date',
+    pets: 'I have pets',
+    furnished: 'Furniture',
+  },
+  furnishedOptions: { any: 'Either', yes: 'Furnished', no: 'Unfurnished' },
+  showMatches: 'Show matches',
+  filters: 'Filters',
+  upTo: 'Up to {{amount}}',
+  minBeds: '{{bedCount}}+ beds',
+  availableNow: 'Available now',
+  availableFrom: 'From {{date}}',
+  empty: 'No units match yet — widen your rent or area',
+  emptyHint: "We'll tell you as soon as one does.",
+  editFilters: 'Edit filters',
+  suggestions: {
+    title: 'See more homes',
+    rent_one: '{{extraRent}} more adds {{count}} home',
+    rent_other: '{{extraRent}} more adds {{count}} homes',
+    beds_one: 'One bedroom fewer adds {{count}} home',
+    beds_other: 'One bedroom fewer adds {{count}} homes',
+    date_one: 'Moving in on {{date}} adds {{count}} home',
+    date_other: 'Moving in on {{date}} adds {{count}} homes',
+    currency_one: 'Searching in the local currency, up to {{maxRent}}, finds {{count}} home',
+    currency_other: 'Searching in the local currency, up to {{maxRent}}, finds {{count}} homes',
+  },
+  marks: {
+    title: 'Saved and hidden',
+    save: 'Save {{title}}',
+    hide: 'Hide {{title}}',
+    hiddenNotice: 'Hidden: {{title}}',
+    unsavedNotice: 'No longer saved: {{title}}',
+    undo: 'Undo',
+    rentDropped: 'Down from {{amount}}',
+    let: 'Let',
+    gone: 'No longer listed',
+    saved: {
+      label: 'Saved',
+      remove: 'Remove {{title}}',
+      emptyTitle: 'Nothing saved yet',
+      emptyMessage: 'Tap the heart on a home to keep it here and follow its rent.',
+    },
+    hidden: {
+      label: 'Hidden',
+      remove: 'Show {{title}} again',
+      emptyTitle: 'Nothing hidden',
+      emptyMessage: 'Homes that you hide leave your matches and wait here.',
+    },
+  },
+} as const;
 
 export const errors = {} as const;

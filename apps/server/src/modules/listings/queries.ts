@@ -114,10 +114,14 @@ export async function addListingReader(
 
 export async function getListingChanges(database: Database, listingIds: string[]): Promise<SyncChange[]> {
   const readerIds = sql<string[]>`owner_id || ARRAY(SELECT user_id FROM listing_reader WHERE listing_id = listing.id)`;
+  const followerIds = sql<string[]>`ARRAY(SELECT user_id FROM listing_follower WHERE listing_id = listing.id)`;
   const listings = await database
     .selectFrom('listing')
-    .select(['id', readerIds.as('userIds')])
+    .select(['id', readerIds.as('readerIds'), followerIds.as('followerIds')])
     .where('id', '=', sql<string>`ANY(${listingIds})`)
     .execute();
-  return listings.map(({ id, userIds }) => ({ collection: 'listings', recordId: id, userIds }));
+  return listings.flatMap((listing) => [
+    { collection: 'listings', recordId: listing.id, userIds: listing.readerIds },
+    { collection: 'listingPreviews', recordId: listing.id, userIds: listing.followerIds },
+  ]);
 }

@@ -1,3 +1,4 @@
+import { loadSyncedListingPreviews } from './preview-queries.ts';
 import { loadSyncedListings } from './queries.ts';
 
-export const loaders = { listings: loadSyncedListings };
+export const loaders = { listings: loadSyncedListings, listingPreviews: loadSyncedListingPreviews };

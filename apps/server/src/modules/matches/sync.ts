@@ -1,1 +1,3 @@
-export const loaders = {};
+import { loadSyncedListingMarks, loadSyncedPreferences } from './queries.ts';
+
+export const loaders = { preferences: loadSyncedPreferences, listingMarks: loadSyncedListingMarks };

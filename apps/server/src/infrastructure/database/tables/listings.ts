@@ -14,4 +14,5 @@ export interface Tables {
     updatedAt: string;
   };
   listingReader: { listingId: string; userId: string };
+  listingFollower: { listingId: string; userId: string };
 }

@@ -1,1 +1,7 @@
-export type Tables = object;
+import type { ListingMark, PreferenceFields } from '@rental/domain/matches';
+
+export interface Tables {
+  searchPreference: PreferenceFields & { id: string };
+  listingMark: Omit<ListingMark, 'id'> & { userId: string; listingId: string };
+  listingAlert: { userId: string; listingId: string; isSent: boolean };
+}

@@ -5,7 +5,7 @@ import { Text } from '../../ui/text';
 import { RentText } from './rent-text';
 import { useListingFormat } from './use-listing-format';
 
-export function ListingSummary({ listing, badge }: { listing: Listing; badge?: ReactNode }): ReactNode {
+export function ListingHeadline({ listing, badge }: { listing: Listing; badge?: ReactNode }): ReactNode {
   const { formatRooms } = useListingFormat();
   return (
     <Column gap="xs">

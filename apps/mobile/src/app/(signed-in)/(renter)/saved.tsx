@@ -1,0 +1,1 @@
+export { MarkedListingsScreen as default } from '../../../features/matches/marked-listings-screen';

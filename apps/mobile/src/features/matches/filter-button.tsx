@@ -1,0 +1,39 @@
+import type { SearchPreference } from '@rental/domain/matches';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '../../i18n/use-format';
+import { RowGroup } from '../../ui/card';
+import { Icon } from '../../ui/icon';
+import { ListRow } from '../../ui/list-row';
+import { spacing } from '../../ui/tokens';
+import { Touchable } from '../../ui/touchable';
+
+export function FilterButton({ preference, onPress }: { preference: SearchPreference; onPress(): void }): ReactNode {
+  const { t } = useTranslation();
+  const { formatMoney, formatDate } = useFormat();
+  const { city, maxRent, currency, minBeds, moveIn } = preference;
+  const summary = [
+    t('matches.upTo', { amount: formatMoney(maxRent, currency) }),
+    minBeds > 0 && t('matches.minBeds', { bedCount: minBeds }),
+    formatDate(moveIn, { day: 'numeric', month: 'short' }),
+  ]
+    .filter(Boolean)
+    .join(' · ');
+  return (
+    <Touchable
+      label={t('matches.filters')}
+      aria-valuetext={`${city.name}, ${summary}`}
+      onPress={onPress}
+      style={{ marginVertical: spacing.sm }}
+    >
+      <RowGroup>
+        <ListRow
+          icon="search"
+          title={city.name}
+          subtitle={summary}
+          trailing={<Icon name="options-outline" color="text" />}
+        />
+      </RowGroup>
+    </Touchable>
+  );
+}

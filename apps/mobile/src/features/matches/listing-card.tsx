@@ -1,0 +1,87 @@
+import type { ListingSummary } from '@rental/domain/listings';
+import { getCalendarDate } from '@rental/domain/values';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useServices } from '../../data/use-runtime';
+import { useFormat } from '../../i18n/use-format';
+import { Icon } from '../../ui/icon';
+import { Column, Row } from '../../ui/layout';
+import { Text } from '../../ui/text';
+import { createStylesHook } from '../../ui/theme';
+import { radii, spacing } from '../../ui/tokens';
+import { Touchable } from '../../ui/touchable';
+import { ListingPhoto } from '../listings/listing-photo';
+import { RentText } from '../listings/rent-text';
+import { useListingFormat } from '../listings/use-listing-format';
+import { VerifiedBadge } from '../listings/verified-badge';
+import { SaveButton } from './save-button';
+import type { MarkActions } from './use-mark-actions';
+
+export function ListingCard({
+  listing,
+  markActions,
+}: {
+  listing: ListingSummary;
+  markActions: MarkActions;
+}): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { clock, locale } = useServices();
+  const { formatDate, formatMoney } = useFormat();
+  const { title, rent, currency, availableFrom } = listing;
+  const rooms = useListingFormat().formatRooms(listing, listing.country);
+  const location = [listing.district, listing.cityName].filter(Boolean).join(', ');
+  const availability =
+    availableFrom <= getCalendarDate(clock.now(), locale.timeZone)
+      ? t('matches.availableNow')
+      : t('matches.availableFrom', { date: formatDate(availableFrom) });
+
+  return (
+    <View style={styles.card}>
+      <Touchable
+        label={title}
+        aria-valuetext={[formatMoney(rent, currency), rooms, location, availability, t('listings.verified')].join(', ')}
+        onPress={() => router.navigate(`/listings/${listing.id}`)}
+      >
+        <ListingPhoto photoId={listing.coverPhotoId} thumbhash={listing.coverThumbhash} size="card" />
+        <Column gap="none" style={styles.text}>
+          <Row justify="space-between">
+            <RentText rent={rent} currency={currency} />
+            {/* Only verified professionals have active listings. */}
+            <VerifiedBadge />
+          </Row>
+          <Text variant="strong">{rooms}</Text>
+          <Text color="neutral" numberOfLines={1}>
+            {title}
+          </Text>
+          <Text variant="caption" color="neutral">{`${location} · ${availability}`}</Text>
+        </Column>
+      </Touchable>
+      <Row gap="none" style={styles.actions}>
+        <Touchable
+          label={t('matches.marks.hide', { title })}
+          onPress={() => markActions.setMark(listing, 'hidden')}
+          style={styles.action}
+        >
+          <Icon name="eye-off-outline" color="text" />
+        </Touchable>
+        <SaveButton listing={listing} markActions={markActions} />
+      </Row>
+    </View>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  card: { marginVertical: spacing.md },
+  text: { paddingTop: spacing.sm },
+  actions: {
+    position: 'absolute',
+    top: spacing.md,
+    right: spacing.md,
+    borderRadius: radii.full,
+    backgroundColor: colors.surface,
+  },
+  action: { alignItems: 'center' },
+}));

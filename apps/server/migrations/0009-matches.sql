@@ -1,0 +1,38 @@
+CREATE TABLE search_preference (
+  id uuid PRIMARY KEY REFERENCES "user",
+  city_id integer NOT NULL REFERENCES city,
+  max_rent bigint NOT NULL CHECK (max_rent > 0),
+  currency text COLLATE "C" NOT NULL,
+  min_beds smallint NOT NULL,
+  move_in date NOT NULL,
+  pets boolean NOT NULL,
+  furnished text NOT NULL CHECK (furnished IN ('any', 'yes', 'no'))
+);
+CREATE INDEX ON search_preference (city_id, currency, max_rent);
+
+-- Each holds every column that the match rules read, so that ranking never visits the table.
+CREATE INDEX listing_by_date
+  ON listing (city_id, currency, available_from, rent, id, beds, furnished, pets_allowed) WHERE status = 'active';
+CREATE INDEX listing_by_rent
+  ON listing (city_id, currency, rent, id, available_from, beds, furnished, pets_allowed) WHERE status = 'active';
+
+CREATE TABLE listing_mark (
+  user_id uuid NOT NULL REFERENCES "user",
+  listing_id uuid NOT NULL REFERENCES listing,
+  kind text NOT NULL CHECK (kind IN ('saved', 'hidden')),
+  rent bigint NOT NULL,
+  currency text NOT NULL,
+  created_at timestamptz NOT NULL,
+  PRIMARY KEY (user_id, listing_id)
+);
+CREATE INDEX ON listing_mark (listing_id);
+
+-- The primary key keeps a listing from alerting the same renter twice.
+CREATE TABLE listing_alert (
+  user_id uuid NOT NULL REFERENCES "user",
+  listing_id uuid NOT NULL REFERENCES listing,
+  is_sent boolean NOT NULL DEFAULT false,
+  PRIMARY KEY (user_id, listing_id)
+);
+CREATE INDEX ON listing_alert (listing_id);
+CREATE INDEX ON listing_alert (user_id) WHERE NOT is_sent;

@@ -1,0 +1,95 @@
+import type { ListingSummary } from '@rental/domain/listings';
+import { MAX_DAYS_AFTER_MOVE_IN, type MatchPage } from '@rental/domain/matches';
+import type { UserContext } from '../../infrastructure/context.ts';
+import { LISTING_SUMMARY_JSON } from '../listings/preview-queries.ts';
+import { FEATURE_CONDITION, MATCH_CONDITION } from './match-condition.ts';
+
+/*
+ * score = 100 - 40 * rent / maxRent - 2 * |days| = 100 - 2 * (20 * rent + |days| * maxRent) / maxRent
+ *
+ * So descending score is ascending `20 * rent + |days| * maxRent`. That integer is the sort key, and the score
+ * reaches 0 at a key of `50 * maxRent`. Listings that score 0 go cheapest first: their key is `50 * maxRent + rent`.
+ * Within one date, key order is rent order, so the query reads only the cheapest few listings of each date.
+ *
+ * $1 is the renter's id. $2 and $3 are the sort key and id of the last listing on the previous page.
+ */
+
+const PAGE_SIZE = 20;
+// The extra row shows whether another page follows.
+const ROW_LIMIT = PAGE_SIZE + 1;
+const START_CURSOR = '0:00000000-0000-0000-0000-000000000000';
+
+/** Selects the next listings with a key up to `maxKey`, from the dates `firstDay` to `lastDay` days after move-in. */
+function selectCheapestPerDate(firstDay: number, lastDay: number, maxKey: string): string {
+  return `
+    SELECT candidate.*
+    FROM preference,
+      generate_series(${firstDay}, ${lastDay}) AS day,
+      LATERAL (SELECT abs(day) * max_rent AS date_key) AS day_key,
+      LATERAL (
+        SELECT listing.id, 20 * rent + date_key AS sort_key
+        FROM listing
+        WHERE ${FEATURE_CONDITION}
+          AND available_from = move_in + day
+          AND rent BETWEEN ($2 - date_key) / 20 AND least(max_rent, (${maxKey} - date_key) / 20)
+          AND (20 * rent + date_key, listing.id) > ($2, $3)
+          AND listing.id <> ALL (hidden_ids)
+        ORDER BY rent, listing.id
+        LIMIT ${ROW_LIMIT}
+      ) AS candidate
+    WHERE date_key < ${maxKey}
+    ORDER BY sort_key, candidate.id
+    LIMIT ${ROW_LIMIT}
+  `;
+}
+
+const MATCHES_QUERY = `
+  WITH preference AS (
+    SELECT *,
+      50 * max_rent AS zero_score_key,
+      ARRAY(SELECT listing_id FROM listing_mark WHERE user_id = $1 AND kind = 'hidden') AS hidden_ids
+    FROM search_preference
+    WHERE id = $1
+  ),
+  -- If the dates nearest to move-in fill a page, its last key bounds the dates and rents worth reading.
+  bound AS (
+    SELECT sort_key FROM (${selectCheapestPerDate(-2, 2, 'zero_score_key - 1')}) AS nearest
+    ORDER BY sort_key OFFSET ${PAGE_SIZE}
+  ),
+  positive_score AS (
+    ${selectCheapestPerDate(-49, MAX_DAYS_AFTER_MOVE_IN, 'coalesce((TABLE bound), zero_score_key - 1)')}
+  ),
+  zero_score AS (
+    SELECT candidate.*
+    FROM preference, LATERAL (
+      SELECT listing.id, zero_score_key + rent AS sort_key
+      FROM listing
+      WHERE ${MATCH_CONDITION}
+        AND 20 * rent + abs(available_from - move_in) * max_rent >= zero_score_key
+        AND (rent, listing.id) > ($2 - zero_score_key, $3)
+        AND listing.id <> ALL (hidden_ids)
+      ORDER BY rent, listing.id
+      LIMIT ${ROW_LIMIT}
+    ) AS candidate
+    WHERE (SELECT count(*) FROM positive_score) < ${ROW_LIMIT}
+  )
+  SELECT sort_key AS "sortKey",
+    (SELECT ${LISTING_SUMMARY_JSON} FROM listing WHERE listing.id = page.id) AS listing
+  FROM (TABLE positive_score UNION ALL TABLE zero_score ORDER BY sort_key, id LIMIT ${ROW_LIMIT}) AS page, city
+  WHERE city.id = (SELECT city_id FROM preference)
+  ORDER BY sort_key, page.id
+`;
+
+export async function findMatches(context: UserContext, cursor = START_CURSOR): Promise<MatchPage> {
+  // Kysely cannot name a statement. With a name, PostgreSQL plans this one once per connection.
+  const { rows } = await context.pool.query<{ sortKey: number; listing: ListingSummary }>({
+    name: 'find-matches',
+    text: MATCHES_QUERY,
+    values: [context.user.id, ...cursor.split(':')],
+  });
+  const lastRow = rows.length > PAGE_SIZE ? rows[PAGE_SIZE - 1] : undefined;
+  return {
+    listings: rows.slice(0, PAGE_SIZE).map((row) => row.listing),
+    nextCursor: lastRow ? `${lastRow.sortKey}:${lastRow.listing.id}` : null,
+  };
+}
