@@ -6,10 +6,13 @@ export interface FakeFiles extends Files {
   /** Sets the result of the next picker. A picker without one is cancelled. */
   setNextPick(result: { name: string; content: Uint8Array }[] | 'permission_denied'): void;
   countTemporaryFiles(): number;
+  /** What the app has offered in the share sheet. */
+  sharedFiles: { name: string; mime: string; content: Buffer }[];
 }
 
 export function createFakeFiles(network: Network): FakeFiles {
   const contentByUri = new Map<string, Uint8Array>();
+  const sharedFiles: FakeFiles['sharedFiles'] = [];
   let nextPick: Parameters<FakeFiles['setNextPick']>[0] = [];
 
   function createTemporaryFile({ name, content }: { name: string; content: Uint8Array }): LocalFile {
@@ -35,6 +38,14 @@ export function createFakeFiles(network: Network): FakeFiles {
       });
       onProgress?.(1);
       return response.status;
+    },
+    sharedFiles,
+    async shareDownload(url, file) {
+      const response = await network.fetch(url, {});
+      if (!response.ok) {
+        throw new Error(`The download failed with status ${response.status}`);
+      }
+      sharedFiles.push({ ...file, content: Buffer.from(await response.arrayBuffer()) });
     },
     deleteTemporaryFile: ({ uri }) => contentByUri.delete(uri),
     clearCaches: async () => contentByUri.clear(),

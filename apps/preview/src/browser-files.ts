@@ -23,6 +23,16 @@ export const browserFiles: Files = {
     return response.status;
   },
 
+  async shareDownload(url, { name }) {
+    const response = await fetch(url);
+    if (!response.ok) {
+      throw new Error(`The download failed with status ${response.status}`);
+    }
+    const href = URL.createObjectURL(await response.blob());
+    Object.assign(document.createElement('a'), { href, download: name }).click();
+    URL.revokeObjectURL(href);
+  },
+
   deleteTemporaryFile: ({ uri }) => URL.revokeObjectURL(uri),
   clearCaches: async () => undefined,
 };

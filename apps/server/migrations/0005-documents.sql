@@ -28,8 +28,12 @@ CREATE TABLE document_grant (
   source_id uuid NOT NULL,
   -- Null grants access to every verifier.
   grantee_id uuid REFERENCES "user",
-  -- The listing's title when the access was granted.
+  -- The grantee's name and the listing's title when the access was granted.
+  grantee_name text,
   listing_title text,
+  open_count integer NOT NULL,
+  -- ISO instants, newest first.
+  recent_openings text[] NOT NULL,
   created_at timestamptz NOT NULL,
   PRIMARY KEY (document_id, source_id),
   CHECK ((grantee_id IS NULL) = (reason = 'verification'))

@@ -7,7 +7,7 @@ import { biometrics } from './biometrics';
 import { DatePicker } from './date-picker';
 import type { DeviceServices } from './device-services';
 import { dialogs } from './dialogs';
-import { files } from './files';
+import { deleteTemporaryFiles, files } from './files';
 import { links } from './links';
 import { monitoring } from './monitoring';
 import { network } from './network';
@@ -20,6 +20,8 @@ export function createDeviceServices(): DeviceServices {
   if (!apiUrl) {
     throw new Error("EXPO_PUBLIC_API_URL must be set to the server's origin when the app is bundled");
   }
+  // An app that was killed during an upload or a share leaves its copy of the file behind.
+  deleteTemporaryFiles();
   const [{ languageTag, regionCode }] = getLocales();
   return {
     apiUrl: new URL(apiUrl).origin,

@@ -1,7 +1,15 @@
+import { randomUUID } from 'expo-crypto';
 import { getDocumentAsync } from 'expo-document-picker';
-import { File } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { Image } from 'expo-image';
 import * as ImagePicker from 'expo-image-picker';
+import { shareAsync } from 'expo-sharing';
+
+const SHARE_DIRECTORY = 'Shared';
+// The pickers put their copies in the other two.
+const TEMPORARY_DIRECTORIES = [SHARE_DIRECTORY, 'DocumentPicker', 'ImagePicker'];
+// On Android the sheet can close before the receiving app has read the file.
+const SHARED_FILE_LIFETIME_MS = 60_000;
 
 export type FileSource = 'camera' | 'library' | 'files';
 
@@ -28,6 +36,8 @@ export interface Files {
   pick(source: FileSource, options: PickOptions): Promise<LocalFile[] | 'permission_denied'>;
   /** Sends a PUT request. Resolves to the HTTP status, whatever it is, and rejects if there is no response. */
   upload(file: LocalFile, url: string, options: UploadOptions): Promise<number>;
+  /** Downloads `url` to a temporary file called `name`, offers it in the system's share sheet, and deletes it. */
+  shareDownload(url: string, file: { name: string; mime: string }): Promise<void>;
   deleteTemporaryFile(file: LocalFile): void;
   clearCaches(): Promise<void>;
 }
@@ -37,6 +47,16 @@ function convertImages({ assets }: ImagePicker.ImagePickerResult): LocalFile[] {
     const file = new File(uri);
     return { uri, name: fileName ?? file.name, sizeBytes: file.size };
   });
+}
+
+function deleteIfPresent(entry: File | Directory): void {
+  if (entry.exists) {
+    entry.delete();
+  }
+}
+
+export function deleteTemporaryFiles(): void {
+  TEMPORARY_DIRECTORIES.forEach((name) => deleteIfPresent(new Directory(Paths.cache, name)));
 }
 
 export const files: Files = {
@@ -68,14 +88,21 @@ export const files: Files = {
     return response.status;
   },
 
-  deleteTemporaryFile({ uri }) {
-    const file = new File(uri);
-    if (file.exists) {
-      file.delete();
+  async shareDownload(url, { name, mime }) {
+    const directory = new Directory(Paths.cache, SHARE_DIRECTORY, randomUUID());
+    directory.create({ intermediates: true });
+    try {
+      const file = await File.downloadFileAsync(url, new File(directory, name));
+      await shareAsync(file.uri, { mimeType: mime });
+    } finally {
+      setTimeout(() => deleteIfPresent(directory), SHARED_FILE_LIFETIME_MS);
     }
   },
 
+  deleteTemporaryFile: ({ uri }) => deleteIfPresent(new File(uri)),
+
   async clearCaches() {
+    deleteTemporaryFiles();
     await Promise.all([Image.clearDiskCache(), Image.clearMemoryCache()]);
   },
 };

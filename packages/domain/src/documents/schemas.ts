@@ -12,7 +12,12 @@ export type DocumentCategory = typeof DocumentCategory.infer;
 export const DocumentMime = type("'application/pdf' | 'image/jpeg' | 'image/png' | 'image/heic'");
 export type DocumentMime = typeof DocumentMime.infer;
 
-export const DocumentName = createTextSchema(1, 200);
+export const DocumentFields = type({ name: createTextSchema(1, 200), category: DocumentCategory });
+export type DocumentFields = typeof DocumentFields.infer;
+
+export const PdfPassword = type('1 <= string <= 128');
+
+export const VaultCredentials = type({ password: '1 <= string <= 128' });
 
 export const Document = type({
   id: Id,
@@ -25,3 +30,21 @@ export const Document = type({
   createdAt: Instant,
 });
 export type Document = typeof Document.infer;
+
+export const DocumentGrant = type({
+  reason: "'application' | 'verification'",
+  /** The id of the application or verification. */
+  sourceId: Id,
+  /** Null if the grant is for every verifier. */
+  granteeName: 'string | null',
+  listingTitle: 'string | null',
+  openCount: 'number.integer',
+  /** When the grantee last opened the document, newest first. */
+  recentOpenings: Instant.array(),
+  createdAt: Instant,
+});
+export type DocumentGrant = typeof DocumentGrant.infer;
+
+/** Who can open the document `id`. The record exists only while the document has a grant. */
+export const DocumentAccess = type({ id: Id, grants: DocumentGrant.array() });
+export type DocumentAccess = typeof DocumentAccess.infer;

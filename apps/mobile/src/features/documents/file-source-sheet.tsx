@@ -1,15 +1,17 @@
 import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useServices } from '../../data/use-runtime';
+import { useIsOnline, useServices } from '../../data/use-runtime';
 import type { FileSource, LocalFile, PickOptions } from '../../device/files';
 import { Banner } from '../../ui/banner';
 import { RowGroup } from '../../ui/card';
 import { ErrorBanner } from '../../ui/error-banner';
+import { Column } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
 import { Sheet } from '../../ui/sheet';
 
 export const IMAGE_MIME_TYPES = ['image/jpeg', 'image/png', 'image/heic', 'image/heif'];
+export const DOCUMENT_MIME_TYPES = ['application/pdf', ...IMAGE_MIME_TYPES];
 
 const sources = [
   { source: 'camera', icon: 'camera-outline' },
@@ -17,28 +19,26 @@ const sources = [
   { source: 'files', icon: 'document-outline' },
 ] as const;
 
-interface FileSourceSheetProps extends PickOptions {
-  title: string;
+interface FileSourcesProps extends PickOptions {
   onPick(files: LocalFile[]): void;
-  onClose(): void;
 }
 
-/** Stays open behind the system picker: iOS cannot present a picker while a modal is closing. */
-export function FileSourceSheet({ title, onPick, onClose, ...pickOptions }: FileSourceSheetProps): ReactNode {
+export function FileSources({ onPick, ...pickOptions }: FileSourcesProps): ReactNode {
   const { t } = useTranslation();
   const { files } = useServices();
+  const isOnline = useIsOnline();
   const picker = useMutation({
     mutationFn: (source: FileSource) => files.pick(source, pickOptions),
     onSuccess(result) {
       if (result !== 'permission_denied' && result.length > 0) {
-        onClose();
         onPick(result);
       }
     },
   });
 
   return (
-    <Sheet title={title} onClose={onClose}>
+    <Column gap="lg">
+      {!isOnline && <Banner tone="warning" icon="cloud-offline-outline" message={t('common.offlineError')} />}
       {picker.data === 'permission_denied' && <Banner tone="danger" message={t('documents.permissionDenied')} />}
       <ErrorBanner error={picker.error} />
       <RowGroup>
@@ -51,6 +51,28 @@ export function FileSourceSheet({ title, onPick, onClose, ...pickOptions }: File
           />
         ))}
       </RowGroup>
+    </Column>
+  );
+}
+
+interface FileSourceSheetProps extends FileSourcesProps {
+  title: string;
+  onClose(): void;
+  /** Shown above the sources. */
+  children?: ReactNode;
+}
+
+/** Stays open behind the system picker: iOS cannot present a picker while a modal is closing. */
+export function FileSourceSheet({ title, onPick, onClose, children, ...pickOptions }: FileSourceSheetProps): ReactNode {
+  function pickFiles(files: LocalFile[]): void {
+    onClose();
+    onPick(files);
+  }
+
+  return (
+    <Sheet title={title} onClose={onClose}>
+      {children}
+      <FileSources {...pickOptions} onPick={pickFiles} />
     </Sheet>
   );
 }

@@ -1,3 +1,4 @@
+import { getErrorCode } from '@rental/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, IconButton } from '../../ui/button';
@@ -6,7 +7,13 @@ import { ErrorBanner } from '../../ui/error-banner';
 import { Row } from '../../ui/layout';
 import { ProgressBar } from '../../ui/progress-bar';
 import { Text } from '../../ui/text';
+import { PdfPasswordForm } from './pdf-password-form';
 import type { Uploads } from './use-uploads';
+
+function isPasswordNeeded(error: unknown): boolean {
+  const code = getErrorCode(error);
+  return code === 'PDF_PASSWORD_REQUIRED' || code === 'PDF_PASSWORD_INVALID';
+}
 
 export function UploadList({ uploads }: { uploads: Uploads }): ReactNode {
   const { t } = useTranslation();
@@ -25,7 +32,11 @@ export function UploadList({ uploads }: { uploads: Uploads }): ReactNode {
         {upload.error ? (
           <>
             <ErrorBanner error={upload.error} />
-            <Button variant="secondary" label={t('common.retry')} onPress={() => uploads.retry(upload)} />
+            {isPasswordNeeded(upload.error) ? (
+              <PdfPasswordForm onSubmit={(password) => uploads.retry({ ...upload, password })} />
+            ) : (
+              <Button variant="secondary" label={t('common.retry')} onPress={() => uploads.retry(upload)} />
+            )}
           </>
         ) : (
           <ProgressBar label={t('documents.upload.progress', { name })} fraction={upload.progress} />

@@ -1,4 +1,5 @@
 import { useEffect, useRef, useState } from 'react';
+import type { Runtime } from '../../data/runtime';
 import { useRuntime } from '../../data/use-runtime';
 import type { LocalFile } from '../../device/files';
 import { uploadFile } from './upload-file';
@@ -9,6 +10,8 @@ export interface UploadState {
   /** From 0 to 1. */
   progress: number;
   error: unknown;
+  /** Opens a protected PDF. It is set for one retry. */
+  password?: string;
   abortController: AbortController;
 }
 
@@ -20,6 +23,13 @@ export interface Uploads {
   cancel(upload: UploadState): void;
 }
 
+function discardUpload({ api, services }: Runtime, { id, file, abortController }: UploadState): void {
+  abortController.abort();
+  services.files.deleteTemporaryFile(file);
+  // If this request fails, the server's clean-up job deletes the upload.
+  api.documents.cancelUpload({ id }).catch(() => undefined);
+}
+
 /** Uploads files one at a time, in order. `confirmUpload` turns each into a document or a photo. */
 export function useUploads(confirmUpload: (upload: UploadState) => Promise<void>): Uploads {
   const runtime = useRuntime();
@@ -29,23 +39,22 @@ export function useUploads(confirmUpload: (upload: UploadState) => Promise<void>
   const [unfinishedUploads] = useState(() => new Map<string, UploadState>());
 
   useEffect(
-    () => () =>
-      unfinishedUploads.forEach((upload) => {
-        upload.abortController.abort();
-        files.deleteTemporaryFile(upload.file);
-      }),
-    [files, unfinishedUploads],
+    () => () => unfinishedUploads.forEach((upload) => discardUpload(runtime, upload)),
+    [runtime, unfinishedUploads],
   );
 
   function updateItem(id: string, fields: Partial<UploadState>): void {
     setItems((current) => current.map((item) => (item.id === id ? { ...item, ...fields } : item)));
   }
 
-  function removeUpload({ id, file, abortController }: UploadState): void {
-    abortController.abort();
-    files.deleteTemporaryFile(file);
+  function removeItem(id: string): void {
     unfinishedUploads.delete(id);
     setItems((current) => current.filter((item) => item.id !== id));
+  }
+
+  function cancelUpload(upload: UploadState): void {
+    discardUpload(runtime, upload);
+    removeItem(upload.id);
   }
 
   async function runUpload(upload: UploadState): Promise<void> {
@@ -57,7 +66,8 @@ export function useUploads(confirmUpload: (upload: UploadState) => Promise<void>
       }
       if (!signal.aborted) {
         await confirmUpload(upload);
-        removeUpload(upload);
+        files.deleteTemporaryFile(file);
+        removeItem(id);
       }
     } catch (error) {
       updateItem(id, { error });
@@ -78,5 +88,5 @@ export function useUploads(confirmUpload: (upload: UploadState) => Promise<void>
     }
   }
 
-  return { items, add: addFiles, retry: enqueueUpload, cancel: removeUpload };
+  return { items, add: addFiles, retry: enqueueUpload, cancel: cancelUpload };
 }

@@ -1,3 +1,4 @@
+import type { PDFiumDocument } from '@hyzyla/pdfium';
 import { MAX_PDF_PAGE_COUNT, type DocumentMime } from '@rental/domain/documents';
 import { decodeImage } from './decode-image.ts';
 import { detectMime } from './detect-mime.ts';
@@ -5,6 +6,23 @@ import { MediaError } from './media-error.ts';
 import { openPdf } from './open-pdf.ts';
 
 const TRIAL_DECODE_EDGE = 64;
+
+function assertReadablePages(pdf: PDFiumDocument): void {
+  const pageCount = pdf.getPageCount();
+  if (pageCount > MAX_PDF_PAGE_COUNT) {
+    throw new MediaError('PDF_TOO_LONG', `A PDF may have at most ${MAX_PDF_PAGE_COUNT} pages, received ${pageCount}`);
+  }
+  if (pageCount === 0) {
+    throw new MediaError('FILE_DAMAGED', 'The PDF has no page');
+  }
+  try {
+    for (const page of pdf.pages()) {
+      page.close();
+    }
+  } catch (error) {
+    throw new MediaError('FILE_DAMAGED', `Loading a page of the PDF failed: ${error}`);
+  }
+}
 
 /** Opens the whole file, so that a damaged one is refused at upload and not at its first preview. */
 export async function inspectFile(content: Uint8Array): Promise<{ mime: DocumentMime; pageCount: number }> {
@@ -15,10 +33,10 @@ export async function inspectFile(content: Uint8Array): Promise<{ mime: Document
   }
 
   const pdf = await openPdf(content);
-  const pageCount = pdf.getPageCount();
-  pdf.destroy();
-  if (pageCount > MAX_PDF_PAGE_COUNT) {
-    throw new MediaError('PDF_TOO_LONG', `A PDF may have at most ${MAX_PDF_PAGE_COUNT} pages, received ${pageCount}`);
+  try {
+    assertReadablePages(pdf);
+    return { mime, pageCount: pdf.getPageCount() };
+  } finally {
+    pdf.destroy();
   }
-  return { mime, pageCount };
 }

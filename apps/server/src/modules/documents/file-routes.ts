@@ -4,9 +4,12 @@ import { ApiError } from '../../infrastructure/api-error.ts';
 import type { AppContext } from '../../infrastructure/context.ts';
 import { hasErrorCode } from '../../infrastructure/error-code.ts';
 import { assertSignedUrl } from '../../infrastructure/files/signed-url.ts';
+import { registerDownloadRoutes } from './download-routes.ts';
 import { receiveUpload } from './receive-upload.ts';
 
 export async function registerDocumentFileRoutes(server: FastifyInstance, context: AppContext): Promise<void> {
+  server.register(registerDownloadRoutes, context);
+
   // The content decides a file's type, so the declared type is ignored.
   server.removeAllContentTypeParsers();
   server.addContentTypeParser('*', { parseAs: 'buffer' }, (_request, body, done) => done(null, body));

@@ -1,9 +1,11 @@
-import type { Document } from '@rental/domain/documents';
+import type { User } from '@rental/domain/accounts';
+import type { Document, DocumentAccess } from '@rental/domain/documents';
 import { sql } from 'kysely';
 import type { SyncChange } from '../../infrastructure/change-log.ts';
-import type { Transaction } from '../../infrastructure/database/connection.ts';
+import type { Database, Transaction } from '../../infrastructure/database/connection.ts';
 import type { Schema } from '../../infrastructure/database/schema.ts';
-import { createDocumentChange } from './queries.ts';
+
+const MAX_RECENT_OPENING_COUNT = 20;
 
 type Grant = Pick<Schema['documentGrant'], 'reason' | 'sourceId' | 'granteeId' | 'listingTitle' | 'createdAt'>;
 
@@ -13,12 +15,13 @@ export async function grantDocumentAccess(
   documents: Document[],
   grant: Grant,
 ): Promise<SyncChange[]> {
+  const granteeName = sql<string | null>`(SELECT display_name FROM "user" WHERE id = ${grant.granteeId})`;
   await transaction
     .insertInto('documentGrant')
-    .values(documents.map((document) => ({ ...grant, documentId: document.id })))
+    .values(documents.map(({ id }) => ({ ...grant, documentId: id, granteeName, openCount: 0, recentOpenings: [] })))
     .onConflict((conflict) => conflict.doNothing())
     .execute();
-  return documents.map(createDocumentChange);
+  return documents.map(createAccessChange);
 }
 
 /** Ends the access that the applications or verifications in `sourceIds` gave. */
@@ -30,5 +33,56 @@ export async function revokeDocumentAccess(transaction: Transaction, sourceIds: 
     .where('sourceId', '=', sql<string>`ANY(${sourceIds})`)
     .returning(['document.id', 'document.ownerId'])
     .execute();
-  return documents.map(createDocumentChange);
+  return documents.map(createAccessChange);
+}
+
+/** Finds the newest grant that lets `viewer` open the document. A professional without a verification has none. */
+export async function findUsableGrant(
+  database: Database,
+  documentId: string,
+  viewer: User,
+): Promise<Schema['documentGrant'] | undefined> {
+  const grants = database
+    .selectFrom('documentGrant')
+    .selectAll()
+    .where('documentId', '=', documentId)
+    .orderBy('createdAt', 'desc');
+  if (viewer.role === 'verifier') {
+    return grants.where('granteeId', 'is', null).executeTakeFirst();
+  }
+  return viewer.isVerified ? grants.where('granteeId', '=', viewer.id).executeTakeFirst() : undefined;
+}
+
+export async function recordOpening(
+  transaction: Transaction,
+  { documentId, sourceId }: Schema['documentGrant'],
+  openedAt: string,
+): Promise<void> {
+  await transaction
+    .updateTable('documentGrant')
+    .set({
+      openCount: sql`open_count + 1`,
+      recentOpenings: sql`(${openedAt}::text || recent_openings)[1:${MAX_RECENT_OPENING_COUNT}]`,
+    })
+    .where('documentId', '=', documentId)
+    .where('sourceId', '=', sourceId)
+    .execute();
+}
+
+export async function loadSyncedAccess(database: Database, userId: string, ids: string[]): Promise<DocumentAccess[]> {
+  const grants = await database
+    .selectFrom('documentGrant')
+    .innerJoin('document', 'document.id', 'documentGrant.documentId')
+    .selectAll('documentGrant')
+    .where('document.ownerId', '=', userId)
+    .where('document.id', 'in', ids)
+    .orderBy('documentGrant.createdAt', 'desc')
+    .execute();
+  return ids
+    .map((id) => ({ id, grants: grants.filter((grant) => grant.documentId === id) }))
+    .filter((access) => access.grants.length > 0);
+}
+
+export function createAccessChange({ id, ownerId }: Pick<Document, 'id' | 'ownerId'>): SyncChange {
+  return { collection: 'documentAccess', recordId: id, userIds: [ownerId] };
 }

@@ -1,0 +1,1 @@
+export { SharedDocumentScreen as default } from '../../../features/documents/shared-document-screen';

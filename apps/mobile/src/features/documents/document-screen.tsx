@@ -1,0 +1,80 @@
+import { getDocumentFileName, type Document } from '@rental/domain/documents';
+import { useQuery } from '@tanstack/react-query';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useCommand } from '../../data/use-command';
+import { useRecord } from '../../data/use-records';
+import { useRuntime } from '../../data/use-runtime';
+import { IconButton } from '../../ui/button';
+import { ErrorBanner } from '../../ui/error-banner';
+import { FallbackScreen } from '../../ui/fallback-screen';
+import { Row } from '../../ui/layout';
+import { ListRow } from '../../ui/list-row';
+import { Screen } from '../../ui/screen';
+import { useConfirm } from '../../ui/use-confirm';
+import { AccessSheet } from './access-sheet';
+import { EditDocumentSheet } from './edit-document-sheet';
+import { VaultGate } from './lock/vault-gate';
+import { PageViewer } from './page-viewer';
+
+function DocumentDetail({ document }: { document: Document }): ReactNode {
+  const { id } = document;
+  const { t } = useTranslation();
+  const { api, services } = useRuntime();
+  const confirmAction = useConfirm();
+  const [openSheet, setOpenSheet] = useState<'edit' | 'access'>();
+  const access = useRecord('documentAccess', id);
+  const grants = access?.grants ?? [];
+  const pages = useQuery({ queryKey: ['document-pages', id], queryFn: () => api.documents.getPages({ id }) });
+  const sharing = useCommand(async () => {
+    const { originalUrl } = await api.documents.getFileUrls({ id });
+    const file = { name: getDocumentFileName(document), mime: document.mime };
+    await services.files.shareDownload(services.apiUrl + originalUrl, file);
+  });
+  const deletion = useCommand(() => api.documents.delete({ id }), {
+    onSuccess: () => (router.canGoBack() ? router.back() : router.replace('/vault')),
+  });
+  const confirmDeletion = (): void => confirmAction(t('documents.deletion', { returnObjects: true }), deletion.run);
+
+  return (
+    <Screen
+      title={document.name}
+      layout="fixed"
+      headerAction={
+        <Row gap="none">
+          <IconButton icon="create-outline" label={t('common.edit')} onPress={() => setOpenSheet('edit')} />
+          <IconButton icon="share-outline" label={t('documents.share')} onPress={sharing.run} />
+          <IconButton icon="trash-outline" label={t('common.delete')} onPress={confirmDeletion} />
+        </Row>
+      }
+      footer={
+        access !== undefined && (
+          <>
+            <ErrorBanner error={sharing.error ?? deletion.error} />
+            <ListRow
+              icon={access ? 'eye-outline' : 'lock-closed-outline'}
+              title={t('documents.access.title')}
+              subtitle={access ? t('documents.access.count', { count: grants.length }) : t('documents.access.onlyYou')}
+              onPress={() => setOpenSheet('access')}
+            />
+          </>
+        )
+      }
+    >
+      <PageViewer pages={pages} />
+      {openSheet === 'edit' && <EditDocumentSheet document={document} onClose={() => setOpenSheet(undefined)} />}
+      {openSheet === 'access' && <AccessSheet grants={grants} onClose={() => setOpenSheet(undefined)} />}
+    </Screen>
+  );
+}
+
+export function DocumentScreen(): ReactNode {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const document = useRecord('documents', id);
+  return (
+    <VaultGate>
+      {document ? <DocumentDetail document={document} /> : <FallbackScreen isMissing={document === null} />}
+    </VaultGate>
+  );
+}

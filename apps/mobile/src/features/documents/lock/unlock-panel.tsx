@@ -1,0 +1,57 @@
+import { useMutation, useQuery } from '@tanstack/react-query';
+import { useEffect, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useServices } from '../../../data/use-runtime';
+import { Button } from '../../../ui/button';
+import { EmptyState } from '../../../ui/empty-state';
+import { ErrorBanner } from '../../../ui/error-banner';
+import { Column } from '../../../ui/layout';
+import { useVaultLock } from '../vault-lock-provider';
+import { PasswordUnlock } from './password-unlock';
+
+function BiometricUnlock({ shouldPrompt }: { shouldPrompt: boolean }): ReactNode {
+  const { t } = useTranslation();
+  const { biometrics } = useServices();
+  const { unlock } = useVaultLock();
+  const prompt = useMutation({
+    mutationFn: () => biometrics.authenticate(t('documents.lock.prompt')),
+    onSuccess: (isAuthenticated) => isAuthenticated && unlock(),
+  });
+  const showPrompt = prompt.mutate;
+
+  useEffect(() => {
+    if (shouldPrompt) {
+      showPrompt();
+    }
+  }, [shouldPrompt, showPrompt]);
+
+  return (
+    <>
+      <ErrorBanner error={prompt.error} />
+      <Button icon="finger-print" label={t('documents.lock.unlock')} isBusy={prompt.isPending} onPress={showPrompt} />
+    </>
+  );
+}
+
+interface UnlockPanelProps {
+  /** Shows the system prompt without a tap. */
+  shouldPrompt: boolean;
+  /** Runs before another screen opens, so that a sheet can close itself. */
+  onNavigate?(): void;
+}
+
+export function UnlockPanel({ shouldPrompt, onNavigate }: UnlockPanelProps): ReactNode {
+  const { t } = useTranslation();
+  const { biometrics } = useServices();
+  const { data: isEnrolled, isPending } = useQuery({
+    queryKey: ['biometrics'],
+    queryFn: () => biometrics.isEnrolled(),
+  });
+  return (
+    <Column>
+      <EmptyState icon="lock-closed-outline" title={t('documents.lock.title')} message={t('documents.lock.message')} />
+      {isEnrolled && <BiometricUnlock shouldPrompt={shouldPrompt} />}
+      {!isEnrolled && !isPending && <PasswordUnlock onNavigate={onNavigate} />}
+    </Column>
+  );
+}

@@ -1,0 +1,106 @@
+import { DOCUMENT_CATEGORIES, type DocumentCategory } from '@rental/domain/documents';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
+import { usePagedRecords } from '../../data/use-records';
+import { Button } from '../../ui/button';
+import { EmptyState } from '../../ui/empty-state';
+import { Field } from '../../ui/form/field';
+import { useLeaveGuard } from '../../ui/form/use-leave-guard';
+import { Column } from '../../ui/layout';
+import { List } from '../../ui/list';
+import { Screen } from '../../ui/screen';
+import { ChipGroup } from '../../ui/toggle-chip';
+import { spacing } from '../../ui/tokens';
+import { DocumentRow } from './document-row';
+import { DOCUMENT_MIME_TYPES, FileSourceSheet } from './file-source-sheet';
+import { VaultGate } from './lock/vault-gate';
+import { UploadList } from './upload-list';
+import { useCategoryOptions } from './use-category-options';
+import { useDocumentUploads } from './use-document-uploads';
+
+const MAX_PICK_COUNT = 20;
+
+export function VaultScreen(): ReactNode {
+  const { add } = useLocalSearchParams<{ add?: string }>();
+  const { t } = useTranslation();
+  const categoryOptions = useCategoryOptions();
+  const [category, setCategory] = useState<DocumentCategory>();
+  // The add sheet is open while this has a value.
+  const [uploadCategory, setUploadCategory] = useState(DOCUMENT_CATEGORIES.find((value) => value === add));
+  // The uploads are outside the gate, so that they continue when the Vault locks.
+  const { uploads, addFiles } = useDocumentUploads((document) =>
+    setCategory((current) => (current === document.category ? current : undefined)),
+  );
+  const { records, loadMore } = usePagedRecords('documents', {
+    where: { category },
+    orderBy: 'createdAt',
+    direction: 'desc',
+  });
+  useLeaveGuard(uploads.items.some((upload) => !upload.error));
+
+  return (
+    <VaultGate>
+      <Screen
+        title={t('documents.vault.title')}
+        layout="fixed"
+        footer={
+          <Button icon="add" label={t('documents.vault.add')} onPress={() => setUploadCategory(category ?? 'id')} />
+        }
+      >
+        <Column>
+          <ScrollView
+            horizontal
+            showsHorizontalScrollIndicator={false}
+            contentContainerStyle={{ paddingHorizontal: spacing.lg, paddingVertical: spacing.sm }}
+          >
+            <ChipGroup
+              label={t('documents.vault.filter')}
+              options={[{ value: undefined, label: t('documents.vault.all') }, ...categoryOptions]}
+              value={category}
+              onChange={setCategory}
+            />
+          </ScrollView>
+        </Column>
+        <List
+          items={records}
+          onEndReached={loadMore}
+          header={
+            <Column>
+              <UploadList uploads={uploads} />
+            </Column>
+          }
+          emptyState={
+            <EmptyState
+              icon="shield-checkmark-outline"
+              title={t('documents.vault.emptyTitle')}
+              message={t(`documents.vault.emptyMessages.${category ?? 'all'}`)}
+            />
+          }
+          renderItem={(document) => (
+            <DocumentRow document={document} onPress={() => router.navigate(`/vault/${document.id}`)} />
+          )}
+        />
+        {uploadCategory && (
+          <FileSourceSheet
+            title={t('documents.vault.add')}
+            maxCount={MAX_PICK_COUNT}
+            mimeTypes={DOCUMENT_MIME_TYPES}
+            onPick={(files) => addFiles(files, uploadCategory)}
+            onClose={() => setUploadCategory(undefined)}
+          >
+            <Field label={t('documents.category')} hint={t('documents.vault.formats')}>
+              <ChipGroup
+                label={t('documents.category')}
+                options={categoryOptions}
+                value={uploadCategory}
+                onChange={setUploadCategory}
+              />
+            </Field>
+          </FileSourceSheet>
+        )}
+      </Screen>
+    </VaultGate>
+  );
+}
