@@ -8,6 +8,9 @@ CREATE TABLE verification (
   licence_number text NOT NULL,
   licence_region text NOT NULL,
   licence_file_id uuid NOT NULL,
+  -- The licence number, and all searchable text, without letter case, accents and punctuation.
+  licence_key text NOT NULL,
+  search_key text NOT NULL,
   reason text,
   reviewed_by uuid REFERENCES "user",
   reviewed_at timestamptz,
@@ -15,6 +18,7 @@ CREATE TABLE verification (
   CHECK ((reason IS NOT NULL) = (status IN ('rejected', 'revoked')))
 );
 CREATE INDEX ON verification (user_id);
+CREATE INDEX ON verification (licence_key);
 CREATE INDEX ON verification (status, created_at, id);
 CREATE UNIQUE INDEX verification_current_key ON verification (user_id) WHERE status IN ('pending', 'approved');
 

@@ -13,8 +13,11 @@ export const VerificationFields = type({
   licenceFileId: Id,
 });
 export type VerificationFields = typeof VerificationFields.infer;
+export type VerificationFileField = 'idDocFileId' | 'selfieFileId' | 'licenceFileId';
 
-export const DecisionReason = createTextSchema(1, 500);
+/** What a verifier gives with a rejection or a revocation. */
+export const RefusalFields = type({ reason: createTextSchema(1, 500) });
+export type RefusalFields = typeof RefusalFields.infer;
 
 export const Verification = VerificationFields.merge({
   id: Id,

@@ -1,3 +1,81 @@
-export const texts = {} as const;
+export const texts = {
+  noResultsTitle: 'No results',
+  queue: {
+    filter: 'Queue type',
+    submissions: 'Submissions',
+    reports: 'Reports',
+    countedLabel: '{{label}} ({{count}})',
+    search: 'Search the queue',
+    emptyTitle: 'All caught up',
+    noSubmissions: 'New ID and licence submissions appear here, oldest first.',
+    noReports: 'Reports from renters appear here, oldest first.',
+  },
+  professionals: {
+    filter: 'Status',
+    search: 'Name, licence or email',
+    emptyTitle: 'Nobody here yet',
+    emptyMessage: 'Professionals appear here once you have decided on their submission.',
+  },
+  submission: {
+    title: 'Submission',
+    summary: '{{licenceNumber}} · {{licenceRegion}}',
+    openFile: 'Open {{name}}',
+    duplicateLicence: 'Another account has submitted the same licence number.',
+    history: 'Other decisions',
+    approve: 'Approve',
+    next: 'Next submission',
+    backToQueue: 'Back to the queue',
+  },
+  refusal: {
+    reason: 'Reason',
+    reasonHint: 'The professional sees this.',
+    suggestions: 'Common reasons',
+    reject: { action: 'Reject', title: 'Reject this submission?', confirm: 'Reject submission' },
+    revoke: { action: 'Revoke', title: 'Revoke this verification?', confirm: 'Revoke verification' },
+    revokeWarning_zero: 'Their conversations become read-only.',
+    revokeWarning_one:
+      'Their {{count}} active listing is archived, its applications are declined, and their conversations become read-only.',
+    revokeWarning_other:
+      'Their {{count}} active listings are archived, the applications are declined, and their conversations become read-only.',
+    commonReasons: {
+      unreadable: { label: 'Unreadable', value: "A file isn't readable. Please send a sharper, complete picture." },
+      selfie: { label: 'Face differs', value: "Your selfie doesn't match the photo on your ID." },
+      name: { label: 'Name differs', value: "The name on your licence doesn't match your ID." },
+      expired: { label: 'Expired', value: 'Your ID or licence has expired. Please send a current one.' },
+    },
+  },
+  report: {
+    title: 'Report',
+    open: 'Report this listing',
+    subject: 'What is it about?',
+    subjects: { listing: 'The listing', professional: 'The landlord or agent' },
+    reason: "What's wrong?",
+    reasons: {
+      scam: 'Scam or fraud',
+      inaccurate: 'Misleading details',
+      unavailable: 'Not really available',
+      discrimination: 'Discrimination',
+      harassment: 'Harassment',
+      other: 'Something else',
+    },
+    details: 'What happened?',
+    detailsHint: "Only our verifiers see your report. The landlord or agent isn't told who sent it.",
+    send: 'Send report',
+    sent: 'Thank you. A verifier will look into your report.',
+    summary: '{{professionalName}} · {{listingTitle}}',
+    origin: {
+      listing: '{{reporterName}} reported the listing on {{date}}.',
+      professional: '{{reporterName}} reported the professional on {{date}}.',
+    },
+    status: { open: 'Open', dismissed: 'Dismissed', upheld: 'Upheld' },
+    listing: 'Listing',
+    verified: 'Verified professional',
+    unverified: 'No longer verified',
+    dismiss: 'Dismiss',
+    reviewProfessional: 'Review professional',
+  },
+} as const;
 
-export const errors = {} as const;
+export const errors = {
+  ALREADY_REPORTED: "You've already reported this, and a verifier will look into it.",
+} as const;

@@ -1,7 +1,7 @@
 import type { User } from '@rental/domain/accounts';
 import type { Verification } from '@rental/domain/verifications';
-import type { Updateable } from 'kysely';
-import { ApiError } from '../../infrastructure/api-error.ts';
+import type { Insertable, Updateable } from 'kysely';
+import { ApiError, requireFound } from '../../infrastructure/api-error.ts';
 import type { SyncChange } from '../../infrastructure/change-log.ts';
 import type { Database, Transaction } from '../../infrastructure/database/connection.ts';
 import type { Schema } from '../../infrastructure/database/schema.ts';
@@ -16,8 +16,16 @@ export async function lockVerifiedProfessional(transaction: Transaction, userId:
   return user;
 }
 
-export function findVerification(database: Database, verificationId: string): Promise<Verification | undefined> {
-  return database.selectFrom('verification').selectAll().where('id', '=', verificationId).executeTakeFirst();
+export async function getVerification(database: Database, verificationId: string): Promise<Verification> {
+  const query = database.selectFrom('verification').selectAll().where('id', '=', verificationId);
+  return requireFound(await query.executeTakeFirst(), 'Verification', verificationId);
+}
+
+/** The lock on its professional guards a verification, so it is read again once that lock is held. */
+export async function lockVerification(transaction: Transaction, verificationId: string): Promise<Verification> {
+  const { userId } = await getVerification(transaction, verificationId);
+  await lockUser(transaction, userId);
+  return getVerification(transaction, verificationId);
 }
 
 /** Finds the user's pending or approved verification. There is at most one. */
@@ -32,7 +40,7 @@ export function findCurrentVerification(database: Database, userId: string): Pro
 
 export function insertVerification(
   transaction: Transaction,
-  verification: Omit<Verification, 'reason' | 'reviewedAt'>,
+  verification: Insertable<Schema['verification']>,
 ): Promise<Verification> {
   return transaction.insertInto('verification').values(verification).returningAll().executeTakeFirstOrThrow();
 }
@@ -52,6 +60,10 @@ export function updateVerification(
 
 export async function insertVerifiedProfessional(transaction: Transaction, userId: string): Promise<void> {
   await transaction.insertInto('verifiedProfessional').values({ userId }).execute();
+}
+
+export async function deleteVerifiedProfessional(transaction: Transaction, userId: string): Promise<void> {
+  await transaction.deleteFrom('verifiedProfessional').where('userId', '=', userId).execute();
 }
 
 export function loadSyncedVerifications(database: Database, userId: string, ids: string[]): Promise<Verification[]> {

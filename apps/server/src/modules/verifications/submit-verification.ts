@@ -5,6 +5,7 @@ import { appendSyncChanges } from '../../infrastructure/change-log.ts';
 import { getInstant } from '../../infrastructure/clock.ts';
 import type { UserContext } from '../../infrastructure/context.ts';
 import { lockUser } from '../accounts/queries.ts';
+import { createSearchKey } from '../cities/search-key.ts';
 import { grantDocumentAccess } from '../documents/grant-queries.ts';
 import { lockOwnerDocuments } from '../documents/queries.ts';
 import { createVerificationChange, findCurrentVerification, insertVerification } from './queries.ts';
@@ -29,6 +30,8 @@ export function submitVerification(
       ...input,
       userId: user.id,
       status: 'pending',
+      licenceKey: createSearchKey(input.licenceNumber),
+      searchKey: [input.legalName, input.licenceNumber, input.licenceRegion, user.email].map(createSearchKey).join(' '),
       createdAt: getInstant(context.clock),
     });
     const documentChanges = await grantDocumentAccess(transaction, documents, {

@@ -1,6 +1,6 @@
 import type { Verification } from '@rental/domain/verifications';
 
 export interface Tables {
-  verification: Verification & { reviewedBy: string | null };
+  verification: Verification & { licenceKey: string; searchKey: string; reviewedBy: string | null };
   verifiedProfessional: { userId: string };
 }

@@ -1,0 +1,59 @@
+import type { VerificationReview } from '@rental/domain/moderation';
+import { RefusalFields } from '@rental/domain/verifications';
+import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Banner } from '../../ui/banner';
+import { SubmitButton } from '../../ui/form/submit-button';
+import { TextField } from '../../ui/form/text-field';
+import { useConfirmDiscard } from '../../ui/form/use-leave-guard';
+import { useSchemaForm } from '../../ui/form/use-schema-form';
+import { Sheet } from '../../ui/sheet';
+import { ChipGroup } from '../../ui/toggle-chip';
+import { useDecision } from './use-moderation';
+
+export type RefusalEvent = 'reject' | 'revoke';
+
+interface RefusalSheetProps {
+  review: VerificationReview;
+  event: RefusalEvent;
+  onClose(): void;
+}
+
+export function RefusalSheet({ review, event, onClose }: RefusalSheetProps): ReactNode {
+  const { id } = review.verification;
+  const { t } = useTranslation();
+  const form = useSchemaForm(RefusalFields, { reason: '' });
+  const reason = useWatch({ control: form.control, name: 'reason' });
+  const confirmDiscard = useConfirmDiscard(form.formState.isDirty);
+  const refusal = useDecision(
+    (api, fields: RefusalFields) => api.moderation[`${event}Verification`]({ ...fields, id }),
+    onClose,
+  );
+  return (
+    <Sheet title={t(`moderation.refusal.${event}.title`)} onClose={() => confirmDiscard(onClose)}>
+      {event === 'revoke' ? (
+        <Banner
+          tone="warning"
+          icon="warning-outline"
+          message={t('moderation.refusal.revokeWarning', { count: review.activeListingCount })}
+        />
+      ) : (
+        <ChipGroup
+          label={t('moderation.refusal.suggestions')}
+          options={Object.values(t('moderation.refusal.commonReasons', { returnObjects: true }))}
+          value={reason}
+          onChange={(value) => form.setValue('reason', value, { shouldValidate: true })}
+        />
+      )}
+      <TextField
+        control={form.control}
+        name="reason"
+        label={t('moderation.refusal.reason')}
+        hint={t('moderation.refusal.reasonHint')}
+        multiline
+      />
+      <SubmitButton label={t(`moderation.refusal.${event}.confirm`)} form={form} command={refusal} />
+    </Sheet>
+  );
+}
