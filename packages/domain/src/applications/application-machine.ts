@@ -5,6 +5,7 @@ import type { ApplicationStatus } from './schemas.ts';
 export type ApplicationEvent = 'submit' | 'shortlist' | 'offer' | 'retractOffer' | 'lease' | 'decline' | 'withdraw';
 
 export const OPEN_APPLICATION_STATUSES: ApplicationStatus[] = ['draft', 'submitted', 'shortlisted', 'offered'];
+export const CLOSED_APPLICATION_STATUSES: ApplicationStatus[] = ['declined', 'withdrawn', 'leased'];
 
 const closingTransitions = { decline: 'declined', withdraw: 'withdrawn' } as const;
 

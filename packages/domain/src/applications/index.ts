@@ -2,3 +2,4 @@ export * from './application-machine.ts';
 export * from './income.ts';
 export * from './readiness.ts';
 export * from './schemas.ts';
+export * from './timeline.ts';

@@ -12,9 +12,10 @@ const CORE_PROFILE_FIELDS = [
   'bio',
 ] as const;
 export type CoreProfileField = (typeof CORE_PROFILE_FIELDS)[number];
+export type CoreProfileValues = { [Field in CoreProfileField]?: ProfileFacts[Field] | null };
 
 /** "No pets" and an income of 0 are answers, so only null and blank text count as missing. */
-export function findMissingProfileFields(facts: ProfileFacts): CoreProfileField[] {
+export function findMissingProfileFields(facts: CoreProfileValues): CoreProfileField[] {
   return CORE_PROFILE_FIELDS.filter((field) => String(facts[field] ?? '').trim() === '');
 }
 

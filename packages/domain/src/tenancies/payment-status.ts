@@ -20,20 +20,25 @@ interface PaymentSummary {
   nextDue: PaymentBalance | null;
 }
 
-export function getPaymentStatus({ dueDate, balance, timeZone, now }: PaymentBalance & PropertyTime): PaymentStatus {
+function getStatusOnDate({ dueDate, balance }: PaymentBalance, date: string): PaymentStatus {
   if (balance <= 0) {
     return 'paid';
   }
-  return getCalendarDate(now, timeZone) > dueDate ? 'overdue' : 'due';
+  return date > dueDate ? 'overdue' : 'due';
+}
+
+export function getPaymentStatus({ timeZone, now, ...payment }: PaymentBalance & PropertyTime): PaymentStatus {
+  return getStatusOnDate(payment, getCalendarDate(now, timeZone));
 }
 
 function sumBalances(payments: PaymentBalance[]): number {
   return payments.reduce((total, payment) => total + payment.balance, 0);
 }
 
-export function summarizePayments(payments: PaymentBalance[], time: PropertyTime): PaymentSummary {
+export function summarizePayments(payments: PaymentBalance[], { now, timeZone }: PropertyTime): PaymentSummary {
+  const today = getCalendarDate(now, timeZone);
   const filterByStatus = (status: PaymentStatus): PaymentBalance[] =>
-    payments.filter((payment) => getPaymentStatus({ ...payment, ...time }) === status);
+    payments.filter((payment) => getStatusOnDate(payment, today) === status);
   const arrears = sumBalances(filterByStatus('overdue'));
   const duePayments = filterByStatus('due');
   if (duePayments.length === 0) {

@@ -1,5 +1,50 @@
+import type { Application } from '@rental/domain/applications';
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { usePagedRecords, useRecord } from '../../data/use-records';
+import { EmptyState } from '../../ui/empty-state';
+import { List } from '../../ui/list';
+import { Screen } from '../../ui/screen';
+import { ListingRow } from '../listings/listing-row';
+import { ApplicationStatusChip } from './application-status-chip';
+
+function ApplicationRow({ application: { id, listingId, status } }: { application: Application }): ReactNode {
+  const { t } = useTranslation();
+  const listing = useRecord('listings', listingId);
+  if (!listing) {
+    return null;
+  }
+  return (
+    <ListingRow
+      listing={listing}
+      statusText={t(`applications.status.${status}`)}
+      onPress={() => router.navigate(`/applications/${id}`)}
+    >
+      <ApplicationStatusChip status={status} />
+    </ListingRow>
+  );
+}
 
 export function MyApplicationsScreen(): ReactNode {
-  return null;
+  const { t } = useTranslation();
+  const { records, loadMore } = usePagedRecords('applications', { orderBy: 'updatedAt', direction: 'desc' });
+  return (
+    <Screen title={t('navigation.tabs.applications')} layout="fixed">
+      <List
+        items={records}
+        estimatedItemSize={96}
+        onEndReached={loadMore}
+        renderItem={(application) => <ApplicationRow application={application} />}
+        emptyState={
+          <EmptyState
+            icon="document-text-outline"
+            title={t('applications.empty.title')}
+            message={t('applications.empty.message')}
+            action={{ label: t('applications.empty.action'), onPress: () => router.navigate('/matches') }}
+          />
+        }
+      />
+    </Screen>
+  );
 }

@@ -1,5 +1,63 @@
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useRecords } from '../../data/use-records';
+import { useRuntime } from '../../data/use-runtime';
+import { RowGroup } from '../../ui/card';
+import { EmptyState } from '../../ui/empty-state';
+import { FallbackScreen } from '../../ui/fallback-screen';
+import { Screen } from '../../ui/screen';
+import { Section } from '../../ui/section';
+import { ReportIssueButton } from '../conversations/report-issue-button';
+import { NotificationsButton } from '../notifications/notifications-button';
+import { CurrentHome } from './current-home';
+import { TenancyRow } from './tenancy-row';
+import { useCurrentTime } from './use-current-time';
+import { VaultRow } from './vault-row';
 
 export function HomeScreen(): ReactNode {
-  return null;
+  const { t } = useTranslation();
+  const { sync } = useRuntime();
+  const now = useCurrentTime();
+  const tenancies = useRecords('tenancies', { orderBy: 'startDate' });
+
+  if (!tenancies) {
+    return <FallbackScreen title={t('navigation.tabs.home')} />;
+  }
+  // A renter who has signed for the next home still lives in the earlier one.
+  const currentTenancy = tenancies.find(({ status }) => status === 'active') ?? tenancies.at(-1);
+  const otherTenancies = tenancies.filter((tenancy) => tenancy !== currentTenancy);
+  return (
+    <Screen
+      title={t('navigation.tabs.home')}
+      headerAction={<NotificationsButton />}
+      footer={currentTenancy?.status === 'active' && <ReportIssueButton listingId={currentTenancy.listingId} />}
+      onRefresh={sync.pull}
+    >
+      {currentTenancy ? (
+        <CurrentHome key={currentTenancy.id} tenancy={currentTenancy} now={now} />
+      ) : (
+        <>
+          <EmptyState
+            icon="home-outline"
+            title={t('tenancies.home.emptyTitle')}
+            message={t('tenancies.home.emptyMessage')}
+            action={{ label: t('applications.empty.action'), onPress: () => router.navigate('/matches') }}
+          />
+          <RowGroup>
+            <VaultRow />
+          </RowGroup>
+        </>
+      )}
+      {otherTenancies.length > 0 && (
+        <Section title={t('tenancies.home.others')}>
+          <RowGroup>
+            {otherTenancies.map((tenancy) => (
+              <TenancyRow key={tenancy.id} tenancy={tenancy} now={now} />
+            ))}
+          </RowGroup>
+        </Section>
+      )}
+    </Screen>
+  );
 }

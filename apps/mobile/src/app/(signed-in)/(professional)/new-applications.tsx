@@ -1,0 +1,1 @@
+export { NewApplicationsScreen as default } from '../../../features/applications/review/new-applications-screen';

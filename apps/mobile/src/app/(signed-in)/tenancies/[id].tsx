@@ -1,0 +1,1 @@
+export { TenancyScreen as default } from '../../../features/tenancies/tenancy-screen';

@@ -1,0 +1,63 @@
+import type { Lease } from '@rental/domain/leases';
+import { createPaymentSchedule, type ScheduledPayment } from '@rental/domain/tenancies';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '../../i18n/use-format';
+import { RowGroup } from '../../ui/card';
+import { ListRow } from '../../ui/list-row';
+import { Text } from '../../ui/text';
+
+type ScheduleTerms = Pick<Lease, 'startDate' | 'endDate' | 'rent' | 'dueDay' | 'deposit' | 'fees' | 'currency'>;
+
+interface PaymentGroup extends ScheduledPayment {
+  paymentCount: number;
+  lastDueDate: string;
+}
+
+/** Merges consecutive rent payments of one amount, so that any schedule fits in a few rows. */
+function groupEqualPayments(payments: ScheduledPayment[]): PaymentGroup[] {
+  const groups: PaymentGroup[] = [];
+  for (const payment of payments) {
+    const group = groups.at(-1);
+    if (group?.kind === 'rent' && payment.kind === 'rent' && group.amount === payment.amount) {
+      group.paymentCount += 1;
+      group.lastDueDate = payment.dueDate;
+    } else {
+      groups.push({ ...payment, paymentCount: 1, lastDueDate: payment.dueDate });
+    }
+  }
+  return groups;
+}
+
+export function ScheduleCard({ terms }: { terms: ScheduleTerms }): ReactNode {
+  const { t } = useTranslation();
+  const { formatDate, formatMoney } = useFormat();
+  const renderAmount = (amount: number): ReactNode => (
+    <Text variant="strong">{formatMoney(amount, terms.currency)}</Text>
+  );
+  return (
+    <RowGroup>
+      {terms.deposit > 0 && (
+        <ListRow
+          title={t('listings.fields.deposit')}
+          subtitle={formatDate(terms.startDate)}
+          trailing={renderAmount(terms.deposit)}
+        />
+      )}
+      {groupEqualPayments(createPaymentSchedule(terms)).map(
+        ({ note, paymentCount, dueDate, lastDueDate, amount }, index) => (
+          <ListRow
+            key={index}
+            title={note ?? t('leases.rentPayments', { count: paymentCount })}
+            subtitle={
+              paymentCount === 1
+                ? formatDate(dueDate)
+                : t('leases.dateRange', { start: formatDate(dueDate), end: formatDate(lastDueDate) })
+            }
+            trailing={renderAmount(amount)}
+          />
+        ),
+      )}
+    </RowGroup>
+  );
+}
