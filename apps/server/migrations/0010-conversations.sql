@@ -32,4 +32,5 @@ CREATE TABLE message (
   CHECK ((sender_document_id IS NULL) = (recipient_document_id IS NULL)),
   CHECK (text <> '' OR sender_document_id IS NOT NULL OR event IS NOT NULL)
 );
-CREATE INDEX message_unread_index ON message (conversation_id, sender_id) WHERE read_at IS NULL;
+CREATE INDEX message_unread_index ON message (conversation_id, sender_id) WHERE read_at IS NULL AND sender_id IS NOT NULL;
+CREATE INDEX ON message (sender_document_id) WHERE sender_document_id IS NOT NULL;

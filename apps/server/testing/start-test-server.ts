@@ -2,6 +2,7 @@ import { randomBytes } from 'node:crypto';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { setTimeout } from 'node:timers/promises';
 import { runOnce } from 'graphile-worker';
 import sharp from 'sharp';
 import { createLocalApp } from '../dev/local-app.ts';
@@ -15,6 +16,7 @@ import { createVerifier } from '../src/modules/accounts/create-verifier.ts';
 import { createFakeClock, type FakeClock } from './fake-clock.ts';
 import { createFakeMailer, type FakeMailer } from './fake-mailer.ts';
 import { createFakePushSender, type FakePushSender } from './fake-push-sender.ts';
+import { queryReadableRecords, type RecordsByKey } from './query-readable-records.ts';
 
 export interface TestServer {
   url: string;
@@ -30,11 +32,19 @@ export interface TestServer {
   /** The server's instance. A native addon cannot be loaded again in each Jest sandbox. */
   sharp: typeof sharp;
   createVerifier(email: string): Promise<unknown>;
+  queryReadableRecords(userIds: string[]): Promise<RecordsByKey[]>;
   /** Runs every queued job, delayed ones too, until none is left. Throws if one fails. Jobs run at no other time. */
   runQueuedJobs(): Promise<void>;
   /** Runs a job as its schedule would, and then the jobs that it queued. */
   runScheduledJob(jobName: string): Promise<void>;
   stop(): Promise<void>;
+}
+
+/** `runOnce` resolves before the result of its last job is stored. */
+async function waitUntilJobsAreUnlocked({ pool }: AppContext): Promise<void> {
+  while ((await pool.query('SELECT FROM graphile_worker.jobs WHERE locked_at IS NOT NULL')).rowCount) {
+    await setTimeout(5);
+  }
 }
 
 async function runQueuedJobs(context: AppContext): Promise<void> {
@@ -47,6 +57,7 @@ async function runQueuedJobs(context: AppContext): Promise<void> {
   }
   const taskList = createTaskList(context, jobs);
   await runOnce({ pgPool: pool, taskList, logger: createJobLogger(logger), noHandleSignals: true });
+  await waitUntilJobsAreUnlocked(context);
   const failedJobs = await pool.query(
     'SELECT task_identifier, last_error FROM graphile_worker.jobs WHERE attempts > 0',
   );
@@ -87,6 +98,7 @@ export async function startTestServer(): Promise<TestServer> {
     WebSocket,
     sharp,
     createVerifier: (email) => createVerifier(context, { email, displayName: 'Vera Novak' }),
+    queryReadableRecords: (userIds) => queryReadableRecords(context, userIds),
     runQueuedJobs: () => runQueuedJobs(context),
     runScheduledJob: (jobName) => runScheduledJob(context, jobName),
     async stop() {

@@ -3,7 +3,7 @@ import { createTextSchema, Id, Instant, type } from '../values/index.ts';
 export const MAX_MESSAGE_LENGTH = 2000;
 export const MAX_ISSUE_PHOTO_COUNT = 10;
 
-export const MessageText = createTextSchema(0, MAX_MESSAGE_LENGTH);
+const MessageText = createTextSchema(0, MAX_MESSAGE_LENGTH);
 
 export const ThreadEvent = type.enumerated(
   'application_submitted',
@@ -14,7 +14,6 @@ export const ThreadEvent = type.enumerated(
   'lease_signed_by_renter',
   'lease_fully_signed',
   'lease_voided',
-  'issue_reported',
   'issue_resolved',
   'issue_reopened',
 );
@@ -39,6 +38,17 @@ export const ThreadAddress = type({
   issueId: Id.or('null'),
 });
 export type ThreadAddress = typeof ThreadAddress.infer;
+
+export const NewMessage = type({
+  id: Id,
+  thread: ThreadAddress,
+  text: MessageText,
+  attachmentDocumentId: Id.or('null'),
+}).narrow(
+  ({ text, attachmentDocumentId }, context) =>
+    text !== '' || attachmentDocumentId !== null || context.mustBe('a message with text or an attachment'),
+);
+export type NewMessage = typeof NewMessage.infer;
 
 /** A conversation as one of its two parties sees it. */
 export const Conversation = type({

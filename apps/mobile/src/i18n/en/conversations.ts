@@ -1,3 +1,75 @@
-export const texts = {} as const;
+import type { ThreadEvent } from '@rental/domain/conversations';
 
-export const errors = {} as const;
+export const texts = {
+  list: {
+    emptyTitle: 'No messages yet',
+    emptyMessage: {
+      renter: 'Ask about any home that you like. Everything from first question to move-out stays in one thread.',
+      professional: 'When a renter asks about a listing or applies, the thread starts here.',
+    },
+    emptyAction: { renter: 'See your matches', professional: 'See your listings' },
+    filter: 'Show',
+    filters: { all: 'All', unread: 'Unread', issues: 'Open issues' },
+    noResults: 'Nothing here needs you',
+    recent: 'Recent messages',
+    seeAll: 'See all messages',
+    ownPreview: 'You: {{text}}',
+    unreadCount: '{{count}} unread',
+  },
+  thread: {
+    startTitle: 'Ask {{name}} about this home',
+    startMessage: 'Keep documents and agreements in this thread, so that you both have a record.',
+    readOnly: {
+      account_deleted: 'The other person deleted their account. You can still read this thread.',
+      owner_unverified: "This professional isn't verified any more, so this thread is read-only.",
+      self_unverified: 'This thread is read-only until your verification is approved.',
+    },
+  },
+  composer: { label: 'Write a message', send: 'Send', attach: 'Attach a photo or document' },
+  attachment: {
+    title: 'Attachment',
+    openPhoto: 'View photo',
+    openDocument: 'View document',
+    remove: 'Remove {{name}}',
+    deleted: 'Attachment deleted from your Vault',
+  },
+  status: { waiting: 'waiting to send', refused: 'Not sent', sent: 'Sent', read: 'Read' },
+  deleteUnsent: { title: 'Delete this message?', message: "It hasn't been sent.", confirmLabel: 'Delete' },
+  signOutWarning_one: "{{count}} message hasn't been sent. Signing out deletes it.",
+  signOutWarning_other: "{{count}} messages haven't been sent. Signing out deletes them.",
+  today: 'Today',
+  yesterday: 'Yesterday',
+  events: {
+    application_submitted: 'Application submitted',
+    application_shortlisted: 'Application shortlisted',
+    application_declined: 'Application declined',
+    application_withdrawn: 'Application withdrawn',
+    lease_sent: 'Lease offered',
+    lease_signed_by_renter: 'Lease signed by the renter',
+    lease_fully_signed: 'Lease fully signed',
+    lease_voided: 'Lease cancelled',
+    issue_resolved: 'Issue resolved',
+    issue_reopened: 'Issue reopened',
+  } satisfies Record<ThreadEvent, string>,
+  issues: {
+    open: 'Open issues',
+    seeAll: 'See all open issues',
+    status: { open: 'Open issue', urgent: 'Urgent', resolved: 'Resolved' },
+    resolve: 'Resolve',
+    reopen: 'Reopen',
+    report: 'Report an issue',
+    title: "What's wrong?",
+    titlePlaceholder: 'For example, no hot water',
+    description: 'Details',
+    descriptionPlaceholder: 'Where it is, since when, and when someone can come by',
+    addPhotos: 'Add photos',
+    urgent: 'This is urgent',
+    urgentHint: 'If anyone is in danger, call the emergency services first.',
+    submit: 'Send report',
+  },
+} as const;
+
+export const errors = {
+  MESSAGE_LIMIT_REACHED: 'You can send 120 messages a minute. Wait a moment and try again.',
+  THREAD_READ_ONLY: 'This thread is read-only.',
+} as const;

@@ -8,6 +8,7 @@ function convertToExpoMessage({ token, notificationId, title, path }: PushMessag
     title,
     data: { notificationId, path },
     sound: 'default',
+    channelId: 'default',
     priority: 'high',
     // A repeated push replaces the earlier one on the device.
     collapseId: notificationId,

@@ -1,9 +1,10 @@
 import type { Message } from '@rental/domain/conversations';
+import type { Document } from '@rental/domain/documents';
 import { sql, type Insertable } from 'kysely';
 import type { SyncChange } from '../../infrastructure/change-log.ts';
 import type { Database, Transaction } from '../../infrastructure/database/connection.ts';
 import type { Schema } from '../../infrastructure/database/schema.ts';
-import { createConversationChange, hasParty, type ConversationRow } from './queries.ts';
+import { createConversationChange, getCounterpartId, hasParty, type ConversationRow } from './queries.ts';
 
 function createMessageChange({ renterId, ownerId }: ConversationRow, messageId: string): SyncChange {
   return { collection: 'messages', recordId: messageId, userIds: [renterId, ownerId] };
@@ -23,6 +24,35 @@ export function loadSyncedMessages(database: Database, userId: string, ids: stri
     .execute();
 }
 
+export async function findSentMessage(
+  database: Database,
+  messageId: string,
+  conversationId: string,
+  senderId: string,
+): Promise<Message | undefined> {
+  const messages = await loadSyncedMessages(database, senderId, [messageId]);
+  return messages.find((message) => message.conversationId === conversationId && message.senderId === senderId);
+}
+
+/** Finds the copy of `source` that an earlier message gave `recipientId`, if it still exists. */
+export async function findRecipientDocumentId(
+  database: Database,
+  source: Document,
+  recipientId: string,
+): Promise<string | undefined> {
+  const copy = await database
+    .selectFrom('message')
+    .innerJoin('document', 'document.id', 'message.recipientDocumentId')
+    .select('document.id')
+    .where('senderDocumentId', '=', source.id)
+    .where('document.ownerId', '=', recipientId)
+    // Clients choose ids, so an earlier message can name a deleted document that had the same id.
+    .where('sentAt', '>=', source.createdAt)
+    .limit(1)
+    .executeTakeFirst();
+  return copy?.id;
+}
+
 /** Adds a message at the end of `conversation`. The caller must hold the conversation's lock. */
 export async function insertMessage(
   transaction: Transaction,
@@ -37,4 +67,22 @@ export async function insertMessage(
     .values({ ...message, conversationId: conversation.id, sequence })
     .execute();
   return [createMessageChange(conversation, message.id), createConversationChange(conversation)];
+}
+
+/** Marks the messages to `readerId` as read, up to and including `sequence`. */
+export async function updateUnreadMessages(
+  transaction: Transaction,
+  conversation: ConversationRow,
+  { readerId, sequence, readAt }: { readerId: string; sequence: number; readAt: string },
+): Promise<SyncChange[]> {
+  const messages = await transaction
+    .updateTable('message')
+    .set({ readAt })
+    .where('conversationId', '=', conversation.id)
+    .where('senderId', '=', getCounterpartId(conversation, readerId))
+    .where('sequence', '<=', sequence)
+    .where('readAt', 'is', null)
+    .returning('id')
+    .execute();
+  return [...messages.map(({ id }) => createMessageChange(conversation, id)), createConversationChange(conversation)];
 }

@@ -3,7 +3,7 @@ import type { SyncChange } from '../../infrastructure/change-log.ts';
 import type { Transaction } from '../../infrastructure/database/connection.ts';
 import { addListingReader } from '../listings/queries.ts';
 import {
-  findGeneralConversation,
+  findConversation,
   insertConversation,
   lockConversation,
   type ConversationParties,
@@ -20,7 +20,7 @@ export async function openGeneralConversation(
   transaction: Transaction,
   { listingId, renterId, ownerId }: ConversationParties,
 ): Promise<OpenedConversation> {
-  const existingConversation = await findGeneralConversation(transaction, listingId, renterId);
+  const existingConversation = await findConversation(transaction, { listingId, renterId, issueId: null }, renterId);
   if (existingConversation) {
     return { conversation: await lockConversation(transaction, existingConversation.id, renterId), changes: [] };
   }

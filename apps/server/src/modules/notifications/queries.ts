@@ -39,11 +39,18 @@ export async function updateUnreadNotifications(
   filter: { userId: string; id?: string; path?: string },
   readAt: string,
 ): Promise<SyncChange[]> {
+  // Lock the rows in id order to prevent deadlocks.
+  const ids = transaction
+    .selectFrom('notification')
+    .select('id')
+    .where(({ and }) => and(filter))
+    .where('readAt', 'is', null)
+    .orderBy('id')
+    .forNoKeyUpdate();
   const rows = await transaction
     .updateTable('notification')
     .set({ readAt })
-    .where(({ and }) => and(filter))
-    .where('readAt', 'is', null)
+    .where('id', 'in', ids)
     .returning(['id', 'userId'])
     .execute();
   return rows.map(createNotificationChange);
