@@ -11,6 +11,7 @@ import type { SqliteConnection } from '../src/device/sqlite';
 import { FakeDatePicker } from './fake-date-picker';
 import { createFakeFiles, type FakeFiles } from './fake-files';
 import { createFakeNetwork, type FakeNetwork } from './fake-network';
+import { createFakePush, type FakePush } from './fake-push';
 
 /** Its storage outlives the app, so rendering the app twice on one device is a restart. */
 export interface FakeDevice extends DeviceServices {
@@ -20,6 +21,7 @@ export interface FakeDevice extends DeviceServices {
   screenProtection: jest.Mocked<ScreenProtection>;
   files: FakeFiles;
   network: FakeNetwork;
+  push: FakePush;
 }
 
 function createMemoryStorage(): SecureStorage {
@@ -52,6 +54,7 @@ export function createFakeDevice(): FakeDevice {
     links: { subscribe: jest.fn().mockReturnValue(jest.fn()) },
     monitoring: { captureError: console.error },
     network,
+    push: createFakePush(),
     screenProtection: {
       enable: jest.fn().mockResolvedValue(undefined),
       disable: jest.fn().mockResolvedValue(undefined),

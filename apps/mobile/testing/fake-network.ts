@@ -1,22 +1,40 @@
+import { API_PREFIX } from '@rental/contract';
 import { getTestServer } from '@rental/server/testing/test-server';
 import type { Network } from '../src/device/network';
 
-/** `unreachable` is a network that the device reports as connected but that reaches no server. */
-type NetworkState = 'online' | 'offline' | 'unreachable';
+/** The device reports the last two as connected. Requests fail on `unreachable` and never end on `unresponsive`. */
+type NetworkState = 'online' | 'offline' | 'unreachable' | 'unresponsive';
+
+type Interceptor = (sendRequest: () => Promise<Response>) => Promise<Response>;
 
 export interface FakeNetwork extends Network {
   setState(state: NetworkState): void;
+  /** Passes the requests for an API path through `interceptor`. Returns a function that removes it. */
+  intercept(path: string, interceptor: Interceptor): () => void;
+}
+
+function waitUntilAborted(signal: RequestInit['signal']): Promise<never> {
+  return new Promise((_resolve, reject) => signal?.addEventListener('abort', () => reject(new Error('Aborted'))));
 }
 
 /** Reaches the real test server, unless a test takes it offline. */
 export function createFakeNetwork(): FakeNetwork {
   const { fetch, WebSocket } = getTestServer();
   const listeners = new Set<(isConnected: boolean) => void>();
+  const interceptors = new Map<string, Interceptor>();
   const sockets: WebSocket[] = [];
   let state: NetworkState = 'online';
   return {
-    fetch: (url, init) =>
-      state === 'online' ? fetch(url, init) : Promise.reject(new TypeError('Network request failed')),
+    fetch(url, init) {
+      if (state === 'unresponsive') {
+        return waitUntilAborted(init.signal);
+      }
+      if (state !== 'online') {
+        return Promise.reject(new TypeError('Network request failed'));
+      }
+      const interceptor = interceptors.get(new URL(url).pathname);
+      return interceptor ? interceptor(() => fetch(url, init)) : fetch(url, init);
+    },
     createWebSocket(url) {
       const socket = new WebSocket(url);
       sockets.push(socket);
@@ -31,6 +49,10 @@ export function createFakeNetwork(): FakeNetwork {
       state = nextState;
       sockets.splice(0).forEach((socket) => socket.close());
       listeners.forEach((onChange) => onChange(state !== 'offline'));
+    },
+    intercept(path, interceptor) {
+      interceptors.set(API_PREFIX + path, interceptor);
+      return () => interceptors.delete(API_PREFIX + path);
     },
   };
 }

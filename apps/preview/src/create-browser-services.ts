@@ -3,6 +3,7 @@ import { openDatabaseAsync } from 'expo-sqlite';
 import { BrowserDatePicker } from './browser-date-picker';
 import { browserFiles } from './browser-files';
 import { browserNetwork } from './browser-network';
+import { browserPush } from './browser-push';
 
 export function createBrowserServices(): DeviceServices {
   return {
@@ -21,6 +22,7 @@ export function createBrowserServices(): DeviceServices {
     links: { subscribe: () => () => undefined },
     monitoring: { captureError: console.error },
     network: browserNetwork,
+    push: browserPush,
     screenProtection: { enable: async () => undefined, disable: async () => undefined },
     secureStorage: {
       get: async (key) => localStorage.getItem(key),

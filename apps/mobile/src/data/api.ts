@@ -2,7 +2,7 @@ import { ORPCError } from '@orpc/client';
 import { createApiClient, getErrorCode, type ApiClient } from '@rental/contract';
 import type { DeviceServices } from '../device/device-services';
 import { NetworkError, type Connection } from './connection';
-import type { Session } from './session';
+import type { Credentials, Session } from './session';
 
 const REQUEST_TIMEOUT_MS = 30_000;
 
@@ -27,7 +27,7 @@ export function createSessionApi({ services, session, connection }: ApiOptions):
       connection.setState({ isServerReachable: true });
       return output;
     } catch (error) {
-      // The page of a captive portal or a proxy is not an ORPCError either.
+      // A proxy's error response is not an ORPCError either.
       connection.setState({ isServerReachable: error instanceof ORPCError });
       throw error instanceof ORPCError ? error : new NetworkError('The server did not respond', { cause: error });
     } finally {
@@ -35,10 +35,13 @@ export function createSessionApi({ services, session, connection }: ApiOptions):
     }
   }
 
-  async function refreshTokens(refreshToken: string): Promise<void> {
+  async function refreshTokens({ user, tokens: { refreshToken } }: Credentials): Promise<void> {
     try {
       await session.replaceTokens(await api.accounts.refreshSession({ refreshToken }));
     } catch (error) {
+      if (!session.isCurrent(user)) {
+        throw error;
+      }
       if (getErrorCode(error) === 'REFRESH_TOKEN_INVALID') {
         await session.end('refresh_refused');
       } else {
@@ -52,9 +55,9 @@ export function createSessionApi({ services, session, connection }: ApiOptions):
 
   async function sendWithRefresh(send: () => Promise<unknown>): Promise<unknown> {
     const { credentials } = session.store.getState();
-    const assertSameAccount = (): void => {
-      if (session.store.getState().credentials?.user.id !== credentials?.user.id) {
-        throw new NetworkError('The account changed while the request was running');
+    const assertSameSession = (): void => {
+      if (!session.isCurrent(credentials?.user)) {
+        throw new NetworkError('The session changed while the request was running');
       }
     };
 
@@ -64,19 +67,26 @@ export function createSessionApi({ services, session, connection }: ApiOptions):
       }
       // A concurrent request may have refreshed the tokens already.
       if (session.store.getState().credentials === credentials) {
-        await (runningRefresh ??= refreshTokens(credentials.tokens.refreshToken));
+        await (runningRefresh ??= refreshTokens(credentials));
       }
-      assertSameAccount();
+      assertSameSession();
       return send();
     });
     // Keeps a late response from being stored after sign-out has erased the local data.
-    assertSameAccount();
+    assertSameSession();
     return output;
   }
 
   const api = createApiClient({
     origin: services.apiUrl,
-    fetch: (url, init) => services.network.fetch(url, init),
+    async fetch(url, init) {
+      const response = await services.network.fetch(url, init);
+      // A captive portal responds to every request with its own page, often with status 200.
+      if (response.headers.get('content-type')?.startsWith('text/html')) {
+        throw new Error('The response is an HTML page');
+      }
+      return response;
+    },
     headers() {
       const accessToken = session.store.getState().credentials?.tokens.accessToken;
       return { authorization: accessToken && `Bearer ${accessToken}` };

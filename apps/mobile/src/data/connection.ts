@@ -1,3 +1,4 @@
+import { ORPCError } from '@orpc/client';
 import { createStore, type StoreApi } from 'zustand';
 
 interface ConnectionState {
@@ -11,6 +12,15 @@ export type Connection = StoreApi<ConnectionState>;
 
 /** A request got no response from the server. It may or may not have taken effect. */
 export class NetworkError extends Error {}
+
+/** Tells a failed request, which is expected, from a fault of the app, which monitoring should see. */
+export function isRequestError(error: unknown): boolean {
+  return error instanceof NetworkError || error instanceof ORPCError;
+}
+
+export function isOnline({ hasNetwork, isServerReachable }: ConnectionState): boolean {
+  return hasNetwork && isServerReachable;
+}
 
 export function createConnection(): Connection {
   return createStore<ConnectionState>(() => ({ hasNetwork: true, isServerReachable: true }));

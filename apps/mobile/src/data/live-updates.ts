@@ -1,7 +1,7 @@
 import { SOCKET_HEARTBEAT_INTERVAL_MS, SYNC_SOCKET_PATH, type SocketMessage } from '@rental/contract';
-import { AppState } from 'react-native';
 import type { DeviceServices } from '../device/device-services';
 import type { Connection } from './connection';
+import { isInForeground, subscribeToAppState } from './foreground';
 import { getRetryDelayMs } from './retry-delay';
 import type { Session } from './session';
 import type { Sync } from './sync';
@@ -84,11 +84,10 @@ function maintainConnection(options: LiveUpdateOptions): () => void {
 /** Keeps local data current while the app is signed in, in the foreground and on a network. */
 export function startLiveUpdates(options: LiveUpdateOptions): () => void {
   const { session, connection } = options;
-  let isInBackground = AppState.currentState === 'background';
   let stopConnection: (() => void) | undefined;
 
   function updateConnection(): void {
-    if (session.store.getState().credentials && connection.getState().hasNetwork && !isInBackground) {
+    if (session.store.getState().credentials && connection.getState().hasNetwork && isInForeground()) {
       stopConnection ??= maintainConnection(options);
     } else {
       stopConnection?.();
@@ -96,16 +95,13 @@ export function startLiveUpdates(options: LiveUpdateOptions): () => void {
     }
   }
 
-  const appStateSubscription = AppState.addEventListener('change', (appState) => {
-    isInBackground = appState === 'background';
-    updateConnection();
-  });
+  const unsubscribeFromAppState = subscribeToAppState(updateConnection);
   const unsubscribeFromSession = session.store.subscribe(updateConnection);
   const unsubscribeFromConnection = connection.subscribe(updateConnection);
   updateConnection();
 
   return () => {
-    appStateSubscription.remove();
+    unsubscribeFromAppState();
     unsubscribeFromSession();
     unsubscribeFromConnection();
     stopConnection?.();

@@ -5,6 +5,8 @@ import { createSessionApi } from './api';
 import { createConnection, type Connection } from './connection';
 import { startLiveUpdates } from './live-updates';
 import { openLocalDatabase, type LocalDatabase } from './local-database';
+import { startOutboxSender } from './outbox-sender';
+import { openOutboxTable, type OutboxTable } from './outbox-table';
 import { restoreSession, type Session } from './session';
 import { createSync, type Sync } from './sync';
 
@@ -17,6 +19,7 @@ export interface Runtime {
   session: Session;
   api: ApiClient;
   sync: Sync;
+  outbox: OutboxTable;
   stop(): void;
 }
 
@@ -29,6 +32,7 @@ function createQueryClient(): QueryClient {
 /** Reads only from the device, so that start-up never waits for the network. */
 export async function startRuntime(services: DeviceServices): Promise<Runtime> {
   const localDatabase = await openLocalDatabase(await services.openDatabase());
+  const outbox = await openOutboxTable(localDatabase);
   const queryClient = createQueryClient();
 
   async function eraseLocalData(): Promise<void> {
@@ -40,14 +44,30 @@ export async function startRuntime(services: DeviceServices): Promise<Runtime> {
   }
 
   const { secureStorage, monitoring } = services;
-  // Erasing at the start too covers an app that was killed during sign-out.
-  const session = await restoreSession({ secureStorage, onStart: eraseLocalData, onEnd: eraseLocalData });
+  const session = await restoreSession({
+    secureStorage,
+    // Erasing at the start too covers an app that was killed during sign-out.
+    async onStart(userId) {
+      await outbox.deleteOtherSenders(userId);
+      await eraseLocalData();
+    },
+    async onEnd(reason) {
+      // The server cannot remove the push token of a sign-out that it never heard of.
+      services.push.unregister().catch(monitoring.captureError);
+      // After a refused refresh, unsent messages wait for the same account.
+      if (reason === 'signed_out') {
+        await outbox.clear();
+      }
+      await eraseLocalData();
+    },
+  });
   const connection = createConnection();
   const api = createSessionApi({ services, session, connection });
   const sync = createSync({ api, localDatabase, queryClient, monitoring });
 
   const unsubscribeFromNetwork = services.network.subscribe((hasNetwork) => connection.setState({ hasNetwork }));
   const stopLiveUpdates = startLiveUpdates({ services, session, connection, sync });
+  const stopOutboxSender = startOutboxSender({ api, outbox, session, connection, sync, monitoring });
 
   return {
     services,
@@ -57,9 +77,11 @@ export async function startRuntime(services: DeviceServices): Promise<Runtime> {
     session,
     api,
     sync,
+    outbox,
     stop() {
       unsubscribeFromNetwork();
       stopLiveUpdates();
+      stopOutboxSender();
     },
   };
 }

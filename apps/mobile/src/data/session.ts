@@ -6,7 +6,7 @@ const STORAGE_KEY = 'session';
 
 export type SessionUser = Pick<User, 'id' | 'role' | 'email'>;
 
-interface Credentials {
+export interface Credentials {
   user: SessionUser;
   tokens: SessionTokens;
 }
@@ -21,6 +21,8 @@ export type SessionEndReason = 'signed_out' | 'refresh_refused';
 
 export interface Session {
   store: StoreApi<SessionState>;
+  /** Tells whether the session that `user` was read from still runs. Signing in again starts another one. */
+  isCurrent(user: SessionUser | undefined): boolean;
   start(result: SignInResult): Promise<void>;
   replaceTokens(tokens: SessionTokens): Promise<void>;
   end(reason: SessionEndReason): Promise<void>;
@@ -36,22 +38,26 @@ export async function restoreSession({ secureStorage, onStart, onEnd }: SessionO
   const storedCredentials: Credentials | null = JSON.parse((await secureStorage.get(STORAGE_KEY)) ?? 'null');
   const store = createStore<SessionState>(() => ({ credentials: storedCredentials, isExpired: false }));
 
-  async function saveCredentials(credentials: Credentials): Promise<void> {
-    // Store before use: the first use of new tokens makes the old ones invalid.
-    await secureStorage.set(STORAGE_KEY, JSON.stringify(credentials));
-    store.setState({ credentials, isExpired: false });
-  }
+  const isCurrent = (user: SessionUser | undefined): boolean => store.getState().credentials?.user === user;
 
   return {
     store,
+    isCurrent,
     async start({ user: { id, role, email }, tokens }) {
+      const credentials = { user: { id, role, email }, tokens };
       await onStart(id);
-      await saveCredentials({ user: { id, role, email }, tokens });
+      await secureStorage.set(STORAGE_KEY, JSON.stringify(credentials));
+      store.setState({ credentials, isExpired: false });
     },
     async replaceTokens(tokens) {
-      const { credentials } = store.getState();
-      if (credentials) {
-        await saveCredentials({ ...credentials, tokens });
+      const user = store.getState().credentials?.user;
+      if (!user) {
+        return;
+      }
+      // Store before use: the first use of new tokens makes the old ones invalid.
+      await secureStorage.set(STORAGE_KEY, JSON.stringify({ user, tokens }));
+      if (isCurrent(user)) {
+        store.setState({ credentials: { user, tokens }, isExpired: false });
       }
     },
     async end(reason) {

@@ -1,9 +1,9 @@
-import { getErrorCode, type ApiClient } from '@rental/contract';
+import type { ApiClient } from '@rental/contract';
 import type { QueryClient } from '@tanstack/react-query';
 import type { Monitoring } from '../device/monitoring';
-import { NetworkError } from './connection';
+import { isRequestError } from './connection';
 import type { LocalDatabase } from './local-database';
-import { getRecordsQueryKey, getStoredValueQueryKey } from './query-keys';
+import { getRecordsQueryKey, getStoredValueQueryKey, reloadQueries } from './query-keys';
 import { applyChanges } from './records';
 import { readStoredValue, writeStoredValue } from './stored-values';
 
@@ -34,7 +34,8 @@ export function createSync({ api, localDatabase, queryClient, monitoring }: Sync
   async function pullPage(): Promise<{ hasMore: boolean }> {
     const state = await readStoredValue<SyncState>(localDatabase, SYNC_STATE_KEY);
     const { changes, cursor, hasMore, isReset } = await api.sync.pull({ cursor: state?.cursor });
-    const isComplete = !hasMore || (!isReset && Boolean(state?.isComplete));
+    const isIncremental = !isReset && Boolean(state?.isComplete);
+    const isComplete = isIncremental || !hasMore;
 
     await localDatabase.runTransaction(async (transaction) => {
       if (isReset) {
@@ -45,10 +46,13 @@ export function createSync({ api, localDatabase, queryClient, monitoring }: Sync
     });
 
     const changedCollections = [...new Set(changes.map((change) => change.collection))];
-    const queryKeys = isReset ? [getRecordsQueryKey()] : changedCollections.map(getRecordsQueryKey);
-    await Promise.all(queryKeys.map((queryKey) => queryClient.invalidateQueries({ queryKey })));
+    const queryKeys = isIncremental ? changedCollections.map(getRecordsQueryKey) : [getRecordsQueryKey()];
+    // Screens show no records until a pull from the beginning is complete, so its earlier pages reload none.
+    if (isComplete) {
+      await Promise.all(queryKeys.map((queryKey) => reloadQueries(queryClient, queryKey)));
+    }
     if (isComplete !== state?.isComplete) {
-      await queryClient.invalidateQueries({ queryKey: getStoredValueQueryKey(SYNC_STATE_KEY) });
+      await reloadQueries(queryClient, getStoredValueQueryKey(SYNC_STATE_KEY));
     }
     return { hasMore };
   }
@@ -58,7 +62,7 @@ export function createSync({ api, localDatabase, queryClient, monitoring }: Sync
       const { hasMore } = await pullPage();
       return hasMore ? await pullAllPages() : true;
     } catch (error) {
-      if (!(error instanceof NetworkError) && !getErrorCode(error)) {
+      if (!isRequestError(error)) {
         monitoring.captureError(error);
       }
       return false;

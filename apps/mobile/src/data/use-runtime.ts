@@ -1,6 +1,7 @@
 import { createContext, use } from 'react';
 import { useStore } from 'zustand';
 import type { DeviceServices } from '../device/device-services';
+import { isOnline } from './connection';
 import type { Runtime } from './runtime';
 
 export const RuntimeContext = createContext<Runtime | null>(null);
@@ -18,5 +19,5 @@ export function useServices(): DeviceServices {
 }
 
 export function useIsOnline(): boolean {
-  return useStore(useRuntime().connection, (state) => state.hasNetwork && state.isServerReachable);
+  return useStore(useRuntime().connection, isOnline);
 }

@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { getStoredValueQueryKey } from './query-keys';
+import { getStoredValueQueryKey, reloadQueries } from './query-keys';
 import type { Runtime } from './runtime';
 import { readStoredValue, writeStoredValue } from './stored-values';
 import { useRuntime } from './use-runtime';
@@ -17,5 +17,5 @@ export function useStoredValue<Value>(key: string): Value | null | undefined {
 /** Writes the value and updates the screens that show it. */
 export async function updateStoredValue(runtime: Runtime, key: string, value: unknown): Promise<void> {
   await writeStoredValue(runtime.localDatabase, key, value);
-  await runtime.queryClient.invalidateQueries({ queryKey: getStoredValueQueryKey(key) });
+  await reloadQueries(runtime.queryClient, getStoredValueQueryKey(key));
 }

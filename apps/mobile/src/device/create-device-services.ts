@@ -11,6 +11,7 @@ import { deleteTemporaryFiles, files } from './files';
 import { links } from './links';
 import { monitoring } from './monitoring';
 import { network } from './network';
+import { push } from './push';
 import { screenProtection } from './screen-protection';
 import { secureStorage } from './secure-storage';
 import { openEncryptedDatabase } from './sqlite';
@@ -34,6 +35,7 @@ export function createDeviceServices(): DeviceServices {
     links,
     monitoring,
     network,
+    push,
     screenProtection,
     secureStorage,
     DatePicker,

@@ -6,6 +6,7 @@ import type { Files } from './files';
 import type { Links } from './links';
 import type { Monitoring } from './monitoring';
 import type { Network } from './network';
+import type { Push } from './push';
 import type { ScreenProtection } from './screen-protection';
 import type { SecureStorage } from './secure-storage';
 import type { SqliteConnection } from './sqlite';
@@ -23,6 +24,7 @@ export interface DeviceServices {
   links: Links;
   monitoring: Monitoring;
   network: Network;
+  push: Push;
   screenProtection: ScreenProtection;
   secureStorage: SecureStorage;
   DatePicker: ComponentType<DatePickerProps>;

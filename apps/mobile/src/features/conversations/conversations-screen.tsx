@@ -1,5 +1,92 @@
+import type { Conversation } from '@rental/domain/conversations';
+import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { RecordQuery } from '../../data/records';
+import { useOutboxMessages } from '../../data/use-outbox-messages';
+import { usePagedRecords, useRecords } from '../../data/use-records';
+import { useUser } from '../../data/use-user';
+import { EmptyState } from '../../ui/empty-state';
+import { Column } from '../../ui/layout';
+import { List } from '../../ui/list';
+import { Screen } from '../../ui/screen';
+import { ChipGroup } from '../../ui/toggle-chip';
+import { spacing } from '../../ui/tokens';
+import { NotificationsButton } from '../notifications/notifications-button';
+import { PushPermissionBanner } from '../notifications/push-permission-banner';
+import { ConversationRow } from './conversation-row';
+import { UnsentThreadRows } from './unsent-thread-rows';
+
+const FILTERS = ['all', 'unread', 'issues'] as const;
+export type ConversationFilter = (typeof FILTERS)[number];
+
+const filterConditions: Record<ConversationFilter, RecordQuery<Conversation>['where']> = {
+  all: {},
+  unread: { isUnread: true },
+  issues: { issueStatus: 'open' },
+};
+
+function NoConversations(): ReactNode {
+  const { t } = useTranslation();
+  const role = useUser().role === 'renter' ? 'renter' : 'professional';
+  return (
+    <EmptyState
+      icon="chatbubbles-outline"
+      title={t('conversations.list.emptyTitle')}
+      message={t(`conversations.list.emptyMessage.${role}`)}
+      action={{
+        label: t(`conversations.list.emptyAction.${role}`),
+        onPress: () => router.navigate(role === 'renter' ? '/matches' : '/listings'),
+      }}
+    />
+  );
+}
+
+function ConversationList(): ReactNode {
+  const { filter = 'all' } = useLocalSearchParams<{ filter?: ConversationFilter }>();
+  const { t } = useTranslation();
+  const { records, loadMore } = usePagedRecords('conversations', {
+    where: filterConditions[filter],
+    orderBy: 'lastMessageAt',
+    direction: 'desc',
+  });
+  const header = (
+    <Column style={{ paddingTop: spacing.sm }}>
+      <ChipGroup
+        label={t('conversations.list.filter')}
+        options={FILTERS.map((value) => ({ value, label: t(`conversations.list.filters.${value}`) }))}
+        value={filter}
+        onChange={(value) => router.setParams({ filter: value })}
+      />
+      {filter === 'all' && <UnsentThreadRows />}
+    </Column>
+  );
+  return (
+    <List
+      items={records}
+      estimatedItemSize={88}
+      header={header}
+      footer={<PushPermissionBanner />}
+      renderItem={(conversation) => <ConversationRow conversation={conversation} />}
+      onEndReached={loadMore}
+      emptyState={
+        filter === 'all' ? <></> : <EmptyState icon="checkmark-done" title={t('conversations.list.noResults')} />
+      }
+    />
+  );
+}
 
 export function ConversationsScreen(): ReactNode {
-  return null;
+  const { t } = useTranslation();
+  const hasUnsentMessages = useOutboxMessages().length > 0;
+  const isEmpty = useRecords('conversations', { limit: 1 })?.length === 0 && !hasUnsentMessages;
+  return (
+    <Screen
+      title={t('navigation.tabs.messages')}
+      layout={isEmpty ? 'padded' : 'fixed'}
+      headerAction={<NotificationsButton />}
+    >
+      {isEmpty ? <NoConversations /> : <ConversationList />}
+    </Screen>
+  );
 }

@@ -1,5 +1,19 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useRecords } from '../../data/use-records';
+import { ConversationsSection, sectionQuery } from './conversations-section';
 
-export function OpenIssuesSection(props: { listingId?: string }): ReactNode {
-  return null;
+/** Lists the open issues of one listing, or of all listings, with the urgent ones first. */
+export function OpenIssuesSection({ listingId }: { listingId?: string }): ReactNode {
+  const { t } = useTranslation();
+  const where = { listingId, issueStatus: 'open' } as const;
+  const urgentIssues = useRecords('conversations', { ...sectionQuery, where: { ...where, isUrgent: true } }) ?? [];
+  const otherIssues = useRecords('conversations', { ...sectionQuery, where: { ...where, isUrgent: false } }) ?? [];
+  return (
+    <ConversationsSection
+      title={t('conversations.issues.open')}
+      conversations={[...urgentIssues, ...otherIssues]}
+      seeAll={{ label: t('conversations.issues.seeAll'), filter: 'issues' }}
+    />
+  );
 }

@@ -1,3 +1,5 @@
+import { useRecordCount } from '../../data/use-records';
+
 export function useUnreadConversationCount(): number | undefined {
-  return undefined;
+  return useRecordCount('conversations', { isUnread: true });
 }

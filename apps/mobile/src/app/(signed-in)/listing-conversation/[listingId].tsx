@@ -1,0 +1,1 @@
+export { ListingConversationScreen as default } from '../../../features/conversations/thread/listing-conversation-screen';

@@ -1,0 +1,42 @@
+import type { Conversation } from '@rental/domain/conversations';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { Button } from '../../ui/button';
+import { RowGroup } from '../../ui/card';
+import { Section } from '../../ui/section';
+import { ConversationRow } from './conversation-row';
+import type { ConversationFilter } from './conversations-screen';
+
+const MAX_ROW_COUNT = 3;
+
+/** The latest conversations that a section shows, and one more that tells whether there are others. */
+export const sectionQuery = { orderBy: 'lastMessageAt', direction: 'desc', limit: MAX_ROW_COUNT + 1 } as const;
+
+interface ConversationsSectionProps {
+  title: string;
+  conversations: Conversation[];
+  seeAll: { label: string; filter: ConversationFilter };
+}
+
+/** Shows nothing without conversations. */
+export function ConversationsSection({ title, conversations, seeAll }: ConversationsSectionProps): ReactNode {
+  if (conversations.length === 0) {
+    return null;
+  }
+  return (
+    <Section title={title}>
+      <RowGroup>
+        {conversations.slice(0, MAX_ROW_COUNT).map((conversation) => (
+          <ConversationRow key={conversation.id} conversation={conversation} />
+        ))}
+        {conversations.length > MAX_ROW_COUNT && (
+          <Button
+            variant="plain"
+            label={seeAll.label}
+            onPress={() => router.navigate(`/messages?filter=${seeAll.filter}`)}
+          />
+        )}
+      </RowGroup>
+    </Section>
+  );
+}

@@ -1,0 +1,32 @@
+import type { ReactNode } from 'react';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { Text } from './text';
+import { createStylesHook } from './theme';
+import { radii, textVariants } from './tokens';
+
+const MAX_SHOWN_COUNT = 99;
+
+/** Shows nothing for a count of 0. The control that holds it must say the count to screen readers. */
+export function CountBadge({ count, style }: { count: number; style?: StyleProp<ViewStyle> }): ReactNode {
+  const styles = useStyles();
+  if (count === 0) {
+    return null;
+  }
+  return (
+    <View aria-hidden style={[styles.badge, style]}>
+      <Text variant="label" color="onAccent" align="center" maxFontSizeMultiplier={1.4}>
+        {count > MAX_SHOWN_COUNT ? `${MAX_SHOWN_COUNT}+` : count}
+      </Text>
+    </View>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  badge: {
+    minWidth: textVariants.label.lineHeight,
+    paddingHorizontal: 5,
+    borderRadius: radii.full,
+    backgroundColor: colors.accent,
+    pointerEvents: 'none',
+  },
+}));
