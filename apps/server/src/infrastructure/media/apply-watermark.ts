@@ -1,17 +1,17 @@
 import sharp from 'sharp';
 import { renderTemplate } from './typst.ts';
 
-const FONT_SIZE_RATIO = 0.017;
+const FONT_SIZE_RATIO = 0.02;
 
-// A slanted grid of stamps, larger than the page so that no crop of the page is free of them. The light copy under
-// each stamp keeps it readable on dark photos.
+// A slanted grid of stamps, larger than the page so that no crop of the page is free of them. A white outline
+// keeps each stamp readable on dark photos.
 const TEMPLATE = String.raw`
 #set page(width: data.width * 1pt, height: data.height * 1pt, margin: 0pt, fill: none)
 #set text(size: data.fontSize * 1pt, weight: "bold")
-#let lines(color) = block(width: 15em, align(center, text(fill: color, data.lines.join(linebreak()))))
+#let lines(..style) = block(width: 15em, align(center, text(..style, data.lines.join(linebreak()))))
 #let stamp = {
-  place(dx: 0.07em, dy: 0.07em, lines(rgb(255, 255, 255, 30%)))
-  lines(rgb(9, 107, 102, 30%))
+  place(lines(fill: rgb(0, 0, 0, 0), stroke: (paint: rgb(255, 255, 255, 40%), thickness: 0.1em, join: "round")))
+  lines(fill: rgb(4, 70, 66, 30%))
 }
 #context {
   let row-height = measure(stamp).height + 5em

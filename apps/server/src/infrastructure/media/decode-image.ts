@@ -3,6 +3,7 @@ import decodeHeic from 'heic-decode';
 import sharp, { type Sharp } from 'sharp';
 import { detectMime } from './detect-mime.ts';
 import { MediaError } from './media-error.ts';
+import { isHeicTruncated } from './truncation.ts';
 
 function assertPixelCount({ width, height }: { width: number; height: number }): void {
   if (width * height > MAX_IMAGE_PIXELS) {
@@ -13,6 +14,9 @@ function assertPixelCount({ width, height }: { width: number; height: number }):
 
 // The prebuilt sharp has no HEVC decoder. heic-decode returns pixels that are already upright.
 async function openHeic(content: Uint8Array): Promise<Sharp> {
+  if (isHeicTruncated(content)) {
+    throw new Error('The HEIC file ends inside its image data');
+  }
   const images = await decodeHeic.all({ buffer: content });
   try {
     const [image] = images;

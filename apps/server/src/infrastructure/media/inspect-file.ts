@@ -4,6 +4,7 @@ import { decodeImage } from './decode-image.ts';
 import { detectMime } from './detect-mime.ts';
 import { MediaError } from './media-error.ts';
 import { openPdf } from './open-pdf.ts';
+import { isPdfTruncated } from './truncation.ts';
 
 const TRIAL_DECODE_EDGE = 64;
 
@@ -32,6 +33,9 @@ export async function inspectFile(content: Uint8Array): Promise<{ mime: Document
     return { mime, pageCount: 1 };
   }
 
+  if (isPdfTruncated(content)) {
+    throw new MediaError('FILE_DAMAGED', 'The PDF has no end-of-file marker after its last object');
+  }
   const pdf = await openPdf(content);
   try {
     assertReadablePages(pdf);
