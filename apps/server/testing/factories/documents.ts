@@ -1,4 +1,6 @@
 import { randomUUID } from 'node:crypto';
+import { readdir, readFile } from 'node:fs/promises';
+import { join } from 'node:path';
 import type { Document, DocumentCategory } from '@rental/domain/documents';
 import { getTestServer } from '../test-server.ts';
 import type { TestUser } from './accounts.ts';
@@ -12,6 +14,21 @@ export function createImage(width = 60, height = 40): Promise<Buffer> {
 export function fetchPath(path: string, init?: RequestInit): Promise<Response> {
   const { url, fetch } = getTestServer();
   return fetch(url + path, init);
+}
+
+export async function downloadFile(path: string): Promise<Buffer> {
+  const response = await fetchPath(path);
+  if (!response.ok) {
+    throw new Error(`The download failed with status ${response.status}: ${await response.text()}`);
+  }
+  return Buffer.from(await response.arrayBuffer());
+}
+
+/** Reads the private files of `owner` as they are on disk. */
+export async function readStoredFiles(owner: TestUser): Promise<Buffer[]> {
+  const directory = join(getTestServer().fileDirectory, 'private', owner.id);
+  const fileNames = await readdir(directory);
+  return Promise.all(fileNames.map((fileName) => readFile(join(directory, fileName))));
 }
 
 /** Uploads `content` without confirming it, and returns the upload's id. */
