@@ -3,7 +3,7 @@ import { createClient, createRenter, createVerifier, type TestUser } from './fac
 import { createVerifiedProfessional, type TestProfessional } from './factories/verifications.ts';
 
 const CALLERS = ['anonymous', 'otherRenter', 'otherProfessional', 'verifier', 'renter', 'professional'] as const;
-const DENIAL_CODES = ['UNAUTHORIZED', 'FORBIDDEN', 'NOT_FOUND'];
+const DENIAL_CODES = ['UNAUTHORIZED', 'FORBIDDEN', 'NOT_FOUND', 'CODE_INVALID'];
 
 type Caller = (typeof CALLERS)[number];
 

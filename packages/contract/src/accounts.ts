@@ -1,16 +1,18 @@
 import {
+  Device,
   Email,
   EmailCode,
   EmailCodePurpose,
   Language,
   Password,
+  PasswordChange,
   Registration,
   SessionTokens,
   SignInResult,
   User,
 } from '@rental/domain/accounts';
 import { createTextSchema, type } from '@rental/domain/values';
-import { defineRoute, NoContent } from './define-route.ts';
+import { ById, defineRoute, NoContent } from './define-route.ts';
 
 const DeviceName = createTextSchema(1, 100);
 const CodeSignIn = type({ email: Email, code: EmailCode, deviceName: DeviceName, 'registration?': Registration });
@@ -29,6 +31,9 @@ export const routes = {
   refreshSession: defineRoute('POST', '/sessions/refresh')
     .input(type({ refreshToken: 'string <= 100' }))
     .output(SessionTokens),
+  changePassword: defineRoute('PUT', '/password').input(PasswordChange).output(NoContent),
+  listDevices: defineRoute('GET', '/sessions').output(Device.array()),
+  signOutDevice: defineRoute('DELETE', '/sessions/{id}').input(ById).output(NoContent),
   signOut: defineRoute('POST', '/sessions/sign-out').output(NoContent),
 };
 

@@ -53,3 +53,10 @@ export type SessionTokens = typeof SessionTokens.infer;
 
 export const SignInResult = type({ tokens: SessionTokens, user: User });
 export type SignInResult = typeof SignInResult.infer;
+
+export const PasswordChange = type({ code: EmailCode, password: Password });
+export type PasswordChange = typeof PasswordChange.infer;
+
+/** `id` is the id of the device's session. */
+export const Device = type({ id: Id, name: 'string', lastUsedAt: Instant, isCurrent: 'boolean' });
+export type Device = typeof Device.infer;

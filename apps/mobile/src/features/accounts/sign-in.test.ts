@@ -1,8 +1,8 @@
 import { DAY_MS, HOUR_MS } from '@rental/domain/values';
 import { createFakeDevice } from '@rental/mobile/testing/fake-device';
-import { fillField, pressControl } from '@rental/mobile/testing/interactions';
+import { fillField, pressControl, waitUntilTextIsGone } from '@rental/mobile/testing/interactions';
 import { renderApp } from '@rental/mobile/testing/render-app';
-import { createEmail, setPassword } from '@rental/server/testing/factories/accounts';
+import { createClient, createEmail, setPassword, signIn } from '@rental/server/testing/factories/accounts';
 import { createDraftListing } from '@rental/server/testing/factories/listings';
 import { createVerifiedProfessional } from '@rental/server/testing/factories/verifications';
 import { getTestServer } from '@rental/server/testing/test-server';
@@ -108,4 +108,32 @@ test('sign-out erases the local records', async () => {
   await screen.findByRole('button', { name: 'Email me a code' });
 
   expect(await (await device.openDatabase()).query('SELECT * FROM record')).toEqual([]);
+});
+
+test('signs out another device', async () => {
+  const otherDevice = await createVerifiedProfessional();
+  await renderApp({ user: await signIn(otherDevice.email), path: '/account' });
+
+  await pressControl('Signed-in devices');
+  await pressControl('Sign out Test phone');
+  await waitUntilTextIsGone(/Last used/);
+
+  await expect(otherDevice.api.sync.pull({})).rejects.toMatchObject({ code: 'UNAUTHORIZED' });
+});
+
+test('changes the password from the settings', async () => {
+  const user = await createVerifiedProfessional();
+  await renderApp({ user, path: '/account' });
+
+  await pressControl('Password');
+  await pressControl('Email me a code');
+  await fillField('New password', 'canal-side oak floors');
+  await fillField('Code', mailer.getLatestCode(user.email));
+  await pressControl('Save password');
+  await screen.findByRole('button', { name: 'Sign out' });
+
+  const credentials = { email: user.email, password: 'canal-side oak floors', deviceName: 'Tablet' };
+  await expect(createClient().accounts.signInWithPassword(credentials)).resolves.toMatchObject({
+    user: { id: user.id },
+  });
 });

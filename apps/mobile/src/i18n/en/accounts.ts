@@ -31,6 +31,24 @@ export const texts = {
     name: 'Full name',
     submit: 'Create account',
   },
+  menu: { vault: 'Vault', verification: 'Verification', notifications: 'Notification settings' },
+  changePassword: {
+    title: 'Set a new password',
+    message: "To make sure it's you, we'll email you a code first.",
+    submit: 'Save password',
+  },
+  devices: {
+    title: 'Signed-in devices',
+    message: "Sign out any device that you don't recognise or no longer have.",
+    current: 'This phone',
+    lastUsed: 'Last used {{date}}',
+    signOut: 'Sign out {{name}}',
+    question: {
+      title: 'Sign out {{name}}?',
+      message: 'Your information is erased from it the next time it connects.',
+      confirmLabel: 'Sign out',
+    },
+  },
   signInUnavailable: "Can't sign in right now",
   signOut: {
     confirmLabel: 'Sign out',

@@ -21,6 +21,15 @@ describeRouteAccess('accounts', {
     },
   },
   refreshSession: { allowed: EVERYONE, createInput: ({ renter }) => renter.tokens },
+  changePassword: {
+    allowed: ['renter'],
+    createInput: async ({ renter }) => ({ code: await requestCode(renter.email, 'set_password'), password }),
+  },
+  listDevices: { allowed: ALL_USERS },
+  signOutDevice: {
+    allowed: ['renter'],
+    createInput: async ({ renter }) => (await renter.api.accounts.listDevices())[0],
+  },
   // Last, because it ends the sessions that the other rules use.
   signOut: { allowed: ALL_USERS },
 });

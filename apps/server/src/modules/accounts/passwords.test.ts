@@ -2,6 +2,7 @@ import {
   createClient,
   createEmail,
   createRenter,
+  requestCode,
   setPassword,
   signIn,
 } from '@rental/server/testing/factories/accounts';
@@ -54,6 +55,15 @@ test('setting a password signs out the other devices', async () => {
   await setPassword(renter, PASSWORD);
 
   await expect(renter.api.sync.pull({})).rejects.toMatchObject({ code: 'UNAUTHORIZED' });
+});
+
+test('changing the password keeps only the current device signed in', async () => {
+  const renter = await signIn((await createRenter()).email);
+  const code = await requestCode(renter.email, 'set_password');
+
+  await renter.api.accounts.changePassword({ code, password: PASSWORD });
+
+  expect(await renter.api.accounts.listDevices()).toMatchObject([{ isCurrent: true }]);
 });
 
 describe('after 10 wrong passwords', () => {

@@ -1,9 +1,12 @@
 import { publicApi, userApi } from './authorize.ts';
+import { changePassword } from './change-password.ts';
+import { listDevices } from './list-devices.ts';
 import { requestCode } from './request-code.ts';
 import { resetPassword } from './reset-password.ts';
-import { deleteSession, refreshSession } from './sessions.ts';
+import { refreshSession } from './sessions.ts';
 import { signInWithCode } from './sign-in-with-code.ts';
 import { signInWithPassword } from './sign-in-with-password.ts';
+import { signOutDevice } from './sign-out-device.ts';
 
 export const router = {
   requestCode: publicApi.accounts.requestCode.handler(({ context, input }) => requestCode(context, input)),
@@ -15,5 +18,8 @@ export const router = {
   refreshSession: publicApi.accounts.refreshSession.handler(({ context, input }) =>
     refreshSession(context, input.refreshToken),
   ),
-  signOut: userApi.accounts.signOut.handler(({ context }) => deleteSession(context.database, context.session.id)),
+  signOut: userApi.accounts.signOut.handler(({ context }) => signOutDevice(context, context.session.id)),
+  changePassword: userApi.accounts.changePassword.handler(({ context, input }) => changePassword(context, input)),
+  listDevices: userApi.accounts.listDevices.handler(({ context }) => listDevices(context)),
+  signOutDevice: userApi.accounts.signOutDevice.handler(({ context, input }) => signOutDevice(context, input.id)),
 };

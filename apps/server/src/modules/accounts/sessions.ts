@@ -1,7 +1,7 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 import type { SessionTokens, SignInMethod } from '@rental/domain/accounts';
 import { DAY_MS, MINUTE_MS } from '@rental/domain/values';
-import { ApiError } from '../../infrastructure/api-error.ts';
+import { ApiError, requireFound } from '../../infrastructure/api-error.ts';
 import { getInstant, type Clock } from '../../infrastructure/clock.ts';
 import type { AppContext, Authentication } from '../../infrastructure/context.ts';
 import type { Database } from '../../infrastructure/database/connection.ts';
@@ -86,8 +86,13 @@ export async function authenticateToken({ database, clock }: AppContext, accessT
   };
 }
 
-export async function deleteSession(database: Database, sessionId: string): Promise<void> {
-  await database.deleteFrom('session').where('id', '=', sessionId).execute();
+export async function deleteSession(database: Database, sessionId: string, userId: string): Promise<void> {
+  const query = database.deleteFrom('session').where('id', '=', sessionId).where('userId', '=', userId);
+  requireFound(await query.returning('id').executeTakeFirst(), 'Session', sessionId);
+}
+
+export async function deleteOtherSessions(database: Database, userId: string, sessionId: string): Promise<void> {
+  await database.deleteFrom('session').where('userId', '=', userId).where('id', '<>', sessionId).execute();
 }
 
 export async function deleteUserSessions(database: Database, userId: string): Promise<void> {
