@@ -4,7 +4,7 @@ import { ApiError } from '../../infrastructure/api-error.ts';
 import type { Database } from '../../infrastructure/database/connection.ts';
 import { createSearchKey } from './search-key.ts';
 
-const MAX_RESULT_COUNT = 20;
+const MAX_RESULT_COUNT = 40;
 const EXACT_MATCH_WEIGHT = 100;
 
 /** Selects the `City` whose id is in `cityIdColumn`, as part of another record. */
@@ -21,9 +21,9 @@ export async function assertCityExists(database: Database, cityId: number): Prom
   }
 }
 
-/** Finds the cities that have a name starting with `query`, in any language. Larger cities come first. */
+/** Finds the cities that have a name starting with `query`, in any language. A region may follow a comma. */
 export async function searchCities(database: Database, country: string, query: string): Promise<City[]> {
-  const searchKey = createSearchKey(query);
+  const [searchKey = '', regionKey = ''] = query.split(',').map(createSearchKey);
   if (searchKey === '') {
     return [];
   }
@@ -36,10 +36,12 @@ export async function searchCities(database: Database, country: string, query: s
     .groupBy('cityId')
     .orderBy('score', 'desc')
     .limit(MAX_RESULT_COUNT);
-  return database
+  const cities = await database
     .selectFrom(matches.as('match'))
     .innerJoin('city', 'city.id', 'match.cityId')
     .selectAll('city')
     .orderBy('match.score', 'desc')
     .execute();
+  const isInRegion = (city: City): boolean => createSearchKey(city.region).startsWith(regionKey);
+  return [...cities.filter(isInRegion), ...cities.filter((city) => !isInRegion(city))];
 }

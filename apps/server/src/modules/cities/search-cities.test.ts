@@ -28,6 +28,12 @@ test('cities of one name differ by region', async () => {
   expect(cities.map((city) => city.region)).toEqual(expect.arrayContaining(['Illinois', 'Missouri']));
 });
 
+test('a region after a comma comes first', async () => {
+  const [city] = await renter.api.cities.search({ country: 'US', query: 'Springfield, Illinois' });
+
+  expect(city.region).toBe('Illinois');
+});
+
 test('a SQL wildcard matches nothing', async () => {
   expect(await renter.api.cities.search({ country: 'DE', query: '%' })).toEqual([]);
 });

@@ -2,6 +2,8 @@ import { getNextListingStatus, type Listing } from '@rental/domain/listings';
 import { appendSyncChanges } from '../../infrastructure/change-log.ts';
 import { getInstant } from '../../infrastructure/clock.ts';
 import type { UserContext } from '../../infrastructure/context.ts';
+import { enqueueJob } from '../../infrastructure/jobs.ts';
+import { createAlertsJob } from '../matches/jobs.ts';
 import { lockVerifiedProfessional } from '../verifications/queries.ts';
 import { getListingChanges, lockOwnerListing, updateListingColumns } from './queries.ts';
 
@@ -18,6 +20,7 @@ export function publishListing(context: UserContext, listingId: string): Promise
       publishedAt: now,
       updatedAt: now,
     });
+    await enqueueJob(transaction, createAlertsJob, { listingId });
     await appendSyncChanges(transaction, await getListingChanges(transaction, [listingId]));
     return publishedListing;
   });
