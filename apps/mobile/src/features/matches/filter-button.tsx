@@ -24,7 +24,7 @@ export function FilterButton({ preference, onPress }: { preference: SearchPrefer
       label={t('matches.filters')}
       aria-valuetext={`${city.name}, ${summary}`}
       onPress={onPress}
-      style={{ marginVertical: spacing.sm }}
+      style={{ width: '100%', marginVertical: spacing.sm }}
     >
       <RowGroup>
         <ListRow
