@@ -24,6 +24,13 @@ export default defineConfig(
     rules: {
       curly: 'error',
       'no-nested-ternary': 'error',
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: "ExpressionStatement > CallExpression[callee.object.name='fc'][callee.property.name='assert']",
+          message: 'fc.assert returns a promise. Without await, the test cannot fail.',
+        },
+      ],
       'import/no-cycle': ['error', { ignoreExternal: true }],
       'import/order': [
         'error',

@@ -1,7 +1,14 @@
+import { existsSync } from 'node:fs';
 import pg from 'pg';
 import { hasErrorCode } from '../src/infrastructure/error-code.ts';
 
 const DUPLICATE_DATABASE = '42P04';
+const ENV_FILE = new URL('../../../.env', import.meta.url);
+
+// The test runners have no option that reads this file.
+if (existsSync(ENV_FILE)) {
+  process.loadEnvFile(ENV_FILE);
+}
 
 export const localDatabaseUrl = process.env.DATABASE_URL ?? 'postgres://postgres:postgres@localhost:5432/rental';
 

@@ -58,7 +58,7 @@ test('a currency without minor units refuses decimals', () => {
   expect(parseAmount({ text: '1400.5', currency: 'JPY', locale: 'ja-JP' })).toEqual({ error: 'too_many_decimals' });
 });
 
-test('reads back every formatted amount', () => {
+test('reads back every formatted amount', async () => {
   const property = fc.property(
     fc.integer({ min: 0, max: 2_000_000_000 }),
     fc.constantFrom('EUR', 'USD', 'JPY', 'KWD', 'INR', 'CHF'),
@@ -68,5 +68,5 @@ test('reads back every formatted amount', () => {
     },
   );
 
-  fc.assert(property, { seed: 1, numRuns: 500 });
+  await fc.assert(property, { seed: 1, numRuns: 500 });
 });

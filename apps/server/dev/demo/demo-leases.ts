@@ -1,0 +1,53 @@
+import { randomUUID } from 'node:crypto';
+import type { Lease } from '@rental/domain/leases';
+import type { Listing } from '@rental/domain/listings';
+import { Payment } from '@rental/domain/tenancies';
+import { addDays } from '@rental/domain/values';
+import type { DemoRenter } from './demo-renters.ts';
+import type { DemoUser } from './demo-users.ts';
+
+interface Parties {
+  agent: DemoUser;
+  renter: DemoRenter;
+  listing: Listing;
+}
+
+/** Sends a one-year lease that starts on the first of the month of `date`. */
+export async function sendDemoLease({ agent, renter, listing }: Parties, date: string): Promise<Lease> {
+  const application = await renter.applyTo(listing);
+  await agent.api.applications.shortlist({ id: application.id });
+  const [year, month] = date.split('-');
+  const offer = {
+    startDate: `${year}-${month}-01`,
+    endDate: addDays(`${Number(year) + 1}-${month}-01`, -1),
+    rent: listing.rent,
+    deposit: listing.deposit,
+    dueDay: 1,
+    additionalTerms: '',
+  };
+  return agent.api.leases.send({ id: randomUUID(), applicationId: application.id, offer });
+}
+
+/** Creates a tenancy that began three months ago, with all rent but the latest received. */
+export async function startDemoTenancy(parties: Parties, today: string): Promise<void> {
+  const { agent, renter } = parties;
+  const { id, textHash } = await sendDemoLease(parties, addDays(today, -90));
+  for (const { api, displayName } of [renter, agent]) {
+    await api.leases.sign({
+      id,
+      textHash,
+      name: displayName,
+      path: null,
+      timeZone: 'Europe/Berlin',
+      hasConsented: true,
+    });
+  }
+
+  const { changes } = await renter.api.sync.pull({});
+  const payments = changes
+    .filter(({ collection }) => collection === 'payments')
+    .map(({ record }) => Payment.assert(record));
+  for (const payment of payments.filter(({ dueDate }) => dueDate < addDays(today, -31))) {
+    await agent.api.tenancies.markReceived({ id: randomUUID(), paymentId: payment.id });
+  }
+}
