@@ -68,6 +68,19 @@ describe('the lock', () => {
     expect(await screen.findByText(LOCK_TITLE)).toBeOnTheScreen();
   });
 
+  test('covers the document picker', async () => {
+    const { listing } = await createApplicationScenario({ renter });
+    const device = await renderApp({ user: renter, path: `/listing-conversation/${listing.id}` });
+    device.biometrics.authenticate.mockResolvedValueOnce(false);
+
+    await pressControl('Attach a photo or document');
+    await screen.findByText(LOCK_TITLE);
+    expect(screen.queryByText('Passport')).toBeNull();
+
+    await pressControl('Unlock');
+    expect(await screen.findByText('Passport')).toBeOnTheScreen();
+  });
+
   test('refuses a wrong password', async () => {
     await openWithoutBiometrics(await setPassword(renter, PASSWORD));
 

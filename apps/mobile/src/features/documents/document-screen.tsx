@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { useCommand } from '../../data/use-command';
 import { useRecord } from '../../data/use-records';
 import { useRuntime } from '../../data/use-runtime';
+import { Banner } from '../../ui/banner';
 import { IconButton } from '../../ui/button';
 import { ErrorBanner } from '../../ui/error-banner';
 import { FallbackScreen } from '../../ui/fallback-screen';
@@ -51,6 +52,7 @@ function DocumentDetail({ document }: { document: Document }): ReactNode {
       footer={
         access !== undefined && (
           <>
+            {sharing.isRunning && <Banner tone="neutral" icon="share-outline" message={t('documents.preparingCopy')} />}
             <ErrorBanner error={sharing.error ?? deletion.error} />
             <ListRow
               icon={access ? 'eye-outline' : 'lock-closed-outline'}

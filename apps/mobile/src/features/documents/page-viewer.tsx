@@ -12,6 +12,8 @@ import { createStylesHook, useColors } from '../../ui/theme';
 import { MIN_TARGET_SIZE } from '../../ui/tokens';
 import { PrivateImage } from './private-image';
 
+const MAX_ZOOM = 4;
+
 const pageOffsetsBySwipe = { left: 1, up: 1, right: -1, down: -1 };
 
 interface PageControlsProps {
@@ -83,12 +85,17 @@ export function PageViewer({ pages }: { pages: UseQueryResult<ApiOutputs['docume
           <ActivityIndicator aria-label={t('common.loading')} color={colors.neutral} style={StyleSheet.absoluteFill} />
         )}
         {pageUrl !== undefined && (
-          <ResumableZoom key={pageIndex} onSwipe={(direction) => showPage(pageIndex + pageOffsetsBySwipe[direction])}>
+          <ResumableZoom
+            key={pageIndex}
+            maxScale={MAX_ZOOM}
+            onSwipe={(direction) => showPage(pageIndex + pageOffsetsBySwipe[direction])}
+          >
             <View style={{ width, height }}>
               <PrivateImage
                 url={pageUrl}
                 label={label}
                 contentFit="contain"
+                isZoomable
                 refreshUrl={pages.refetch}
                 onLoad={() => setImageStatus('loaded')}
                 onError={() => setImageStatus('failed')}

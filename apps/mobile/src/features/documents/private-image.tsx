@@ -8,6 +8,7 @@ interface PrivateImageProps {
   url: string;
   label?: string;
   contentFit: 'cover' | 'contain';
+  isZoomable?: boolean;
   /** Requests a new `url`. It runs once after a failure, whose usual cause is an expired URL. */
   refreshUrl(): Promise<{ isError: boolean }>;
   onLoad?(): void;
@@ -15,7 +16,8 @@ interface PrivateImageProps {
 }
 
 /** Fills its parent with an image that is never written to the disk cache. */
-export function PrivateImage({ url, label, contentFit, refreshUrl, onLoad, onError }: PrivateImageProps): ReactNode {
+export function PrivateImage(props: PrivateImageProps): ReactNode {
+  const { url, label, contentFit, isZoomable, refreshUrl, onLoad, onError } = props;
   const { apiUrl } = useServices();
   const hasRefreshedRef = useRef(false);
 
@@ -32,6 +34,8 @@ export function PrivateImage({ url, label, contentFit, refreshUrl, onLoad, onErr
       source={apiUrl + url}
       cachePolicy="memory"
       contentFit={contentFit}
+      // By default the image is decoded at the size of its view, which blurs a zoomed page.
+      allowDownscaling={!isZoomable}
       accessible={label !== undefined}
       accessibilityLabel={label}
       onLoad={onLoad}

@@ -46,7 +46,7 @@ export function VaultScreen(): ReactNode {
         title={t('documents.vault.title')}
         layout="fixed"
         footer={
-          <Button icon="add" label={t('documents.vault.add')} onPress={() => setUploadCategory(category ?? 'id')} />
+          <Button icon="add" label={t('documents.vault.add')} onPress={() => setUploadCategory(category ?? 'other')} />
         }
       >
         <Column>

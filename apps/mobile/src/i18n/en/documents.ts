@@ -7,6 +7,7 @@ export const texts = {
   summary_other: '{{category}} · {{count}} pages · {{date}}',
   edit: 'Edit document',
   share: 'Share a copy',
+  preparingCopy: 'Preparing your copy…',
   deletion: { title: 'Delete this document?', message: "You can't undo this.", confirmLabel: 'Delete' },
   sources: { camera: 'Take a photo', library: 'Choose from photos', files: 'Choose a file' },
   permissionDenied: "The app isn't allowed to use that. Allow it in your phone's settings, or choose a file instead.",

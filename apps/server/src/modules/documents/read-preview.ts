@@ -3,7 +3,7 @@ import type { AppContext } from '../../infrastructure/context.ts';
 import { getPageKey, getThumbnailKey, readDocumentFile } from './document-files.ts';
 import { lockOwnerDocument } from './queries.ts';
 
-const THUMBNAIL_EDGE = 320;
+const THUMBNAIL_EDGE = 640;
 // About 190 dots per inch on A4, which keeps small print legible.
 const PAGE_EDGE = 2200;
 

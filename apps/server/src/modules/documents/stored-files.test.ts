@@ -1,9 +1,9 @@
-import { randomUUID } from 'node:crypto';
+import { MAX_ACCOUNT_BYTES } from '@rental/domain/documents';
 import { createRenter } from '@rental/server/testing/factories/accounts';
+import { createThreadScenario, sendMessage } from '@rental/server/testing/factories/conversations';
 import { createDocument, downloadFile, readStoredFiles } from '@rental/server/testing/factories/documents';
+import { pullRecords } from '@rental/server/testing/pull-records';
 import { getTestServer } from '@rental/server/testing/test-server';
-import { copyDocument } from './copy-document.ts';
-import { sumQuotaBytes } from './queries.ts';
 
 const { context, runQueuedJobs } = getTestServer();
 let owner;
@@ -20,13 +20,11 @@ async function downloadAllFiles(user, { id }) {
   return Promise.all([originalUrl, thumbnailUrl, ...pageUrls].map(downloadFile));
 }
 
-async function createCopy(recipient) {
-  const copy = await context.database
-    .transaction()
-    .execute((transaction) =>
-      copyDocument(context, transaction, document, { id: randomUUID(), ownerId: recipient.id }),
-    );
-  return copy.document;
+async function sendCopy() {
+  const { professional: recipient, thread } = await createThreadScenario({ renter: owner });
+  await sendMessage(owner, thread, { attachmentDocumentId: document.id });
+  const copy = (await pullRecords(recipient, 'documents')).find(({ name }) => name === document.name);
+  return { recipient, copy };
 }
 
 test('the store holds no plaintext of a document or its previews', async () => {
@@ -48,9 +46,8 @@ test('deleting a document deletes its previews too', async () => {
 });
 
 test('a copy outlives its source', async () => {
-  const recipient = await createRenter();
   const expectedFiles = await downloadAllFiles(owner, document);
-  const copy = await createCopy(recipient);
+  const { recipient, copy } = await sendCopy();
 
   await owner.api.documents.delete({ id: document.id });
   await runQueuedJobs();
@@ -59,9 +56,12 @@ test('a copy outlives its source', async () => {
 });
 
 test("a copy is outside its recipient's quota", async () => {
-  const recipient = await createRenter();
+  const { recipient, copy } = await sendCopy();
+  await context.database
+    .updateTable('document')
+    .set({ sizeBytes: MAX_ACCOUNT_BYTES - 1 })
+    .where('id', '=', copy.id)
+    .execute();
 
-  await createCopy(recipient);
-
-  expect(await sumQuotaBytes(context.database, recipient.id)).toBe(0);
+  await expect(createDocument(recipient)).resolves.toMatchObject({ ownerId: recipient.id });
 });
