@@ -1,27 +1,17 @@
-import {
-  MAX_DECLINE_COUNT,
-  OPEN_APPLICATION_STATUSES,
-  CLOSED_APPLICATION_STATUSES,
-  type Application,
-} from '@rental/domain/applications';
-import type { Listing } from '@rental/domain/listings';
+import { MAX_DECLINE_COUNT, OPEN_APPLICATION_STATUSES, CLOSED_APPLICATION_STATUSES } from '@rental/domain/applications';
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { usePagedRecords, useRecord } from '../../../data/use-records';
+import { useRecord, useRecordCount } from '../../../data/use-records';
 import { Button } from '../../../ui/button';
-import { EmptyState } from '../../../ui/empty-state';
 import { ErrorBanner } from '../../../ui/error-banner';
 import { FallbackScreen } from '../../../ui/fallback-screen';
-import { Icon } from '../../../ui/icon';
 import { Column, Row } from '../../../ui/layout';
-import { List } from '../../../ui/list';
 import { Screen } from '../../../ui/screen';
 import { Text } from '../../../ui/text';
 import { ChipGroup } from '../../../ui/toggle-chip';
 import { spacing } from '../../../ui/tokens';
-import { Touchable } from '../../../ui/touchable';
-import { ApplicantRow } from './applicant-row';
+import { ApplicantList } from './applicant-list';
 import { useDeclineCommand } from './use-decline-command';
 
 const SORT_ORDERS = [
@@ -29,35 +19,6 @@ const SORT_ORDERS = [
   { orderBy: 'comparableIncome', direction: 'desc' },
   { orderBy: 'moveIn', direction: 'asc' },
 ] as const;
-
-interface SelectableRowProps {
-  application: Application;
-  listing: Listing;
-  selectedIds: string[];
-  onChange(selectedIds: string[]): void;
-}
-
-function SelectableRow({ application, listing, selectedIds, onChange }: SelectableRowProps): ReactNode {
-  const isSelected = selectedIds.includes(application.id);
-  return (
-    <Touchable
-      role="checkbox"
-      label={application.renterName}
-      aria-checked={isSelected}
-      disabled={!isSelected && selectedIds.length >= MAX_DECLINE_COUNT}
-      onPress={() =>
-        onChange(isSelected ? selectedIds.filter((id) => id !== application.id) : [...selectedIds, application.id])
-      }
-    >
-      <ApplicantRow
-        application={application}
-        listing={listing}
-        trailing={<Icon name={isSelected ? 'checkmark-circle' : 'ellipse-outline'} color="accent" size={28} />}
-        onPress={undefined}
-      />
-    </Touchable>
-  );
-}
 
 export function ApplicantsScreen(): ReactNode {
   const { id: listingId, filter } = useLocalSearchParams<{ id: string; filter?: 'closed' }>();
@@ -67,10 +28,8 @@ export function ApplicantsScreen(): ReactNode {
   // Null outside selection mode.
   const [selectedIds, setSelectedIds] = useState<string[] | null>(null);
   const listing = useRecord('listings', listingId);
-  const { records, loadMore } = usePagedRecords('applications', {
-    ...sortOrder,
-    where: { listingId, status: isClosed ? CLOSED_APPLICATION_STATUSES : OPEN_APPLICATION_STATUSES },
-  });
+  const where = { listingId, status: isClosed ? CLOSED_APPLICATION_STATUSES : OPEN_APPLICATION_STATUSES };
+  const applicationCount = useRecordCount('applications', where) ?? 0;
   const decline = useDeclineCommand(listingId, () => setSelectedIds(null));
 
   if (!listing) {
@@ -98,7 +57,7 @@ export function ApplicantsScreen(): ReactNode {
     <Screen
       title={t(isClosed ? 'applications.list.closedTitle' : 'applications.list.title')}
       layout="fixed"
-      footer={!isClosed && Boolean(records?.length) && footer}
+      footer={!isClosed && applicationCount > 0 && footer}
     >
       <Column gap="sm" padding="lg" style={{ paddingVertical: spacing.sm }}>
         <Text color="neutral" numberOfLines={1}>
@@ -111,30 +70,13 @@ export function ApplicantsScreen(): ReactNode {
           onChange={setSortOrder}
         />
       </Column>
-      <List
-        items={records}
-        extraData={[selectedIds, listing]}
-        estimatedItemSize={96}
-        onEndReached={loadMore}
-        emptyState={
-          <EmptyState
-            icon="people-outline"
-            title={t('applications.list.emptyTitle')}
-            message={t('applications.list.emptyMessage')}
-          />
-        }
-        renderItem={(application) =>
-          selectedIds ? (
-            <SelectableRow
-              application={application}
-              listing={listing}
-              selectedIds={selectedIds}
-              onChange={setSelectedIds}
-            />
-          ) : (
-            <ApplicantRow application={application} listing={listing} />
-          )
-        }
+      {/* A new order starts again from the top of the list. */}
+      <ApplicantList
+        key={sortOrder.orderBy}
+        listing={listing}
+        query={{ where, ...sortOrder }}
+        selectedIds={selectedIds}
+        onSelectionChange={setSelectedIds}
       />
     </Screen>
   );

@@ -1,0 +1,80 @@
+import { MAX_DECLINE_COUNT, type Application } from '@rental/domain/applications';
+import type { Listing } from '@rental/domain/listings';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { RecordQuery } from '../../../data/records';
+import { usePagedRecords } from '../../../data/use-records';
+import { EmptyState } from '../../../ui/empty-state';
+import { Icon } from '../../../ui/icon';
+import { List } from '../../../ui/list';
+import { Touchable } from '../../../ui/touchable';
+import { ApplicantRow } from './applicant-row';
+
+interface SelectableRowProps {
+  application: Application;
+  listing: Listing;
+  selectedIds: string[];
+  onChange(selectedIds: string[]): void;
+}
+
+function SelectableRow({ application, listing, selectedIds, onChange }: SelectableRowProps): ReactNode {
+  const isSelected = selectedIds.includes(application.id);
+  return (
+    <Touchable
+      role="checkbox"
+      label={application.renterName}
+      aria-checked={isSelected}
+      disabled={!isSelected && selectedIds.length >= MAX_DECLINE_COUNT}
+      onPress={() =>
+        onChange(isSelected ? selectedIds.filter((id) => id !== application.id) : [...selectedIds, application.id])
+      }
+    >
+      <ApplicantRow
+        application={application}
+        listing={listing}
+        trailing={<Icon name={isSelected ? 'checkmark-circle' : 'ellipse-outline'} color="accent" size={28} />}
+        onPress={undefined}
+      />
+    </Touchable>
+  );
+}
+
+interface ApplicantListProps {
+  listing: Listing;
+  query: RecordQuery<Application>;
+  /** Null outside selection mode. */
+  selectedIds: string[] | null;
+  onSelectionChange(selectedIds: string[]): void;
+}
+
+export function ApplicantList({ listing, query, selectedIds, onSelectionChange }: ApplicantListProps): ReactNode {
+  const { t } = useTranslation();
+  const { records, loadMore } = usePagedRecords('applications', query);
+  return (
+    <List
+      items={records}
+      extraData={[selectedIds, listing]}
+      estimatedItemSize={96}
+      onEndReached={loadMore}
+      emptyState={
+        <EmptyState
+          icon="people-outline"
+          title={t('applications.list.emptyTitle')}
+          message={t('applications.list.emptyMessage')}
+        />
+      }
+      renderItem={(application) =>
+        selectedIds ? (
+          <SelectableRow
+            application={application}
+            listing={listing}
+            selectedIds={selectedIds}
+            onChange={onSelectionChange}
+          />
+        ) : (
+          <ApplicantRow application={application} listing={listing} />
+        )
+      }
+    />
+  );
+}
