@@ -1,3 +1,5 @@
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
 import { MINUTE_MS } from '@rental/domain/values';
 import { createFakeDevice } from '@rental/mobile/testing/fake-device';
 import { fillField, pressControl, waitUntilTextIsGone } from '@rental/mobile/testing/interactions';
@@ -9,8 +11,6 @@ import { pullRecords } from '@rental/server/testing/pull-records';
 import { getTestServer } from '@rental/server/testing/test-server';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
-import { readFileSync } from 'node:fs';
-import { join } from 'node:path';
 import { AppState } from 'react-native';
 
 const LOCK_TITLE = 'Your Vault is locked';

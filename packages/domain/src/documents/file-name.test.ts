@@ -17,11 +17,11 @@ test('a file name has no path separator', () => {
   expect(getDocumentFileName({ name: 'Payslip 01/2027', mime: 'application/pdf' })).toBe('Payslip 01-2027.pdf');
 });
 
-test('a file name has at most 255 bytes', () => {
+test('a file name has at most 255 bytes', async () => {
   const names = fc.string({ unit: 'binary', minLength: 100, maxLength: 200 });
   const property = fc.property(names, (name) => {
     expect(Buffer.byteLength(getDocumentFileName({ name, mime: 'image/heic' }))).toBeLessThanOrEqual(255);
   });
 
-  fc.assert(property, { seed: 1 });
+  await fc.assert(property, { seed: 1 });
 });

@@ -1,5 +1,5 @@
-import { createRenter, setPassword } from '@rental/server/testing/factories/accounts';
 import { createFakeDevice } from '@rental/mobile/testing/fake-device';
+import { createRenter, setPassword } from '@rental/server/testing/factories/accounts';
 import { NetworkError } from '../../../data/connection';
 import { verifyVaultPassword } from './vault-password';
 
