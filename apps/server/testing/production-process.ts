@@ -1,0 +1,61 @@
+import { spawn, type ChildProcess } from 'node:child_process';
+import { once } from 'node:events';
+import { join } from 'node:path';
+import { setTimeout } from 'node:timers/promises';
+import getPort from 'get-port';
+
+const POLL_INTERVAL_MS = 100;
+
+export interface ProductionProcess {
+  url: string;
+  child: ChildProcess;
+  stop(signal?: NodeJS.Signals): Promise<void>;
+}
+
+/** The least configuration that the production entry accepts. Mail goes to a loopback port where nothing listens. */
+export async function createProductionVariables(
+  databaseUrl: string,
+  fileDirectory: string,
+): Promise<Record<string, string>> {
+  return {
+    DATABASE_URL: databaseUrl,
+    FILE_DIRECTORY: fileDirectory,
+    FILE_ENCRYPTION_KEYS: 'a'.repeat(64),
+    SIGNING_SECRET: 's'.repeat(32),
+    SMTP_HOST: '127.0.0.1',
+    SMTP_PORT: String(await getPort({ host: '127.0.0.1' })),
+    SMTP_SECURITY: 'none',
+    MAIL_FROM: 'app@example.com',
+  };
+}
+
+/** Runs the production entry on loopback, and resolves once it serves requests. */
+export async function startProductionProcess(variables: Record<string, string>): Promise<ProductionProcess> {
+  const env = { PORT: String(await getPort({ host: '127.0.0.1' })), ...variables };
+  const url = `http://127.0.0.1:${env.PORT}`;
+  const child = spawn(process.execPath, [join(import.meta.dirname, '../src/main.ts')], {
+    env,
+    stdio: ['ignore', 'ignore', 'inherit'],
+  });
+  const exit = once(child, 'exit');
+
+  while (
+    !(await fetch(`${url}/health`).then(
+      ({ ok }) => ok,
+      () => false,
+    ))
+  ) {
+    if (child.exitCode !== null) {
+      throw new Error(`The server exited with code ${child.exitCode} before it was ready`);
+    }
+    await setTimeout(POLL_INTERVAL_MS);
+  }
+  return {
+    url,
+    child,
+    async stop(signal) {
+      child.kill(signal);
+      await exit;
+    },
+  };
+}
