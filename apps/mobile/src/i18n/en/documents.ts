@@ -37,7 +37,7 @@ export const texts = {
   },
   lock: {
     title: 'Your Vault is locked',
-    message: 'It stays open for 5 minutes after you unlock it.',
+    message: 'Unlocking opens it for 5 minutes.',
     prompt: 'Unlock your Vault',
     unlock: 'Unlock',
     password: 'App password',
