@@ -2,14 +2,18 @@ import * as accounts from './accounts.ts';
 import * as applications from './applications.ts';
 import * as conversations from './conversations.ts';
 import * as documents from './documents.ts';
+import * as imports from './imports.ts';
+import * as invitations from './invitations.ts';
 import * as leases from './leases.ts';
 import * as listings from './listings.ts';
 import * as matches from './matches.ts';
 import * as moderation from './moderation.ts';
 import * as notifications from './notifications.ts';
+import * as privacy from './privacy.ts';
 import * as profiles from './profiles.ts';
 import * as tenancies from './tenancies.ts';
 import * as verifications from './verifications.ts';
+import * as viewings from './viewings.ts';
 
 /** The schema of each collection that sync copies to the phone. */
 export const collections = {
@@ -17,14 +21,18 @@ export const collections = {
   ...applications.collections,
   ...conversations.collections,
   ...documents.collections,
+  ...imports.collections,
+  ...invitations.collections,
   ...leases.collections,
   ...listings.collections,
   ...matches.collections,
   ...moderation.collections,
   ...notifications.collections,
+  ...privacy.collections,
   ...profiles.collections,
   ...tenancies.collections,
   ...verifications.collections,
+  ...viewings.collections,
 };
 
 export type CollectionName = keyof typeof collections;

@@ -3,13 +3,17 @@ import * as accounts from './accounts.ts';
 import * as applications from './applications.ts';
 import * as conversations from './conversations.ts';
 import * as documents from './documents.ts';
+import * as imports from './imports.ts';
+import * as invitations from './invitations.ts';
 import * as leases from './leases.ts';
 import * as matches from './matches.ts';
 import * as moderation from './moderation.ts';
 import * as notifications from './notifications.ts';
+import * as privacy from './privacy.ts';
 import * as profiles from './profiles.ts';
 import * as tenancies from './tenancies.ts';
 import * as verifications from './verifications.ts';
+import * as viewings from './viewings.ts';
 
 /** The HTTP status of each error code. */
 export const errorStatuses = {
@@ -25,13 +29,17 @@ export const errorStatuses = {
   ...applications.errorStatuses,
   ...conversations.errorStatuses,
   ...documents.errorStatuses,
+  ...imports.errorStatuses,
+  ...invitations.errorStatuses,
   ...leases.errorStatuses,
   ...matches.errorStatuses,
   ...moderation.errorStatuses,
   ...notifications.errorStatuses,
+  ...privacy.errorStatuses,
   ...profiles.errorStatuses,
   ...tenancies.errorStatuses,
   ...verifications.errorStatuses,
+  ...viewings.errorStatuses,
 };
 
 export type ErrorCode = keyof typeof errorStatuses;

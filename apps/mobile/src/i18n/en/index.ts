@@ -5,15 +5,19 @@ import * as cities from './cities';
 import * as common from './common';
 import * as conversations from './conversations';
 import * as documents from './documents';
+import * as imports from './imports';
+import * as invitations from './invitations';
 import * as leases from './leases';
 import * as listings from './listings';
 import * as matches from './matches';
 import * as moderation from './moderation';
 import * as navigation from './navigation';
 import * as notifications from './notifications';
+import * as privacy from './privacy';
 import * as profiles from './profiles';
 import * as tenancies from './tenancies';
 import * as verifications from './verifications';
+import * as viewings from './viewings';
 
 export const en = {
   accounts: accounts.texts,
@@ -22,27 +26,35 @@ export const en = {
   common: common.texts,
   conversations: conversations.texts,
   documents: documents.texts,
+  imports: imports.texts,
+  invitations: invitations.texts,
   leases: leases.texts,
   listings: listings.texts,
   matches: matches.texts,
   moderation: moderation.texts,
   navigation: navigation.texts,
   notifications: notifications.texts,
+  privacy: privacy.texts,
   profiles: profiles.texts,
   tenancies: tenancies.texts,
   verifications: verifications.texts,
+  viewings: viewings.texts,
   errors: {
     ...accounts.errors,
     ...applications.errors,
     ...common.errors,
     ...conversations.errors,
     ...documents.errors,
+    ...imports.errors,
+    ...invitations.errors,
     ...leases.errors,
     ...matches.errors,
     ...moderation.errors,
     ...notifications.errors,
+    ...privacy.errors,
     ...profiles.errors,
     ...tenancies.errors,
     ...verifications.errors,
+    ...viewings.errors,
   } satisfies Record<ErrorCode, string>,
 };
