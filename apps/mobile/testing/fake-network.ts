@@ -13,21 +13,21 @@ export interface FakeNetwork extends Network {
   intercept(path: string, interceptor: Interceptor): () => void;
 }
 
-function waitUntilAborted(signal: RequestInit['signal']): Promise<never> {
-  return new Promise((_resolve, reject) => signal?.addEventListener('abort', () => reject(new Error('Aborted'))));
-}
-
 /** Reaches the real test server, unless a test takes it offline. */
 export function createFakeNetwork(): FakeNetwork {
   const { fetch, WebSocket } = getTestServer();
   const listeners = new Set<(isConnected: boolean) => void>();
   const interceptors = new Map<string, Interceptor>();
-  const sockets: WebSocket[] = [];
+  const disconnectHandlers: (() => void)[] = [];
   let state: NetworkState = 'online';
   return {
     fetch(url, init) {
       if (state === 'unresponsive') {
-        return waitUntilAborted(init.signal);
+        return new Promise((_resolve, reject) => {
+          const failRequest = (): void => reject(new TypeError('Network request failed'));
+          init.signal?.addEventListener('abort', failRequest);
+          disconnectHandlers.push(failRequest);
+        });
       }
       if (state !== 'online') {
         return Promise.reject(new TypeError('Network request failed'));
@@ -37,7 +37,7 @@ export function createFakeNetwork(): FakeNetwork {
     },
     createWebSocket(url) {
       const socket = new WebSocket(url);
-      sockets.push(socket);
+      disconnectHandlers.push(() => socket.close());
       return socket;
     },
     subscribe(onChange) {
@@ -47,7 +47,7 @@ export function createFakeNetwork(): FakeNetwork {
     },
     setState(nextState) {
       state = nextState;
-      sockets.splice(0).forEach((socket) => socket.close());
+      disconnectHandlers.splice(0).forEach((handleDisconnect) => handleDisconnect());
       listeners.forEach((onChange) => onChange(state !== 'offline'));
     },
     intercept(path, interceptor) {

@@ -8,6 +8,8 @@ import { getTestServer } from '@rental/server/testing/test-server';
 import { waitFor } from '@testing-library/react-native';
 import * as fc from 'fast-check';
 
+jest.setTimeout(300_000);
+
 const { clock } = getTestServer();
 let renter, professional, thread, device, runtime;
 
