@@ -1,5 +1,4 @@
 import { MAX_MESSAGE_LENGTH } from '@rental/domain/conversations';
-import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
@@ -17,7 +16,7 @@ import { MIN_TARGET_SIZE, radii } from '../../../ui/tokens';
 import { Touchable } from '../../../ui/touchable';
 import { DocumentPickerSheet } from '../../documents/document-picker-sheet';
 import { DraftAttachment } from '../draft-attachment';
-import { EMPTY_DRAFT, useDraft, type Draft } from './use-draft';
+import { EMPTY_DRAFT, useDraft } from './use-draft';
 
 export type Destination = Pick<OutboxMessage, 'thread' | 'counterpartName' | 'listingTitle'>;
 
@@ -29,36 +28,28 @@ export function Composer({ destination, onQueued }: { destination: Destination; 
   const isSessionExpired = useStore(session.store, (state) => state.isExpired);
   const [draft, setDraft] = useDraft(destination.thread);
   const [isPicking, setIsPicking] = useState(false);
-
-  const queueMessage = useMutation({
-    mutationFn(content: Draft) {
-      const queuedAt = services.clock.now().toISOString();
-      return outbox.append({
-        ...destination,
-        ...content,
-        id: services.createId(),
-        senderId,
-        queuedAt,
-        errorCode: null,
-      });
-    },
-    onSuccess: onQueued,
-    onError: (_error, content) => setDraft(content),
-  });
+  const [queueError, setQueueError] = useState<unknown>(null);
 
   const text = draft.text.trim();
   const isTooLong = text.length > MAX_MESSAGE_LENGTH;
   const canSend = (text !== '' || draft.attachmentDocumentId !== null) && !isTooLong && !isSessionExpired;
 
   function sendDraft(): void {
-    // Clearing the draft first makes a double tap send once.
+    const queuedAt = services.clock.now().toISOString();
+    const message = { ...destination, ...draft, text, id: services.createId(), senderId, queuedAt, errorCode: null };
+    // The outbox's write precedes the draft's, so the text is on disk at every moment.
+    outbox.append(message).then(onQueued, (error: unknown) => {
+      setQueueError(error);
+      setDraft(draft);
+    });
+    // Clearing the draft without waiting makes a double tap send once.
     setDraft(EMPTY_DRAFT);
-    queueMessage.mutate({ ...draft, text });
+    setQueueError(null);
   }
 
   return (
     <>
-      <ErrorBanner error={queueMessage.error} />
+      <ErrorBanner error={queueError} />
       {isTooLong && (
         <Banner tone="danger" message={t('common.validation.maxLength', { limit: String(MAX_MESSAGE_LENGTH) })} />
       )}

@@ -53,7 +53,7 @@ export function MessageBubble({ message }: { message: ThreadMessage }): ReactNod
       ]}
     >
       {attachmentDocumentId ? <MessageAttachment documentId={attachmentDocumentId} /> : null}
-      <Row shouldWrap gap="none" align="flex-end" style={styles.content}>
+      <Row shouldWrap gap="none" align="flex-end">
         {text ? <Text selectable>{text}</Text> : null}
         <MessageStatus message={message} />
       </Row>
@@ -72,6 +72,5 @@ const useStyles = createStylesHook((colors) => ({
   },
   own: { alignSelf: 'flex-end', borderBottomRightRadius: spacing.xs, backgroundColor: colors.accentTint },
   refused: { backgroundColor: colors.dangerTint },
-  content: { columnGap: spacing.sm },
-  status: { marginLeft: 'auto' },
+  status: { marginLeft: 'auto', paddingLeft: spacing.sm },
 }));

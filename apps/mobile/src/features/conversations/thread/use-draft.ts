@@ -5,7 +5,7 @@ import { useRuntime } from '../../../data/use-runtime';
 import { useStoredValue } from '../../../data/use-stored-value';
 import { getThreadKey } from '../thread-address';
 
-export type Draft = Pick<NewMessage, 'text' | 'attachmentDocumentId'>;
+type Draft = Pick<NewMessage, 'text' | 'attachmentDocumentId'>;
 
 export const EMPTY_DRAFT: Draft = { text: '', attachmentDocumentId: null };
 
