@@ -105,6 +105,27 @@ describe('a renter', () => {
     expect(await pullRecords(owner, 'applications')).toMatchObject([{ moveIn: '2027-04-15' }]);
   });
 
+  test("sees each application's status under Applications", async () => {
+    const renter = await createReadyRenter();
+    const { id } = await createSubmittedApplication(renter, listing);
+    await owner.api.applications.shortlist({ id });
+
+    await renderApp({ user: renter, path: '/applications' });
+
+    expect(await screen.findByRole('button', { name: listing.title })).toHaveTextContent(/Shortlisted/);
+  });
+
+  test('keeps typed text when an attached document is deleted', async () => {
+    const renter = await createReadyRenter();
+    await pressApply(renter);
+    await fillField('About you', 'I cycle to work.');
+
+    await renter.api.documents.delete({ id: renter.documentIds[0] });
+
+    await screen.findByText('Still needed: ID document');
+    expect(screen.getByLabelText('About you')).toHaveDisplayValue('I cycle to work.');
+  });
+
   test('withdraws an application that the listing leads to', async () => {
     const renter = await createReadyRenter();
     await createSubmittedApplication(renter, listing);

@@ -20,7 +20,7 @@ test('the Tenancies tab names the oldest overdue date', async () => {
 
   await renderApp({ user: scenario.professional, path: '/tenancies' });
 
-  expect(await screen.findByText('Overdue: was due 1 Feb 2027')).toBeOnTheScreen();
+  expect(await screen.findByText('Overdue: 1 Feb 2027')).toBeOnTheScreen();
 });
 
 test('one tap marks a payment as received', async () => {

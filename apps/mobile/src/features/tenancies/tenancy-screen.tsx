@@ -63,7 +63,7 @@ export function TenancyScreen(): ReactNode {
       <List
         items={payments}
         extraData={now}
-        estimatedItemSize={72}
+        estimatedItemSize={64}
         header={header}
         emptyState={<LoadingState />}
         renderItem={(payment) => <PaymentRow payment={payment} timeZone={tenancy.timeZone} now={now} />}

@@ -29,7 +29,7 @@ export const texts = {
   list: {
     statusFilter: 'Status',
     status: { active: 'Active', ended: 'Ended' },
-    balance: { due: 'Next due {{date}}', overdue: 'Overdue: was due {{date}}', paid: 'All paid' },
+    balance: { due: 'Next due {{date}}', overdue: 'Overdue: {{date}}', paid: 'All paid' },
     emptyTitle: 'No active tenancies',
     emptyMessage: 'A tenancy starts when you and an applicant have both signed a lease.',
     emptyAction: 'See your listings',

@@ -29,6 +29,8 @@ function ApplySteps({
   const { clock } = useServices();
   // Later changes come from the form itself, which then navigates on its own.
   const [initialApplication] = useState(openApplication);
+  // The form stays open once it is shown, so that deleting a document does not discard what was typed.
+  const [isFormOpen, setIsFormOpen] = useState(false);
   const facts = useProfileFacts();
   const documents = useInitialDocuments(initialApplication);
   const preference = useRecord('preferences', useUser().id);
@@ -40,8 +42,11 @@ function ApplySteps({
     return <FallbackScreen />;
   }
   const missingCategories = findMissingDocumentCategories(documents);
-  if (!isProfileReadyToApply(facts) || missingCategories.length > 0) {
-    return <ReadinessChecklist facts={facts} missingCategories={missingCategories} />;
+  if (!isFormOpen) {
+    if (!isProfileReadyToApply(facts) || missingCategories.length > 0) {
+      return <ReadinessChecklist facts={facts} missingCategories={missingCategories} />;
+    }
+    setIsFormOpen(true);
   }
   const today = getCalendarDate(clock.now(), listing.city.timeZone);
   const moveIn = initialApplication?.moveIn ?? getLatestDate(today, listing.availableFrom, preference?.moveIn ?? today);

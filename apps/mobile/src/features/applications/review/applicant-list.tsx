@@ -1,14 +1,13 @@
 import { MAX_DECLINE_COUNT, type Application } from '@rental/domain/applications';
 import type { Listing } from '@rental/domain/listings';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { RecordQuery } from '../../../data/records';
 import { usePagedRecords } from '../../../data/use-records';
-import { EmptyState } from '../../../ui/empty-state';
 import { Icon } from '../../../ui/icon';
 import { List } from '../../../ui/list';
 import { Touchable } from '../../../ui/touchable';
 import { ApplicantRow } from './applicant-row';
+import { NoApplicantsState } from './no-applicants-state';
 
 interface SelectableRowProps {
   application: Application;
@@ -48,7 +47,6 @@ interface ApplicantListProps {
 }
 
 export function ApplicantList({ listing, query, selectedIds, onSelectionChange }: ApplicantListProps): ReactNode {
-  const { t } = useTranslation();
   const { records, loadMore } = usePagedRecords('applications', query);
   return (
     <List
@@ -56,13 +54,7 @@ export function ApplicantList({ listing, query, selectedIds, onSelectionChange }
       extraData={[selectedIds, listing]}
       estimatedItemSize={96}
       onEndReached={loadMore}
-      emptyState={
-        <EmptyState
-          icon="people-outline"
-          title={t('applications.list.emptyTitle')}
-          message={t('applications.list.emptyMessage')}
-        />
-      }
+      emptyState={<NoApplicantsState />}
       renderItem={(application) =>
         selectedIds ? (
           <SelectableRow

@@ -3,10 +3,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { RecordQuery } from '../../../data/records';
 import { usePagedRecords, useRecord } from '../../../data/use-records';
-import { EmptyState } from '../../../ui/empty-state';
 import { List } from '../../../ui/list';
 import { Screen } from '../../../ui/screen';
 import { ApplicantRow } from './applicant-row';
+import { NoApplicantsState } from './no-applicants-state';
 
 export const NEW_APPLICATIONS_QUERY: RecordQuery<Application> = {
   where: { status: 'submitted' },
@@ -28,13 +28,7 @@ export function NewApplicationsScreen(): ReactNode {
         items={records}
         estimatedItemSize={96}
         onEndReached={loadMore}
-        emptyState={
-          <EmptyState
-            icon="people-outline"
-            title={t('applications.list.emptyTitle')}
-            message={t('applications.list.emptyMessage')}
-          />
-        }
+        emptyState={<NoApplicantsState />}
         renderItem={(application) => <NewApplicationRow application={application} />}
       />
     </Screen>
