@@ -9,12 +9,22 @@ CREATE TABLE tenancy (
   owner_id uuid NOT NULL REFERENCES "user",
   status text NOT NULL CHECK (status IN ('active', 'ended')),
   start_date date NOT NULL,
-  end_date date NOT NULL,
+  end_date date CHECK (end_date >= start_date),
+  move_out_date date CHECK (move_out_date IS NULL OR move_out_date IS NOT DISTINCT FROM end_date),
+  requested_move_out_date date,
+  closed_date date,
   CONSTRAINT tenancy_overlap EXCLUDE USING gist (listing_id WITH =, daterange(start_date, end_date, '[]') WITH &&)
 );
 CREATE INDEX ON tenancy (renter_id);
 CREATE INDEX ON tenancy (owner_id);
 CREATE INDEX ON tenancy (end_date) WHERE status = 'active';
+
+-- A tenancy's first lease and each of its renewals.
+CREATE TABLE tenancy_lease (
+  lease_id uuid PRIMARY KEY REFERENCES lease,
+  tenancy_id uuid NOT NULL REFERENCES tenancy
+);
+CREATE INDEX ON tenancy_lease (tenancy_id);
 
 -- An amount that the renter owes.
 CREATE TABLE payment (
@@ -29,12 +39,17 @@ CREATE TABLE payment (
   period_start date,
   period_end date,
   note text,
+  is_cancelled boolean NOT NULL,
+  -- These three follow from the ledger. Every write to a tenancy recalculates them under its lock.
+  received_amount bigint NOT NULL,
+  balance bigint NOT NULL,
+  paid_at timestamptz,
   UNIQUE (lease_id, period_start),
   CHECK ((period_start IS NOT NULL AND period_end IS NOT NULL) = (kind = 'rent'))
 );
 CREATE INDEX ON payment (tenancy_id, due_date);
 
--- An amount that the owner received. A payment's balance is its amount minus the sum of its entries.
+-- An amount that the owner received.
 CREATE TABLE ledger_entry (
   id uuid PRIMARY KEY,
   payment_id uuid NOT NULL REFERENCES payment,
@@ -49,13 +64,3 @@ BEGIN
   RAISE EXCEPTION '% is append-only', TG_TABLE_NAME;
 END $$;
 CREATE TRIGGER append_only BEFORE UPDATE OR DELETE ON ledger_entry FOR EACH ROW EXECUTE FUNCTION reject_row_change();
-
-CREATE VIEW payment_with_balance AS
-SELECT
-  payment.*,
-  payment.amount - ledger.received_amount AS balance,
-  CASE WHEN ledger.received_amount >= payment.amount THEN ledger.last_recorded_at END AS paid_at
-FROM payment, LATERAL (
-  SELECT coalesce(sum(amount), 0)::bigint AS received_amount, max(recorded_at) AS last_recorded_at
-  FROM ledger_entry WHERE payment_id = payment.id
-) AS ledger;

@@ -14,4 +14,4 @@ export const routes = {
 
 export const collections = { tenancies: Tenancy, payments: Payment };
 
-export const errorStatuses = {};
+export const errorStatuses = { TENANCY_NOT_RENEWABLE: 409, RENEWAL_START_INVALID: 422 };

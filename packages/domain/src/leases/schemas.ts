@@ -1,6 +1,6 @@
 import { Fee } from '../listings/index.ts';
-import { addMonths } from '../tenancies/index.ts';
 import {
+  addMonths,
   Amount,
   CalendarDate,
   createTextSchema,

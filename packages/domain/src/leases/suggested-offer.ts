@@ -1,6 +1,5 @@
 import type { Listing } from '../listings/index.ts';
-import { addMonths, getDayOfMonth, getLatestDate } from '../tenancies/index.ts';
-import { addDays } from '../values/index.ts';
+import { addDays, addMonths, getDayOfMonth, getLatestDate } from '../values/index.ts';
 import { MAX_DUE_DAY, type OfferFields } from './schemas.ts';
 
 /** Suggests a term of one year, with a due day that avoids partial periods where it can. */

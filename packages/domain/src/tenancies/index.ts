@@ -1,4 +1,5 @@
-export * from './dates.ts';
+export * from './ledger.ts';
+export * from './lifecycle.ts';
 export * from './payment-status.ts';
 export * from './schedule.ts';
 export * from './schemas.ts';

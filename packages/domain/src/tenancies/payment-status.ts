@@ -1,5 +1,4 @@
-import { getCalendarDate } from '../values/index.ts';
-import { getEarliestDate } from './dates.ts';
+import { getCalendarDate, getEarliestDate } from '../values/index.ts';
 
 export type PaymentStatus = 'due' | 'paid' | 'overdue';
 

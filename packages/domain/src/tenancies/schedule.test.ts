@@ -12,7 +12,7 @@ const termsArbitrary = fc
   });
 
 function assertForAnyTerms(assertTerms) {
-  fc.assert(fc.property(termsArbitrary, assertTerms), { seed: 1 });
+  return fc.assert(fc.property(termsArbitrary, assertTerms), { seed: 1 });
 }
 
 test.each([
@@ -36,6 +36,16 @@ test('a lease that starts between due days has a prorated first and last payment
   ]);
 });
 
+test('an open-ended schedule runs to the end of the period that contains horizonDate', () => {
+  const terms = { startDate: '2027-01-01', endDate: null, horizonDate: '2027-03-10', rent, dueDay: 20 };
+
+  expect(createRentSchedule(terms).at(-1)).toMatchObject({
+    dueDate: '2027-03-20',
+    periodEnd: '2027-03-31',
+    amount: rent,
+  });
+});
+
 test('a due day after the end moves to the end date', () => {
   const schedule = createRentSchedule({ startDate: '2027-01-01', endDate: '2027-03-10', rent, dueDay: 20 });
 
@@ -51,8 +61,8 @@ test.each([
   ).toMatchObject([{ amount }]);
 });
 
-test('the periods cover each day of the lease exactly once', () => {
-  assertForAnyTerms((terms) => {
+test('the periods cover each day of the lease exactly once', async () => {
+  await assertForAnyTerms((terms) => {
     const schedule = createRentSchedule(terms);
 
     expect([...schedule.map((item) => item.periodStart), addDays(terms.endDate, 1)]).toEqual([
@@ -62,8 +72,8 @@ test('the periods cover each day of the lease exactly once', () => {
   });
 });
 
-test('each payment is due within the days that it covers', () => {
-  assertForAnyTerms((terms) => {
+test('each payment is due within the days that it covers', async () => {
+  await assertForAnyTerms((terms) => {
     expect(
       createRentSchedule(terms).filter((item) => item.dueDate < item.periodStart || item.dueDate > item.periodEnd),
     ).toEqual([]);

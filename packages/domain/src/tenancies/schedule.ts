@@ -1,12 +1,21 @@
 import { calculateMonthlyTotal, type Fee } from '../listings/index.ts';
-import { addDays, countDaysBetween } from '../values/index.ts';
-import { addMonths, getDayOfMonth, getEarliestDate, getLatestDate } from './dates.ts';
+import {
+  addDays,
+  addMonths,
+  countDaysBetween,
+  getDayOfMonth,
+  getEarliestDate,
+  getLatestDate,
+  setDayOfMonth,
+} from '../values/index.ts';
 import type { Payment } from './schemas.ts';
 
 interface RentTerms {
   startDate: string;
-  /** The last day that is charged. */
-  endDate: string;
+  /** The last day that is charged, or null for an open end. */
+  endDate: string | null;
+  /** An open-ended schedule stops after the period that contains this date. The default is 12 months from the start. */
+  horizonDate?: string;
   rent: number;
   dueDay: number;
 }
@@ -21,24 +30,29 @@ interface RentScheduleItem {
 
 export type ScheduledPayment = Pick<Payment, 'kind' | 'dueDate' | 'amount' | 'periodStart' | 'periodEnd' | 'note'>;
 
-function setDayOfMonth(date: string, day: number): string {
-  return addDays(date, day - getDayOfMonth(date));
+const HORIZON_MONTH_COUNT = 12;
+
+/** Returns the date up to which an open-ended schedule is kept on `date`. */
+export function getHorizonDate(date: string): string {
+  return addDays(addMonths(date, HORIZON_MONTH_COUNT), -1);
 }
 
 /**
  * Returns one payment for each period that overlaps the lease. Periods are calendar months, unless the lease starts
  * on `dueDay`: then they run from one `dueDay` to the day before the next.
  */
-export function createRentSchedule({ startDate, endDate, rent, dueDay }: RentTerms): RentScheduleItem[] {
+export function createRentSchedule(terms: RentTerms): RentScheduleItem[] {
+  const { startDate, endDate, horizonDate = getHorizonDate(startDate), rent, dueDay } = terms;
   const items: RentScheduleItem[] = [];
   let monthStart = getDayOfMonth(startDate) === dueDay ? startDate : setDayOfMonth(startDate, 1);
-  while (monthStart <= endDate) {
+  while (monthStart <= (endDate ?? horizonDate)) {
     const nextMonthStart = addMonths(monthStart, 1);
     const periodStart = getLatestDate(monthStart, startDate);
-    const periodEnd = getEarliestDate(addDays(nextMonthStart, -1), endDate);
+    const monthEnd = addDays(nextMonthStart, -1);
+    const periodEnd = getEarliestDate(monthEnd, endDate ?? monthEnd);
     const coveredDayCount = countDaysBetween(periodStart, periodEnd) + 1;
     items.push({
-      dueDate: getEarliestDate(getLatestDate(setDayOfMonth(monthStart, dueDay), startDate), endDate),
+      dueDate: getEarliestDate(getLatestDate(setDayOfMonth(monthStart, dueDay), periodStart), periodEnd),
       amount: Math.round((rent * coveredDayCount) / countDaysBetween(monthStart, nextMonthStart)),
       periodStart,
       periodEnd,
@@ -59,4 +73,32 @@ export function createPaymentSchedule(terms: RentTerms & { fees: Fee[] }): Sched
 
 export function createScheduledCharge(charge: Pick<Payment, 'note' | 'amount' | 'dueDate'>): ScheduledPayment {
   return { ...charge, kind: 'charge', periodStart: null, periodEnd: null };
+}
+
+interface TenancyTerms {
+  /** The first lease and its renewals, by start date. */
+  leases: (RentTerms & { id: string; fees: Fee[] })[];
+  moveOutDate: string | null;
+  today: string;
+}
+
+/** Returns the rent of a whole tenancy. A lease is charged until its renewal starts or the renter moves out. */
+export function createTenancySchedule({
+  leases,
+  moveOutDate,
+  today,
+}: TenancyTerms): (RentScheduleItem & { leaseId: string })[] {
+  return leases.flatMap((lease, index) => {
+    const renewal = leases[index + 1];
+    const endDates = [lease.endDate, moveOutDate, renewal ? addDays(renewal.startDate, -1) : null].filter(
+      (date) => date !== null,
+    );
+    const endDate = endDates.length > 0 ? getEarliestDate(...endDates) : null;
+    if (endDate !== null && endDate < lease.startDate) {
+      return [];
+    }
+    const horizonDate = getHorizonDate(getLatestDate(today, lease.startDate));
+    const items = createRentSchedule({ ...lease, endDate, horizonDate, rent: calculateMonthlyTotal(lease) });
+    return items.map((item) => ({ ...item, leaseId: lease.id }));
+  });
 }

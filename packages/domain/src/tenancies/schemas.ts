@@ -5,13 +5,20 @@ export type TenancyStatus = (typeof TENANCY_STATUSES)[number];
 
 export const Tenancy = type({
   id: Id,
+  /** The latest fully signed lease. */
   leaseId: Id,
   listingId: Id,
   renterId: Id,
   ownerId: Id,
   status: type.enumerated(...TENANCY_STATUSES),
   startDate: CalendarDate,
-  endDate: CalendarDate,
+  /** The last day: `moveOutDate`, or else the lease's end date. Null for an open end. */
+  endDate: CalendarDate.or('null'),
+  moveOutDate: CalendarDate.or('null'),
+  /** The date that the renter asked for, until the owner responds. */
+  requestedMoveOutDate: CalendarDate.or('null'),
+  /** The date on which a party deleted their account. */
+  closedDate: CalendarDate.or('null'),
   renterName: 'string',
   ownerName: 'string',
   address: 'string',
@@ -19,7 +26,7 @@ export const Tenancy = type({
   currency: CurrencyCode,
   /** The sum of all payments' balances, future ones included. */
   balance: 'number.integer',
-  /** The due date of the oldest unpaid payment, or `endDate` if all are paid. */
+  /** The due date of the oldest unpaid payment, or the last due date if all are paid. */
   nextDueDate: CalendarDate,
 });
 export type Tenancy = typeof Tenancy.infer;
@@ -38,9 +45,13 @@ export const Payment = type({
   periodStart: CalendarDate.or('null'),
   periodEnd: CalendarDate.or('null'),
   note: 'string | null',
-  /** `amount` minus the payment's ledger entries. */
+  /** A cancelled payment keeps its `amount`, but nothing is owed for it. */
+  isCancelled: 'boolean',
+  /** The sum of the payment's ledger entries. */
+  receivedAmount: 'number.integer',
+  /** What is still owed, or negative for credit. See `calculateBalances`. */
   balance: 'number.integer',
-  /** When the entry that settled the payment was recorded. */
+  /** When the balance was settled. */
   paidAt: Instant.or('null'),
 });
 export type Payment = typeof Payment.infer;

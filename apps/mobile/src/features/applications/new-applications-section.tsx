@@ -5,35 +5,31 @@ import { useRecordCount, useRecords } from '../../data/use-records';
 import { RowGroup } from '../../ui/card';
 import { ListRow } from '../../ui/list-row';
 import { Section } from '../../ui/section';
-import { LeasesToSignSection } from '../leases/leases-to-sign-section';
 import { NEW_APPLICATIONS_QUERY, NewApplicationRow } from './review/new-applications-screen';
 
 const PREVIEW_COUNT = 5;
 
-/** The applicants who wait for the professional: first for a signature, then for a decision. */
 export function NewApplicationsSection(): ReactNode {
   const { t } = useTranslation();
   const applications = useRecords('applications', { ...NEW_APPLICATIONS_QUERY, limit: PREVIEW_COUNT }) ?? [];
   const applicationCount = useRecordCount('applications', NEW_APPLICATIONS_QUERY.where) ?? 0;
+  if (applications.length === 0) {
+    return null;
+  }
   return (
-    <>
-      <LeasesToSignSection />
-      {applications.length > 0 && (
-        <Section title={t('applications.list.newTitle')}>
-          <RowGroup>
-            {applications.map((application) => (
-              <NewApplicationRow key={application.id} application={application} />
-            ))}
-            {applicationCount > PREVIEW_COUNT && (
-              <ListRow
-                icon="people-outline"
-                title={t('applications.list.allNew', { count: applicationCount })}
-                onPress={() => router.navigate('/new-applications')}
-              />
-            )}
-          </RowGroup>
-        </Section>
-      )}
-    </>
+    <Section title={t('applications.list.newTitle')}>
+      <RowGroup>
+        {applications.map((application) => (
+          <NewApplicationRow key={application.id} application={application} />
+        ))}
+        {applicationCount > PREVIEW_COUNT && (
+          <ListRow
+            icon="people-outline"
+            title={t('applications.list.allNew', { count: applicationCount })}
+            onPress={() => router.navigate('/new-applications')}
+          />
+        )}
+      </RowGroup>
+    </Section>
   );
 }

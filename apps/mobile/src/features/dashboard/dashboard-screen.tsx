@@ -5,6 +5,7 @@ import { Screen } from '../../ui/screen';
 import { NewApplicationsSection } from '../applications/new-applications-section';
 import { OpenIssuesSection } from '../conversations/open-issues-section';
 import { RecentConversationsSection } from '../conversations/recent-conversations-section';
+import { LeasesToSignSection } from '../leases/leases-to-sign-section';
 import { ListingCountsSection } from '../listings/listing-counts-section';
 import { NotificationsButton } from '../notifications/notifications-button';
 import { VerificationBanner } from '../verifications/verification-banner';
@@ -19,6 +20,7 @@ export function DashboardScreen(): ReactNode {
     >
       <VerificationBanner />
       <ListingCountsSection />
+      <LeasesToSignSection />
       <NewApplicationsSection />
       <OpenIssuesSection />
       <RecentConversationsSection />

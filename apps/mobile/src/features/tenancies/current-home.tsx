@@ -10,6 +10,8 @@ import { ListRow } from '../../ui/list-row';
 import { LoadingState } from '../../ui/loading-state';
 import { Section } from '../../ui/section';
 import { OpenIssuesSection } from '../conversations/open-issues-section';
+import { ConditionReportsSection } from '../inspections/condition-reports-section';
+import { RenewalSection } from '../leases/renewal-section';
 import { TermRows } from '../leases/term-rows';
 import { ListingRow } from '../listings/listing-row';
 import { BalanceCard } from './balance-card';
@@ -52,6 +54,8 @@ export function CurrentHome({ tenancy, now }: { tenancy: Tenancy; now: Date }): 
           <VaultRow />
         </RowGroup>
       </Column>
+      <RenewalSection tenancy={tenancy} />
+      <ConditionReportsSection tenancy={tenancy} />
       <OpenIssuesSection listingId={tenancy.listingId} />
       <Section title={t('tenancies.payments.title')}>
         <RowGroup>

@@ -12,13 +12,18 @@ export function TenancyLinks({ tenancy }: { tenancy: Tenancy }): ReactNode {
   const { t } = useTranslation();
   const { formatDate } = useFormat();
   const isRenter = useUser().role === 'renter';
+  const start = formatDate(tenancy.startDate);
   return (
     <>
       <MessageRow thread={tenancy} recipientName={isRenter ? tenancy.ownerName : tenancy.renterName} />
       <ListRow
         icon="document-text-outline"
         title={t('tenancies.lease')}
-        subtitle={t('leases.dateRange', { start: formatDate(tenancy.startDate), end: formatDate(tenancy.endDate) })}
+        subtitle={
+          tenancy.endDate
+            ? t('leases.dateRange', { start, end: formatDate(tenancy.endDate) })
+            : t('tenancies.openEnded', { start })
+        }
         onPress={() => router.navigate(`/leases/${tenancy.leaseId}`)}
       />
     </>

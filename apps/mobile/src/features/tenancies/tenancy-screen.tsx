@@ -13,6 +13,8 @@ import { LoadingState } from '../../ui/loading-state';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { spacing } from '../../ui/tokens';
+import { ConditionReportsSection } from '../inspections/condition-reports-section';
+import { RenewalSection } from '../leases/renewal-section';
 import { BalanceCard } from './balance-card';
 import { ChargeSheet } from './charge-sheet';
 import { PaymentRow } from './payment-row';
@@ -40,6 +42,8 @@ export function TenancyScreen(): ReactNode {
       <RowGroup>
         <TenancyLinks tenancy={tenancy} />
       </RowGroup>
+      <RenewalSection tenancy={tenancy} />
+      <ConditionReportsSection tenancy={tenancy} />
       <Text role="heading" variant="heading" style={{ paddingTop: spacing.sm }}>
         {t('tenancies.payments.title')}
       </Text>

@@ -1,6 +1,7 @@
 export const texts = {
   title: 'Your tenancy',
   lease: 'Signed lease',
+  openEnded: 'From {{start}}, open-ended',
   ended: 'This tenancy has ended. Its lease and payments stay here.',
   balance: {
     arrears: 'Total overdue',
@@ -36,4 +37,7 @@ export const texts = {
   },
 } as const;
 
-export const errors = {} as const;
+export const errors = {
+  TENANCY_NOT_RENEWABLE: "This lease can't be renewed, because the tenancy is ending or has a newer lease.",
+  RENEWAL_START_INVALID: 'A renewal starts after the current lease began, and no later than the day after it ends.',
+} as const;

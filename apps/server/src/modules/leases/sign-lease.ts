@@ -24,7 +24,7 @@ async function activateLease(
   await updateApplication(transaction, application.id, { status, closedAt: now, updatedAt: now });
   return [
     createApplicationChange(application),
-    ...(await startTenancy(transaction, lease)),
+    ...(await startTenancy(transaction, clock, lease)),
     ...(await closeListing(transaction, clock, listing, 'let')),
   ];
 }

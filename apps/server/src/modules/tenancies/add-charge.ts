@@ -3,8 +3,9 @@ import { createScheduledCharge, type Payment } from '@rental/domain/tenancies';
 import { appendSyncChanges } from '../../infrastructure/change-log.ts';
 import type { UserContext } from '../../infrastructure/context.ts';
 import { notifyRenter } from './notify-renter.ts';
-import { createPaymentChanges, findPartyPayment, getPartyPayment, insertPayments } from './payment-queries.ts';
-import { lockPartyTenancy } from './queries.ts';
+import { findPartyPayment, getPartyPayment, insertPayment } from './payment-queries.ts';
+import { createPartyChange, lockPartyTenancy } from './queries.ts';
+import { reconcileTenancy } from './reconcile-tenancy.ts';
 
 export function addCharge(context: UserContext, input: ApiInputs['tenancies']['addCharge']): Promise<Payment> {
   const { id, tenancyId, ...fields } = input;
@@ -14,14 +15,18 @@ export function addCharge(context: UserContext, input: ApiInputs['tenancies']['a
     if (existingCharge) {
       return existingCharge;
     }
-    await insertPayments(transaction, [
-      { ...createScheduledCharge(fields), id, tenancyId, leaseId: null, currency: tenancy.currency },
-    ]);
-    const charge = await getPartyPayment(transaction, id, context.user.id);
+    await insertPayment(transaction, {
+      ...createScheduledCharge(fields),
+      id,
+      tenancyId,
+      leaseId: null,
+      currency: tenancy.currency,
+    });
     await appendSyncChanges(transaction, [
-      ...createPaymentChanges(tenancy, [charge]),
+      createPartyChange(tenancy, 'payments', id),
+      ...(await reconcileTenancy(transaction, context.clock, tenancyId)),
       ...(await notifyRenter(transaction, context.clock, tenancy, 'charge_added')),
     ]);
-    return charge;
+    return getPartyPayment(transaction, id, context.user.id);
   });
 }

@@ -5,8 +5,9 @@ import { appendSyncChanges } from '../../infrastructure/change-log.ts';
 import { getInstant } from '../../infrastructure/clock.ts';
 import type { UserContext } from '../../infrastructure/context.ts';
 import { notifyRenter } from './notify-renter.ts';
-import { createPaymentChanges, getPartyPayment, hasLedgerEntry, insertLedgerEntry } from './payment-queries.ts';
+import { getPartyPayment, hasLedgerEntry, insertLedgerEntry } from './payment-queries.ts';
 import { lockPartyTenancy } from './queries.ts';
+import { reconcileTenancy } from './reconcile-tenancy.ts';
 
 /** Records the payment's whole balance as received today. */
 export function markPaymentReceived(
@@ -28,11 +29,10 @@ export function markPaymentReceived(
       receivedDate: getCalendarDate(clock.now(), tenancy.timeZone),
       recordedAt: getInstant(clock),
     });
-    const paidPayment = await getPartyPayment(transaction, paymentId, user.id);
     await appendSyncChanges(transaction, [
-      ...createPaymentChanges(tenancy, [payment]),
+      ...(await reconcileTenancy(transaction, clock, tenancyId)),
       ...(await notifyRenter(transaction, clock, tenancy, 'payment_received')),
     ]);
-    return paidPayment;
+    return getPartyPayment(transaction, paymentId, user.id);
   });
 }

@@ -1,13 +1,12 @@
 import type { Payment } from '@rental/domain/tenancies';
+import { sql } from 'kysely';
 import { requireFound } from '../../infrastructure/api-error.ts';
-import type { SyncChange } from '../../infrastructure/change-log.ts';
 import type { Database, Transaction } from '../../infrastructure/database/connection.ts';
 import type { Schema } from '../../infrastructure/database/schema.ts';
-import { createTenancyChange } from './queries.ts';
 
 export function loadSyncedPayments(database: Database, userId: string, ids: string[]): Promise<Payment[]> {
   return database
-    .selectFrom('paymentWithBalance as payment')
+    .selectFrom('payment')
     .innerJoin('tenancy', 'tenancy.id', 'payment.tenancyId')
     .selectAll('payment')
     .where('payment.id', 'in', ids)
@@ -28,8 +27,44 @@ export async function getPartyPayment(database: Database, paymentId: string, use
   return requireFound(await findPartyPayment(database, paymentId, userId), 'Payment', paymentId);
 }
 
-export async function insertPayments(transaction: Transaction, payments: Schema['payment'][]): Promise<void> {
-  await transaction.insertInto('payment').values(payments).execute();
+/** Returns the tenancy's payments by due date. */
+export function listPayments(database: Database, tenancyId: string): Promise<Schema['payment'][]> {
+  return database
+    .selectFrom('payment')
+    .selectAll()
+    .where('tenancyId', '=', tenancyId)
+    .orderBy('dueDate')
+    .orderBy('id')
+    .execute();
+}
+
+type NewPayment = Omit<Schema['payment'], 'isCancelled' | 'receivedAmount' | 'balance' | 'paidAt'>;
+
+export async function insertPayment(transaction: Transaction, payment: NewPayment): Promise<void> {
+  await transaction
+    .insertInto('payment')
+    .values({ ...payment, isCancelled: false, receivedAmount: 0, balance: payment.amount })
+    .execute();
+}
+
+export async function updatePayment(
+  transaction: Transaction,
+  paymentId: string,
+  columns: Partial<Schema['payment']>,
+): Promise<void> {
+  await transaction.updateTable('payment').set(columns).where('id', '=', paymentId).execute();
+}
+
+/** Returns the sum of the ledger entries by payment id. */
+export async function sumLedgerEntries(database: Database, tenancyId: string): Promise<Map<string, number>> {
+  const rows = await database
+    .selectFrom('ledgerEntry')
+    .innerJoin('payment', 'payment.id', 'ledgerEntry.paymentId')
+    .select(['paymentId', sql<number>`sum(ledger_entry.amount)::bigint`.as('amount')])
+    .where('payment.tenancyId', '=', tenancyId)
+    .groupBy('paymentId')
+    .execute();
+  return new Map(rows.map(({ paymentId, amount }) => [paymentId, amount]));
 }
 
 export async function hasLedgerEntry(database: Database, entryId: string): Promise<boolean> {
@@ -39,11 +74,4 @@ export async function hasLedgerEntry(database: Database, entryId: string): Promi
 
 export async function insertLedgerEntry(transaction: Transaction, entry: Schema['ledgerEntry']): Promise<void> {
   await transaction.insertInto('ledgerEntry').values(entry).execute();
-}
-
-/** Includes the tenancy, whose balance and next due date follow from its payments. */
-export function createPaymentChanges(tenancy: Schema['tenancy'], payments: { id: string }[]): SyncChange[] {
-  const tenancyChange = createTenancyChange(tenancy);
-  const { userIds } = tenancyChange;
-  return [tenancyChange, ...payments.map(({ id }): SyncChange => ({ collection: 'payments', recordId: id, userIds }))];
 }

@@ -1,3 +1,4 @@
+import type { Fee } from '@rental/domain/listings';
 import type { Tenancy } from '@rental/domain/tenancies';
 import { sql } from 'kysely';
 import { requireFound } from '../../infrastructure/api-error.ts';
@@ -5,13 +6,22 @@ import type { SyncChange } from '../../infrastructure/change-log.ts';
 import type { Database, Transaction } from '../../infrastructure/database/connection.ts';
 import type { Schema } from '../../infrastructure/database/schema.ts';
 
+type DateRange = Pick<Tenancy, 'startDate' | 'endDate'>;
+
+/** What a tenancy reads of a lease. */
+export interface LeaseTerms extends DateRange {
+  id: string;
+  rent: number;
+  dueDay: number;
+  deposit: number;
+  currency: string;
+  fees: Fee[];
+}
+
 export function loadSyncedTenancies(database: Database, userId: string, ids: string[]): Promise<Tenancy[]> {
-  const balance = sql<number>`(
-    SELECT coalesce(sum(balance), 0)::bigint FROM payment_with_balance WHERE tenancy_id = tenancy.id
-  )`;
+  const balance = sql<number>`(SELECT sum(balance)::bigint FROM payment WHERE tenancy_id = tenancy.id)`;
   const nextDueDate = sql<string>`(
-    SELECT coalesce(min(due_date), tenancy.end_date) FROM payment_with_balance
-    WHERE tenancy_id = tenancy.id AND balance > 0
+    SELECT coalesce(min(due_date) FILTER (WHERE balance > 0), max(due_date)) FROM payment WHERE tenancy_id = tenancy.id
   )`;
   return database
     .selectFrom('tenancy')
@@ -24,52 +34,116 @@ export function loadSyncedTenancies(database: Database, userId: string, ids: str
     .execute();
 }
 
-/** The tenancy's lock guards its payments and ledger entries. */
-export async function lockPartyTenancy(transaction: Transaction, tenancyId: string, userId: string): Promise<Tenancy> {
-  await transaction.selectFrom('tenancy').select('id').where('id', '=', tenancyId).forNoKeyUpdate().execute();
-  const [tenancy] = await loadSyncedTenancies(transaction, userId, [tenancyId]);
+export async function getPartyTenancy(database: Database, tenancyId: string, userId: string): Promise<Tenancy> {
+  const [tenancy] = await loadSyncedTenancies(database, userId, [tenancyId]);
   return requireFound(tenancy, 'Tenancy', tenancyId);
+}
+
+/** The tenancy's lock also guards its payments, ledger entries and deposit. */
+export async function lockTenancy(transaction: Transaction, tenancyId: string): Promise<Schema['tenancy']> {
+  const query = transaction.selectFrom('tenancy').selectAll().where('id', '=', tenancyId).forNoKeyUpdate();
+  return requireFound(await query.executeTakeFirst(), 'Tenancy', tenancyId);
+}
+
+export async function lockPartyTenancy(transaction: Transaction, tenancyId: string, userId: string): Promise<Tenancy> {
+  await lockTenancy(transaction, tenancyId);
+  return getPartyTenancy(transaction, tenancyId, userId);
+}
+
+/** Returns undefined unless `leaseId` is the latest lease of a tenancy. */
+export function lockLeaseTenancy(transaction: Transaction, leaseId: string): Promise<Schema['tenancy'] | undefined> {
+  return transaction
+    .selectFrom('tenancy')
+    .selectAll()
+    .where('leaseId', '=', leaseId)
+    .forNoKeyUpdate()
+    .executeTakeFirst();
+}
+
+/** Returns the tenancy's first lease and its renewals, by start date. */
+export function listTenancyLeases(database: Database, tenancyId: string): Promise<LeaseTerms[]> {
+  return database
+    .selectFrom('tenancyLease')
+    .innerJoin('lease', 'lease.id', 'tenancyLease.leaseId')
+    .select(['id', 'startDate', 'endDate', 'rent', 'dueDay', 'deposit', 'currency', 'fees'])
+    .where('tenancyLease.tenancyId', '=', tenancyId)
+    .orderBy('startDate')
+    .execute();
+}
+
+export function getLeaseTerms(database: Database, leaseId: string): Promise<LeaseTerms & { timeZone: string }> {
+  return database
+    .selectFrom('lease')
+    .select(['id', 'startDate', 'endDate', 'rent', 'dueDay', 'deposit', 'currency', 'fees', 'timeZone'])
+    .where('id', '=', leaseId)
+    .executeTakeFirstOrThrow();
 }
 
 export async function hasOverlappingTenancy(
   database: Database,
   listingId: string,
-  { startDate, endDate }: Pick<Tenancy, 'startDate' | 'endDate'>,
+  { startDate, endDate }: DateRange,
+  excludedTenancyId?: string,
 ): Promise<boolean> {
-  const tenancy = await database
+  const tenancies = await database
     .selectFrom('tenancy')
     .select('id')
     .where('listingId', '=', listingId)
     .where(sql<boolean>`daterange(start_date, end_date, '[]') && daterange(${startDate}, ${endDate}, '[]')`)
-    .executeTakeFirst();
-  return tenancy !== undefined;
+    .execute();
+  return tenancies.some(({ id }) => id !== excludedTenancyId);
 }
 
-export function insertTenancy(transaction: Transaction, tenancy: Schema['tenancy']): Promise<Schema['tenancy']> {
+type NewTenancy = Omit<Schema['tenancy'], 'moveOutDate' | 'requestedMoveOutDate' | 'closedDate'>;
+
+export function insertTenancy(transaction: Transaction, tenancy: NewTenancy): Promise<Schema['tenancy']> {
   return transaction.insertInto('tenancy').values(tenancy).returningAll().executeTakeFirstOrThrow();
 }
 
-/** Ends the tenancies whose last day has passed at the property. A locked one is left for the next call. */
-export async function endExpiredTenancies(transaction: Transaction, now: string): Promise<SyncChange[]> {
-  const expiredIds = transaction
-    .selectFrom('tenancy')
-    .innerJoin('lease', 'lease.id', 'tenancy.leaseId')
-    .select('tenancy.id')
-    .where('tenancy.status', '=', 'active')
-    // No time zone is a whole day ahead of UTC, so this bound only lets the query use the index.
-    .where('tenancy.endDate', '<=', now.slice(0, 10))
-    .where('tenancy.endDate', '<', sql<string>`(${now}::timestamptz AT TIME ZONE lease.time_zone)::date`)
-    .forNoKeyUpdate('tenancy')
-    .skipLocked();
-  const tenancies = await transaction
-    .updateTable('tenancy')
-    .set({ status: 'ended' })
-    .where('id', 'in', expiredIds)
-    .returningAll()
-    .execute();
-  return tenancies.map(createTenancyChange);
+export async function insertTenancyLease(transaction: Transaction, link: Schema['tenancyLease']): Promise<void> {
+  await transaction.insertInto('tenancyLease').values(link).execute();
 }
 
-export function createTenancyChange({ id, renterId, ownerId }: Schema['tenancy']): SyncChange {
-  return { collection: 'tenancies', recordId: id, userIds: [renterId, ownerId] };
+export async function updateTenancy(
+  transaction: Transaction,
+  tenancyId: string,
+  columns: Partial<Schema['tenancy']>,
+): Promise<void> {
+  await transaction.updateTable('tenancy').set(columns).where('id', '=', tenancyId).execute();
+}
+
+/** Returns the active tenancies whose last day has passed at the property. */
+export function listExpiredTenancies(database: Database, now: string): Promise<{ id: string }[]> {
+  return (
+    database
+      .selectFrom('tenancy')
+      .innerJoin('lease', 'lease.id', 'tenancy.leaseId')
+      .select('tenancy.id')
+      .where('tenancy.status', '=', 'active')
+      // No time zone is a whole day ahead of UTC, so this bound only lets the query use the index.
+      .where('tenancy.endDate', '<=', now.slice(0, 10))
+      .where('tenancy.endDate', '<', sql<string>`(${now}::timestamptz AT TIME ZONE lease.time_zone)::date`)
+      .execute()
+  );
+}
+
+/** Returns the active, open-ended tenancies whose rent schedule stops before `horizonDate`. */
+export function listTenanciesToExtend(database: Database, horizonDate: string): Promise<{ id: string }[]> {
+  const scheduleEnd = sql<string>`(SELECT max(period_end) FROM payment WHERE tenancy_id = tenancy.id AND NOT is_cancelled)`;
+  return database
+    .selectFrom('tenancy')
+    .select('id')
+    .where('status', '=', 'active')
+    .where('endDate', 'is', null)
+    .where(scheduleEnd, '<', horizonDate)
+    .execute();
+}
+
+/** Announces a record of the tenancy to both parties. */
+export function createPartyChange(
+  { renterId, ownerId }: Schema['tenancy'],
+  collection: SyncChange['collection'],
+  recordId: string,
+): SyncChange {
+  return { collection, recordId, userIds: [renterId, ownerId] };
 }

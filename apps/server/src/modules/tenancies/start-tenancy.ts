@@ -1,14 +1,18 @@
 import { randomUUID } from 'node:crypto';
-import type { Lease } from '@rental/domain/leases';
-import { createPaymentSchedule } from '@rental/domain/tenancies';
+import type { Tenancy } from '@rental/domain/tenancies';
 import type { SyncChange } from '../../infrastructure/change-log.ts';
+import type { Clock } from '../../infrastructure/clock.ts';
 import type { Transaction } from '../../infrastructure/database/connection.ts';
-import { createPaymentChanges, insertPayments } from './payment-queries.ts';
-import { insertTenancy } from './queries.ts';
+import { attachLease } from './attach-lease.ts';
+import { insertTenancy, type LeaseTerms } from './queries.ts';
 
 /** Creates the tenancy of a fully signed lease, with the schedule that both parties saw. */
-export async function startTenancy(transaction: Transaction, lease: Lease): Promise<SyncChange[]> {
-  const { id: leaseId, listingId, renterId, ownerId, startDate, endDate, currency } = lease;
+export async function startTenancy(
+  transaction: Transaction,
+  clock: Clock,
+  lease: LeaseTerms & Pick<Tenancy, 'listingId' | 'renterId' | 'ownerId'>,
+): Promise<SyncChange[]> {
+  const { id: leaseId, listingId, renterId, ownerId, startDate, endDate } = lease;
   const tenancy = await insertTenancy(transaction, {
     id: randomUUID(),
     leaseId,
@@ -19,13 +23,5 @@ export async function startTenancy(transaction: Transaction, lease: Lease): Prom
     startDate,
     endDate,
   });
-  const payments = createPaymentSchedule(lease).map((scheduledPayment) => ({
-    ...scheduledPayment,
-    id: randomUUID(),
-    tenancyId: tenancy.id,
-    leaseId,
-    currency,
-  }));
-  await insertPayments(transaction, payments);
-  return createPaymentChanges(tenancy, payments);
+  return attachLease(transaction, clock, tenancy, lease);
 }

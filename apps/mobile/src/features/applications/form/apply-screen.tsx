@@ -1,7 +1,6 @@
 import { findMissingDocumentCategories, isProfileReadyToApply, type Application } from '@rental/domain/applications';
 import type { Listing } from '@rental/domain/listings';
-import { getLatestDate } from '@rental/domain/tenancies';
-import { getCalendarDate } from '@rental/domain/values';
+import { getCalendarDate, getLatestDate } from '@rental/domain/values';
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -1,0 +1,27 @@
+import { randomUUID } from 'node:crypto';
+import { createPaymentSchedule } from '@rental/domain/tenancies';
+import type { SyncChange } from '../../infrastructure/change-log.ts';
+import type { Clock } from '../../infrastructure/clock.ts';
+import type { Transaction } from '../../infrastructure/database/connection.ts';
+import type { Schema } from '../../infrastructure/database/schema.ts';
+import { insertPayment } from './payment-queries.ts';
+import { createPartyChange, insertTenancyLease, type LeaseTerms } from './queries.ts';
+import { reconcileTenancy } from './reconcile-tenancy.ts';
+
+/** Adds what a fully signed lease charges to the tenancy. */
+export async function attachLease(
+  transaction: Transaction,
+  clock: Clock,
+  tenancy: Schema['tenancy'],
+  lease: LeaseTerms,
+): Promise<SyncChange[]> {
+  const link = { tenancyId: tenancy.id, leaseId: lease.id };
+  await insertTenancyLease(transaction, link);
+  const changes: SyncChange[] = [];
+  for (const charge of createPaymentSchedule(lease).filter(({ kind }) => kind === 'charge')) {
+    const id = randomUUID();
+    await insertPayment(transaction, { ...charge, ...link, id, currency: lease.currency });
+    changes.push(createPartyChange(tenancy, 'payments', id));
+  }
+  return [...changes, ...(await reconcileTenancy(transaction, clock, tenancy.id))];
+}

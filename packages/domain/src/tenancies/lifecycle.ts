@@ -1,0 +1,23 @@
+import { addDays } from '../values/index.ts';
+import type { Tenancy, TenancyStatus } from './schemas.ts';
+
+type DateRange = Pick<Tenancy, 'startDate' | 'endDate'>;
+
+export function getTenancyStatus(
+  { endDate, closedDate }: Pick<Tenancy, 'endDate' | 'closedDate'>,
+  today: string,
+): TenancyStatus {
+  const hasExpired = endDate !== null && endDate < today;
+  return hasExpired || closedDate !== null ? 'ended' : 'active';
+}
+
+/** A tenancy that ran past its end date can still be renewed, from the day after that date. */
+export function canRenewTenancy({ moveOutDate, closedDate }: Pick<Tenancy, 'moveOutDate' | 'closedDate'>): boolean {
+  return moveOutDate === null && closedDate === null;
+}
+
+/** A renewal starts after the previous lease's first day, and leaves no gap after its last. */
+export function isValidRenewalStart(previousLease: DateRange, startDate: string): boolean {
+  const hasGap = previousLease.endDate !== null && startDate > addDays(previousLease.endDate, 1);
+  return startDate > previousLease.startDate && !hasGap;
+}
