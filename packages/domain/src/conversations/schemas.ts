@@ -14,6 +14,10 @@ export const ThreadEvent = type.enumerated(
   'lease_signed_by_renter',
   'lease_fully_signed',
   'lease_voided',
+  'move_out_requested',
+  'move_out_request_closed',
+  'move_out_recorded',
+  'move_out_cancelled',
   'issue_resolved',
   'issue_reopened',
 );
