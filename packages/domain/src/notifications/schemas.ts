@@ -45,6 +45,7 @@ const categoriesByType = {
   move_out_request_closed: 'leases',
   move_out_recorded: 'leases',
   move_out_cancelled: 'leases',
+  tenancy_closed: 'leases',
   verification_approved: 'verification',
   verification_rejected: 'verification',
   verification_revoked: 'verification',

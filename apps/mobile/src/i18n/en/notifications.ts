@@ -39,6 +39,7 @@ export const texts = {
     move_out_request_closed: 'Move-out request closed',
     move_out_recorded: 'Move-out date set',
     move_out_cancelled: 'Move-out cancelled',
+    tenancy_closed: 'Tenancy ended in the app',
     verification_approved: "You're verified",
     verification_rejected: 'Verification not approved',
     verification_revoked: 'Verification revoked',

@@ -42,6 +42,7 @@ export const notificationTexts: Record<Language, NotificationTexts> = {
       move_out_request_closed: 'A move-out request was closed',
       move_out_recorded: 'Your move-out date was set',
       move_out_cancelled: 'Your move-out was cancelled',
+      tenancy_closed: 'A tenancy ended in the app. Its contract is unaffected',
       verification_approved: "You're verified",
       verification_rejected: 'Your verification needs attention',
       verification_revoked: 'Your verification has changed',
