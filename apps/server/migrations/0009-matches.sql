@@ -6,15 +6,21 @@ CREATE TABLE search_preference (
   min_beds smallint NOT NULL,
   move_in date NOT NULL,
   pets boolean NOT NULL,
-  furnished text NOT NULL CHECK (furnished IN ('any', 'yes', 'no'))
+  furnished text NOT NULL CHECK (furnished IN ('any', 'yes', 'no')),
+  is_discoverable boolean NOT NULL DEFAULT false,
+  -- Makes the id of the renter's anonymous summary impossible to derive from their user id.
+  summary_salt uuid NOT NULL DEFAULT gen_random_uuid(),
+  -- False from signing a lease until the next save. Alerts and invitations pause meanwhile.
+  is_searching boolean NOT NULL DEFAULT true
 );
 CREATE INDEX ON search_preference (city_id, currency, max_rent);
 
--- Each holds every column that the match rules read, so that ranking never visits the table.
+-- The first two hold every column that the match rules read, so that ranking never visits the table.
 CREATE INDEX listing_by_date
   ON listing (city_id, currency, available_from, rent, id, beds, furnished, pets_allowed) WHERE status = 'active';
 CREATE INDEX listing_by_rent
   ON listing (city_id, currency, rent, id, available_from, beds, furnished, pets_allowed) WHERE status = 'active';
+CREATE INDEX listing_by_beds ON listing (city_id, currency, beds, rent) WHERE status = 'active';
 
 CREATE TABLE listing_mark (
   user_id uuid NOT NULL REFERENCES "user",

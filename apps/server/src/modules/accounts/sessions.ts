@@ -1,5 +1,5 @@
 import { randomBytes, randomUUID } from 'node:crypto';
-import type { SessionTokens, SignInMethod } from '@rental/domain/accounts';
+import type { Role, SessionTokens, SignInMethod } from '@rental/domain/accounts';
 import { DAY_MS, MINUTE_MS } from '@rental/domain/values';
 import { ApiError, requireFound } from '../../infrastructure/api-error.ts';
 import { getInstant, type Clock } from '../../infrastructure/clock.ts';
@@ -15,6 +15,14 @@ type TokenColumns = Pick<
   Schema['session'],
   'accessTokenHash' | 'accessExpiresAt' | 'refreshTokenHash' | 'refreshExpiresAt' | 'refreshedAt'
 >;
+
+interface SessionRow {
+  id: string;
+  signInMethod: SignInMethod;
+  userId: string;
+  role: Role;
+  hasPreviousToken: boolean;
+}
 
 function generateTokens(): SessionTokens {
   return { accessToken: randomBytes(32).toString('base64url'), refreshToken: randomBytes(32).toString('base64url') };
@@ -60,20 +68,27 @@ export async function refreshSession({ database, clock }: AppContext, refreshTok
   return tokens;
 }
 
-export async function authenticateToken({ database, clock }: AppContext, accessToken: string): Promise<Authentication> {
+export async function authenticateToken(
+  { pool, database, clock }: AppContext,
+  accessToken: string,
+): Promise<Authentication> {
   const tokenHash = calculateSha256(accessToken);
-  const session = await database
-    .selectFrom('session')
-    .innerJoin('user', 'user.id', 'session.userId')
-    .select(['session.id', 'signInMethod', 'previousRefreshTokenHash', 'userId', 'role'])
-    .where('accessTokenHash', '=', tokenHash)
-    .where('accessExpiresAt', '>', getInstant(clock))
-    .executeTakeFirst();
+  // Every request runs this. Kysely cannot name a statement, and with a name PostgreSQL plans it only once.
+  const {
+    rows: [session],
+  } = await pool.query<SessionRow>({
+    name: 'authenticate-token',
+    text: `SELECT session.id, sign_in_method AS "signInMethod", user_id AS "userId", role,
+             previous_refresh_token_hash IS NOT NULL AS "hasPreviousToken"
+           FROM session JOIN "user" ON "user".id = user_id
+           WHERE access_token_hash = $1 AND access_expires_at > $2`,
+    values: [tokenHash, getInstant(clock)],
+  });
   if (!session) {
     throw new ApiError('UNAUTHORIZED', 'The access token is unknown or has expired');
   }
 
-  if (session.previousRefreshTokenHash) {
+  if (session.hasPreviousToken) {
     await database
       .updateTable('session')
       .set({ previousRefreshTokenHash: null })

@@ -2,7 +2,7 @@ import type { ListingSummary } from '@rental/domain/listings';
 import { MAX_DAYS_AFTER_MOVE_IN, type MatchPage } from '@rental/domain/matches';
 import type { UserContext } from '../../infrastructure/context.ts';
 import { LISTING_SUMMARY_JSON } from '../listings/preview-queries.ts';
-import { FEATURE_CONDITION, MATCH_CONDITION } from './match-condition.ts';
+import { FEATURE_CONDITION, MARKET_CONDITION, MATCH_CONDITION } from './match-condition.ts';
 
 /*
  * score = 100 - 40 * rent / maxRent - 2 * |days| = 100 - 2 * (20 * rent + |days| * maxRent) / maxRent
@@ -31,6 +31,7 @@ function selectCheapestPerDate(firstDay: number, lastDay: number, maxKey: string
         FROM listing
         WHERE ${FEATURE_CONDITION}
           AND available_from = move_in + day
+          AND rent >= min_rent
           AND rent BETWEEN ($2 - date_key) / 20 AND least(max_rent, (${maxKey} - date_key) / 20)
           AND (20 * rent + date_key, listing.id) > ($2, $3)
           AND listing.id <> ALL (hidden_ids)
@@ -47,9 +48,15 @@ const MATCHES_QUERY = `
   WITH preference AS (
     SELECT *,
       50 * max_rent AS zero_score_key,
-      ARRAY(SELECT listing_id FROM listing_mark WHERE user_id = $1 AND kind = 'hidden') AS hidden_ids
-    FROM search_preference
+      ARRAY(SELECT listing_id FROM listing_mark WHERE user_id = $1 AND kind = 'hidden') AS hidden_ids,
+      -- Scans start at this rent, and so skip the cheaper listings that all have too few bedrooms.
+      (
+        SELECT min((SELECT min(rent) FROM listing WHERE ${MARKET_CONDITION} AND beds = bed_count))
+        FROM generate_series(min_beds::integer, (SELECT max(beds) FROM listing WHERE ${MARKET_CONDITION})) AS bed_count
+      ) AS min_rent
+    FROM search_preference AS preference
     WHERE id = $1
+      AND move_in + ${MAX_DAYS_AFTER_MOVE_IN} >= (SELECT min(available_from) FROM listing WHERE ${MARKET_CONDITION})
   ),
   -- If the dates nearest to move-in fill a page, its last key bounds the dates and rents worth reading.
   bound AS (
@@ -66,7 +73,9 @@ const MATCHES_QUERY = `
       FROM listing
       WHERE ${MATCH_CONDITION}
         AND 20 * rent + abs(available_from - move_in) * max_rent >= zero_score_key
-        AND (rent, listing.id) > ($2 - zero_score_key, $3)
+        AND rent >= min_rent
+        AND rent >= $2 - zero_score_key
+        AND (zero_score_key + rent, listing.id) > ($2, $3)
         AND listing.id <> ALL (hidden_ids)
       ORDER BY rent, listing.id
       LIMIT ${ROW_LIMIT}
