@@ -51,7 +51,12 @@ export function createFakeDevice(): FakeDevice {
     biometrics: { isEnrolled: jest.fn().mockResolvedValue(true), authenticate: jest.fn().mockResolvedValue(true) },
     dialogs: { confirm: jest.fn().mockResolvedValue(true) },
     files: createFakeFiles(network),
-    links: { subscribe: jest.fn().mockReturnValue(jest.fn()) },
+    links: {
+      subscribe: jest.fn().mockReturnValue(jest.fn()),
+      openMap: jest.fn(),
+      openUrl: jest.fn(),
+      shareUrl: jest.fn(),
+    },
     monitoring: { captureError: console.error },
     network,
     push: createFakePush(),

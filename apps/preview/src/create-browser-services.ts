@@ -19,7 +19,12 @@ export function createBrowserServices(): DeviceServices {
     biometrics: { isEnrolled: async () => true, authenticate: async (promptMessage) => confirm(promptMessage) },
     dialogs: { confirm: async ({ title, message }) => confirm(`${title}\n\n${message}`) },
     files: browserFiles,
-    links: { subscribe: () => () => undefined },
+    links: {
+      subscribe: () => () => undefined,
+      openMap: async (address) => alert(address),
+      openUrl: async (url) => open(url),
+      shareUrl: async (url) => prompt('Link', url),
+    },
     monitoring: { captureError: console.error },
     network: browserNetwork,
     push: browserPush,

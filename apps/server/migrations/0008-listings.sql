@@ -47,7 +47,7 @@ CREATE TABLE listing_reader (
 );
 CREATE INDEX ON listing_reader (user_id);
 
--- Renters who saved a listing, booked a viewing or were invited. They sync only its preview.
+-- Renters who saved a listing or were invited. They sync only its preview.
 CREATE TABLE listing_follower (
   listing_id uuid NOT NULL REFERENCES listing,
   user_id uuid NOT NULL REFERENCES "user",

@@ -9,6 +9,7 @@ import type { AppContext, Dependencies } from './infrastructure/context.ts';
 import { createDatabase } from './infrastructure/database/connection.ts';
 import { registerDocumentFileRoutes } from './modules/documents/file-routes.ts';
 import { registerPhotoFileRoutes } from './modules/listings/file-routes.ts';
+import { registerShareRoute } from './modules/listings/share-route.ts';
 import { registerSyncSocketRoute } from './modules/sync/socket-route.ts';
 
 const MAX_JSON_BODY_BYTES = 1024 * 1024;
@@ -37,6 +38,7 @@ export function createApp(dependencies: Dependencies): App {
   server.register(registerApiRoutes, context);
   server.register(registerDocumentFileRoutes, context);
   server.register(registerPhotoFileRoutes, context);
+  server.register(registerShareRoute, context);
   server.register(registerSyncSocketRoute, context);
   server.get('/health', () => ({ status: 'ok' }));
 

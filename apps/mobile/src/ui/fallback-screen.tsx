@@ -2,25 +2,36 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from './empty-state';
+import { ErrorState } from './error-state';
 import { LoadingState } from './loading-state';
 import { Screen } from './screen';
 
-/** Stands in for a screen whose record is still loading or, with `isMissing`, does not exist. */
-export function FallbackScreen({ title = '', isMissing = false }: { title?: string; isMissing?: boolean }): ReactNode {
+interface FallbackScreenProps {
+  title?: string;
+  isMissing?: boolean;
+  error?: Error | null;
+  onRetry?(): void;
+}
+
+/** Stands in for a screen whose record is still loading, does not exist, or failed to load. */
+export function FallbackScreen({ title = '', isMissing, error, onRetry }: FallbackScreenProps): ReactNode {
   const { t } = useTranslation();
   const leaveScreen = (): void => (router.canGoBack() ? router.back() : router.replace('/'));
-  return (
-    <Screen title={title}>
-      {isMissing ? (
+  if (isMissing) {
+    return (
+      <Screen title={title}>
         <EmptyState
           icon="search-outline"
           title={t('common.unavailable.title')}
           message={t('common.unavailable.message')}
           action={{ label: t('common.unavailable.action'), onPress: leaveScreen }}
         />
-      ) : (
-        <LoadingState />
-      )}
+      </Screen>
+    );
+  }
+  return (
+    <Screen title={title}>
+      {error && onRetry ? <ErrorState error={error} onRetry={onRetry} /> : <LoadingState />}
     </Screen>
   );
 }

@@ -13,6 +13,7 @@ export function buildPreferenceFields(overrides: Partial<PreferenceFields> = {})
     moveIn: '2027-02-01',
     pets: false,
     furnished: 'any',
+    isDiscoverable: false,
     ...overrides,
   };
 }

@@ -114,7 +114,7 @@ export const ListingSummary = type({
 });
 export type ListingSummary = typeof ListingSummary.infer;
 
-/** For a renter who saved the listing, booked a viewing or was invited. `summary` is null once it is gone. */
+/** For a renter who saved the listing or was invited. `summary` is null once it is gone. */
 export const ListingPreview = type({
   id: Id,
   title: 'string',

@@ -12,6 +12,8 @@ export const PreferenceFields = type({
   moveIn: CalendarDate,
   pets: 'boolean',
   furnished: type.enumerated(...FURNISHED_OPTIONS),
+  /** Whether professionals may see an anonymous summary of the renter and invite them. */
+  isDiscoverable: 'boolean = false',
 });
 export type PreferenceFields = typeof PreferenceFields.infer;
 

@@ -8,9 +8,8 @@ import { useFormat } from '../../i18n/use-format';
 import { IconButton } from '../../ui/button';
 import { RowGroup } from '../../ui/card';
 import { ErrorBanner } from '../../ui/error-banner';
-import { ErrorState } from '../../ui/error-state';
+import { FallbackScreen } from '../../ui/fallback-screen';
 import { ListRow } from '../../ui/list-row';
-import { LoadingState } from '../../ui/loading-state';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { useConfirm } from '../../ui/use-confirm';
@@ -28,11 +27,7 @@ export function DevicesScreen(): ReactNode {
   }
 
   if (!devices) {
-    return (
-      <Screen title={t('accounts.devices.title')}>
-        {error ? <ErrorState error={error} onRetry={refetch} /> : <LoadingState />}
-      </Screen>
-    );
+    return <FallbackScreen title={t('accounts.devices.title')} error={error} onRetry={refetch} />;
   }
   return (
     <Screen title={t('accounts.devices.title')} onRefresh={refetch}>

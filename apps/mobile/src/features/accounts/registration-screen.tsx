@@ -4,15 +4,12 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useLanguage } from '../../i18n/use-language';
 import { Button } from '../../ui/button';
-import { RowGroup } from '../../ui/card';
 import { Field } from '../../ui/form/field';
 import { TextField } from '../../ui/form/text-field';
 import { useSchemaForm } from '../../ui/form/use-schema-form';
-import { Icon } from '../../ui/icon';
 import { Column } from '../../ui/layout';
-import { ListRow } from '../../ui/list-row';
+import { RadioCard } from '../../ui/radio-card';
 import { Screen } from '../../ui/screen';
-import { Touchable } from '../../ui/touchable';
 import { SignInErrorBanner } from './sign-in-error-banner';
 
 const roleOptions = [
@@ -43,24 +40,14 @@ export function RegistrationScreen({ isBusy, error, onSubmit }: RegistrationScre
       <Field label={t('accounts.registration.role')} error={fieldState.error?.message}>
         <Column role="radiogroup">
           {roleOptions.map(({ role, icon }) => (
-            <Touchable
+            <RadioCard
               key={role}
-              role="radio"
-              label={t(`accounts.registration.${role}`)}
-              aria-checked={field.value === role}
+              icon={icon}
+              title={t(`accounts.registration.${role}`)}
+              subtitle={t(`accounts.registration.${role}Hint`)}
+              isSelected={field.value === role}
               onPress={() => field.onChange(role)}
-            >
-              <RowGroup>
-                <ListRow
-                  icon={icon}
-                  title={t(`accounts.registration.${role}`)}
-                  subtitle={t(`accounts.registration.${role}Hint`)}
-                  trailing={
-                    <Icon name={field.value === role ? 'radio-button-on' : 'radio-button-off'} color="accent" />
-                  }
-                />
-              </RowGroup>
-            </Touchable>
+            />
           ))}
         </Column>
       </Field>

@@ -4,9 +4,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePagedRecords, useRecord } from '../../data/use-records';
 import { EmptyState } from '../../ui/empty-state';
+import { Column } from '../../ui/layout';
 import { List } from '../../ui/list';
 import { Screen } from '../../ui/screen';
+import { InvitationsSection } from '../invitations/invitations-section';
 import { ListingRow } from '../listings/listing-row';
+import { UpcomingViewingsSection } from '../viewings/upcoming-viewings-section';
 import { ApplicationStatusChip } from './application-status-chip';
 
 function ApplicationRow({ application: { id, listingId, status } }: { application: Application }): ReactNode {
@@ -34,6 +37,12 @@ export function MyApplicationsScreen(): ReactNode {
       <List
         items={records}
         estimatedItemSize={96}
+        header={
+          <Column gap="xl">
+            <UpcomingViewingsSection />
+            <InvitationsSection />
+          </Column>
+        }
         onEndReached={loadMore}
         renderItem={(application) => <ApplicationRow application={application} />}
         emptyState={

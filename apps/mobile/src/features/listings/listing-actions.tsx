@@ -18,6 +18,20 @@ export function ListingActions({ listing: { id, status } }: { listing: Listing }
 
   return (
     <>
+      {status === 'active' && (
+        <RowGroup>
+          <ListRow
+            icon="calendar-outline"
+            title={t('viewings.title')}
+            onPress={() => router.navigate(`/my-listings/${id}/viewings`)}
+          />
+          <ListRow
+            icon="people-outline"
+            title={t('invitations.renters.title')}
+            onPress={() => router.navigate(`/my-listings/${id}/renters`)}
+          />
+        </RowGroup>
+      )}
       <RowGroup>
         <ListRow
           icon="create-outline"

@@ -1,3 +1,4 @@
+import { formatListingAddress } from '@rental/domain/listings';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,15 +7,18 @@ import { Avatar } from '../../ui/avatar';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { RowGroup } from '../../ui/card';
-import { ErrorState } from '../../ui/error-state';
 import { FallbackScreen } from '../../ui/fallback-screen';
 import { Column, Row } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
 import { Screen } from '../../ui/screen';
 import { ApplyButton } from '../applications/apply-button';
+import { useMarkActions } from '../matches/use-mark-actions';
 import { ReportListingButton } from '../moderation/report-listing-button';
+import { ListingViewingRow } from '../viewings/listing-viewing-row';
 import { ListingFacts } from './listing-facts';
+import { ListingHeaderActions } from './listing-header-actions';
 import { ListingHeadline } from './listing-headline';
+import { MapRow } from './map-row';
 import { PhotoGallery } from './photo-gallery';
 import { useListing } from './use-listing';
 import { VerifiedBadge } from './verified-badge';
@@ -24,40 +28,37 @@ export function ListingDetailScreen(): ReactNode {
   const { t } = useTranslation();
   const isRenter = useUser().role === 'renter';
   const { listing, error, refetch } = useListing(id);
+  const markActions = useMarkActions();
 
-  if (listing === undefined && error) {
-    return (
-      <Screen title={t('listings.detail.title')}>
-        <ErrorState error={error} onRetry={refetch} />
-      </Screen>
-    );
-  }
   if (!listing) {
-    return <FallbackScreen isMissing={listing === null} />;
+    return <FallbackScreen isMissing={listing === null} error={error} onRetry={refetch} />;
   }
+  const isActive = listing.status === 'active';
   const footer = (
-    <Row>
-      <Button
-        flex={1}
-        variant="secondary"
-        label={t('listings.detail.message')}
-        onPress={() => router.navigate(`/listing-conversation/${id}`)}
-      />
-      <ApplyButton listing={listing} />
-    </Row>
+    <>
+      {markActions.notice}
+      <Row>
+        <Button
+          flex={1}
+          variant="secondary"
+          label={t('listings.detail.message')}
+          onPress={() => router.navigate(`/listing-conversation/${id}`)}
+        />
+        <ApplyButton listing={listing} />
+      </Row>
+    </>
   );
   return (
     <Screen
-      footer={isRenter && listing.status === 'active' && footer}
+      footer={isRenter && isActive && footer}
+      headerAction={isActive && <ListingHeaderActions listing={listing} markActions={markActions} />}
       title={listing.district || listing.city.name}
       layout="edge-to-edge"
       onRefresh={refetch}
     >
       <PhotoGallery listing={listing} />
       <Column gap="xl" padding="lg">
-        {listing.status !== 'active' && listing.status !== 'draft' && (
-          <Banner tone="neutral" message={t('listings.detail.gone')} />
-        )}
+        {!isActive && listing.status !== 'draft' && <Banner tone="neutral" message={t('listings.detail.gone')} />}
         <ListingHeadline listing={listing} />
         <RowGroup>
           <ListRow
@@ -66,6 +67,8 @@ export function ListingDetailScreen(): ReactNode {
             leading={<Avatar name={listing.ownerName} />}
             trailing={listing.isOwnerVerified && <VerifiedBadge />}
           />
+          {isRenter && isActive && <ListingViewingRow listingId={id} />}
+          <MapRow address={`${formatListingAddress(listing)}, ${listing.city.region}`} />
         </RowGroup>
         <ListingFacts listing={listing} />
         {isRenter && <ReportListingButton listing={listing} />}

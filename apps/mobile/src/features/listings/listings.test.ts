@@ -15,7 +15,7 @@ import {
   createPhoto,
 } from '@rental/server/testing/factories/listings';
 import { createVerifiedProfessional } from '@rental/server/testing/factories/verifications';
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 let owner;
 
@@ -134,6 +134,25 @@ describe('the detail', () => {
     await renderApp({ user: await createRenter(), path: `/listings/${id}` });
 
     expect(await screen.findByText('2 beds · 1 bath · 1,000 sq ft')).toBeOnTheScreen();
+  });
+
+  test("opens the address in the phone's maps app", async () => {
+    const { id } = await createActiveListing(owner, { addressLine: 'Ufer 12', district: '' });
+    const { links } = await renderApp({ user: await createRenter(), path: `/listings/${id}` });
+
+    await pressControl('Open in Maps');
+
+    await waitFor(() => expect(links.openMap).toHaveBeenCalledWith(expect.stringMatching(/^Ufer 12, Berlin/)));
+  });
+
+  test('shares a link that the server serves', async () => {
+    const { id } = await createActiveListing(owner, { title: 'Shared loft' });
+    const { links, network } = await renderApp({ user: await createRenter(), path: `/listings/${id}` });
+
+    await pressControl('Share');
+
+    const response = await network.fetch(links.shareUrl.mock.lastCall[0]);
+    expect(await response.text()).toContain('Shared loft');
   });
 
   test('adds the fees to what is due at move-in', async () => {

@@ -24,6 +24,7 @@ export function OnboardingScreen(): ReactNode {
     moveIn: addDays(getCalendarDate(clock.now(), locale.timeZone), DEFAULT_DAYS_UNTIL_MOVE_IN),
     pets: false,
     furnished: 'any',
+    isDiscoverable: false,
   });
   const save = useCommand((api, fields: PreferenceFields) => api.matches.savePreference(fields));
 

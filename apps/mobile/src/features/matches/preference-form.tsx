@@ -44,6 +44,12 @@ export function PreferenceForm({ form, initialCity }: { form: Form<PreferenceFie
         options={furnishedOptions}
       />
       <SwitchField control={control} name="pets" label={t('matches.fields.pets')} />
+      <SwitchField
+        control={control}
+        name="isDiscoverable"
+        label={t('invitations.optIn')}
+        hint={t('invitations.optInHint')}
+      />
     </Column>
   );
 }

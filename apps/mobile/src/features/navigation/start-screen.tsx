@@ -1,5 +1,6 @@
 import { useIsFocused, useRouter } from 'expo-router';
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
+import { useRecordCount } from '../../data/use-records';
 import { useUser } from '../../data/use-user';
 import { FallbackScreen } from '../../ui/fallback-screen';
 import { useTakePendingPath } from './pending-link';
@@ -7,7 +8,22 @@ import { useTakePendingPath } from './pending-link';
 /** Returns the paths to open, from the bottom of the stack to its top, or undefined while local data loads. */
 function useStartPaths(): string[] | undefined {
   const { role } = useUser();
-  return [{ renter: '/matches', professional: '/dashboard', verifier: '/queue' }[role]];
+  const tenancyCount = useRecordCount('tenancies', { status: 'active' });
+  const verificationCount = useRecordCount('verifications');
+  const listingCount = useRecordCount('listings');
+
+  if ([tenancyCount, verificationCount, listingCount].includes(undefined)) {
+    return undefined;
+  }
+  switch (role) {
+    case 'renter':
+      return [tenancyCount === 0 ? '/matches' : '/home'];
+    case 'professional':
+      // Onboarding opens until the professional has either submitted it or started on a draft instead.
+      return verificationCount === 0 && listingCount === 0 ? ['/dashboard', '/verification'] : ['/dashboard'];
+    case 'verifier':
+      return ['/queue'];
+  }
 }
 
 export function StartScreen(): ReactNode {

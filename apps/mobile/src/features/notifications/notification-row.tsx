@@ -14,6 +14,7 @@ const categoryIcons: Record<NotificationCategory, IconName> = {
   messages: 'chatbubble-outline',
   issues: 'construct-outline',
   matches: 'search-outline',
+  viewings: 'calendar-outline',
   applications: 'document-text-outline',
   leases: 'create-outline',
   payments: 'card-outline',

@@ -77,6 +77,9 @@ export const texts = {
   detail: {
     title: 'Listing',
     message: 'Message',
+    share: 'Share',
+    openMap: 'Open in Maps',
+    noMapsApp: 'This phone has no maps app.',
     availableNow: 'Now',
     ownerVerified: 'ID and licence checked',
     ownerUnverified: 'No longer verified',

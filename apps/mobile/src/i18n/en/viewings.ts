@@ -1,3 +1,53 @@
-export const texts = {} as const;
+export const texts = {
+  title: 'Viewings',
+  upcoming: 'Upcoming viewings',
+  inPerson: 'In person',
+  video: 'Video call',
+  atProperty: '{{time}} at the property',
+  yourTime: '{{time}} your time',
+  booking: {
+    title: 'Book a viewing',
+    hint: 'The landlord will see your name. You both get a calendar file by email.',
+    submit: 'Book this time',
+    emptyTitle: 'No times on offer right now',
+    emptyMessage: 'Ask the landlord for a time that suits you.',
+    ask: 'Send a message',
+  },
+  detail: {
+    title: 'Your viewing',
+    booked: 'Booked',
+    cancelled: 'Cancelled',
+    join: 'Join the video call',
+    openListing: 'See the listing',
+    move: 'Choose another time',
+    cancel: { title: 'Cancel this viewing?', message: "We'll let the landlord know.", confirmLabel: 'Cancel viewing' },
+  },
+  slots: {
+    add: 'Offer a time',
+    submit: 'Add this time',
+    emptyTitle: 'No viewing times yet',
+    emptyMessage: 'Offer a few times, and renters book them without any back and forth.',
+    booked: '{{bookedCount}} of {{capacity}} booked',
+    date: 'Date',
+    time: 'Time',
+    timeHint: 'Local time in {{city}}',
+    duration: 'Length',
+    minutes: '{{minuteCount}} min',
+    capacity: 'Places',
+    videoUrl: 'Video link',
+    videoUrlHint: 'Leave it empty for a viewing in person. Renters see the link once they book.',
+    videoUrlInvalid: 'Enter a link that starts with https://',
+    cancelLabel: 'Cancel {{time}}',
+    cancel: {
+      title: 'Cancel this time?',
+      message: 'Everyone who booked it will be told.',
+      confirmLabel: 'Cancel this time',
+    },
+  },
+} as const;
 
-export const errors = {} as const;
+export const errors = {
+  SLOT_NOT_IN_FUTURE: 'Choose a time in the future.',
+  SLOT_TIME_SKIPPED: 'The clocks go forward then, so that time does not exist.',
+  SLOT_UNAVAILABLE: 'That time is no longer available. Choose another.',
+} as const;

@@ -12,7 +12,7 @@ import {
   translateShapes,
 } from './shapes.ts';
 
-export const FLOOR_Y = 610;
+const FLOOR_Y = 610;
 
 export const roomPalettes = [
   { wall: '#efe6d8', floor: '#c99f72', wood: '#8c6240', fabric: '#3f6b63', accent: '#d98757' },

@@ -1,8 +1,8 @@
 import type { User } from '@rental/domain/accounts';
 import type { Application } from '@rental/domain/applications';
 import type { Listing } from '@rental/domain/listings';
-import { ApiError } from '../../infrastructure/api-error.ts';
 import type { Transaction } from '../../infrastructure/database/connection.ts';
+import { assertListingActive } from '../listings/assert-listing-active.ts';
 import { findOpenApplications, findPartyApplication, insertApplication } from './queries.ts';
 
 interface NewApplication {
@@ -26,9 +26,7 @@ export async function findOrStartApplication(
   if (existingApplication?.listingId === listing.id) {
     return existingApplication;
   }
-  if (listing.status !== 'active') {
-    throw new ApiError('LISTING_UNAVAILABLE', `Listing ${listing.id} has status ${listing.status}`);
-  }
+  assertListingActive(listing);
   return insertApplication(transaction, {
     id,
     listingId: listing.id,

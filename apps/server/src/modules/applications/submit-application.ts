@@ -16,6 +16,7 @@ import type { UserContext } from '../../infrastructure/context.ts';
 import { lockUser } from '../accounts/queries.ts';
 import { grantDocumentAccess } from '../documents/grant-queries.ts';
 import { lockOwnerDocuments } from '../documents/queries.ts';
+import { closeInvitations } from '../invitations/queries.ts';
 import { addListingReader, lockReadableListing } from '../listings/queries.ts';
 import { findProfile } from '../profiles/queries.ts';
 import { storeProfileFacts } from '../profiles/store-profile-facts.ts';
@@ -82,6 +83,7 @@ export function submitApplication(
     await appendSyncChanges(transaction, [
       createApplicationChange(submittedApplication),
       await addListingReader(transaction, listingId, renter.id),
+      ...(await closeInvitations(transaction, { listingId, renterId: renter.id })),
       ...profileChanges,
       ...eventChanges,
       ...documentChanges,

@@ -1,1 +1,3 @@
-export const loaders = {};
+import { loadSyncedInvitations } from './queries.ts';
+
+export const loaders = { invitations: loadSyncedInvitations };

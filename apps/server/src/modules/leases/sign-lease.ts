@@ -9,6 +9,7 @@ import { lockUser } from '../accounts/queries.ts';
 import { announceEvent } from '../applications/announce-event.ts';
 import { createApplicationChange, updateApplication } from '../applications/queries.ts';
 import { closeListing } from '../listings/close-listing.ts';
+import { pauseSearch } from '../matches/queries.ts';
 import { startTenancy } from '../tenancies/start-tenancy.ts';
 import { createLeaseChange, getPartyLease, lockPartyLease, updateLease, type LockedLease } from './queries.ts';
 import { recordSignature } from './record-signature.ts';
@@ -22,6 +23,7 @@ async function activateLease(
   const status = getNextApplicationStatus(application.status, 'lease');
   // This comes first, because `closeListing` declines every application that is still open.
   await updateApplication(transaction, application.id, { status, closedAt: now, updatedAt: now });
+  await pauseSearch(transaction, lease.renterId);
   return [
     createApplicationChange(application),
     ...(await startTenancy(transaction, clock, lease)),

@@ -4,10 +4,12 @@ import { getInstant, type Clock } from '../../infrastructure/clock.ts';
 import type { Transaction } from '../../infrastructure/database/connection.ts';
 import { closeApplications } from '../applications/close-applications.ts';
 import { findOpenApplications } from '../applications/queries.ts';
+import { closeInvitations } from '../invitations/queries.ts';
+import { cancelUpcomingSlots } from '../viewings/cancellations.ts';
 import { getListingChanges, updateListingColumns } from './queries.ts';
 
 /**
- * Takes a locked listing off the market, declines its open applications and voids its pending lease.
+ * Takes a locked listing off the market, and ends its open applications, pending lease, viewings and invitations.
  * Every use case that archives or lets a listing goes through here.
  */
 export async function closeListing(
@@ -23,5 +25,10 @@ export async function closeListing(
     applications: await findOpenApplications(transaction, { listingId: listing.id }),
     reason: 'listing_closed',
   });
-  return [...applicationChanges, ...(await getListingChanges(transaction, [listing.id]))];
+  return [
+    ...applicationChanges,
+    ...(await cancelUpcomingSlots(transaction, clock, { listingId: listing.id })),
+    ...(await closeInvitations(transaction, { listingId: listing.id })),
+    ...(await getListingChanges(transaction, [listing.id])),
+  ];
 }

@@ -37,6 +37,10 @@ export function findReadableListings(database: Database, listingIds: string[], u
     .execute();
 }
 
+export function findActiveListing(database: Database, listingId: string): Promise<Listing | undefined> {
+  return selectListings(database).where('id', '=', listingId).where('status', '=', 'active').executeTakeFirst();
+}
+
 export async function getReadableListing(database: Database, listingId: string, userId: string): Promise<Listing> {
   const [listing] = await findReadableListings(database, [listingId], userId);
   return requireFound(listing, 'Listing', listingId);

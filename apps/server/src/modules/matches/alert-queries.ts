@@ -15,6 +15,7 @@ export async function insertAlerts(transaction: Transaction, listingId: string, 
     SELECT preference.id, listing.id
     FROM listing, search_preference AS preference
     WHERE listing.id = ${listingId}
+      AND is_searching
       AND ${sql.raw(MATCH_CONDITION)}
       AND (max_rent < ${previousRent ?? null}) IS NOT FALSE
       AND NOT EXISTS (SELECT FROM listing_mark WHERE user_id = preference.id AND listing_id = listing.id AND kind = 'hidden')

@@ -1,6 +1,7 @@
 import { findUnusedCity } from '@rental/server/testing/factories/cities';
 import { createActiveListing } from '@rental/server/testing/factories/listings';
 import { createRenterWithPreference } from '@rental/server/testing/factories/matches';
+import { createTenancy } from '@rental/server/testing/factories/tenancies';
 import { createVerifiedProfessional } from '@rental/server/testing/factories/verifications';
 import { pullRecords } from '@rental/server/testing/pull-records';
 import { getTestServer } from '@rental/server/testing/test-server';
@@ -60,4 +61,12 @@ test('a listing that is published again does not alert again', async () => {
   await owner.api.listings.publish({ id });
 
   expect(await getAlerts()).toEqual(firstAlerts);
+});
+
+test('a renter who has signed a lease gets no more alerts', async () => {
+  await createTenancy({ renter });
+
+  await createActiveListing(owner, { cityId });
+
+  expect((await getAlerts()).map(({ type }) => type)).not.toContain('new_matches');
 });

@@ -29,11 +29,15 @@ export function upsertPreference(
 ): Promise<SearchPreference> {
   return transaction
     .insertInto('searchPreference')
-    .values({ ...fields, id: userId })
-    .onConflict((conflict) => conflict.column('id').doUpdateSet(fields))
+    .values({ ...fields, id: userId, isSearching: true })
+    .onConflict((conflict) => conflict.column('id').doUpdateSet({ ...fields, isSearching: true }))
     .returningAll()
     .returning(selectCity('searchPreference.cityId').as('city'))
     .executeTakeFirstOrThrow();
+}
+
+export async function pauseSearch(transaction: Transaction, userId: string): Promise<void> {
+  await transaction.updateTable('searchPreference').set({ isSearching: false }).where('id', '=', userId).execute();
 }
 
 export function loadSyncedListingMarks(database: Database, userId: string, ids: string[]): Promise<ListingMark[]> {

@@ -1,1 +1,3 @@
-export type Tables = object;
+export interface Tables {
+  invitation: { listingId: string; renterId: string; isOpen: boolean; createdAt: string };
+}

@@ -1,0 +1,1 @@
+export { MatchingRentersScreen as default } from '../../../../../features/invitations/matching-renters-screen';

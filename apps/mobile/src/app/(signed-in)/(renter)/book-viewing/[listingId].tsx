@@ -1,0 +1,1 @@
+export { BookViewingScreen as default } from '../../../../features/viewings/book-viewing-screen';

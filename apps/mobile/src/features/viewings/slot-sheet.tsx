@@ -1,0 +1,85 @@
+import type { Listing } from '@rental/domain/listings';
+import { addDays, getCalendarDate } from '@rental/domain/values';
+import { SlotFields, VIEWING_DURATIONS, type ViewingSlot } from '@rental/domain/viewings';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useCommand } from '../../data/use-command';
+import { useServices } from '../../data/use-runtime';
+import { ChoiceField } from '../../ui/form/choice-field';
+import { DateField } from '../../ui/form/date-field';
+import { NumberField } from '../../ui/form/number-field';
+import { SubmitButton } from '../../ui/form/submit-button';
+import { TextField } from '../../ui/form/text-field';
+import { TimeField } from '../../ui/form/time-field';
+import { useConfirmDiscard } from '../../ui/form/use-leave-guard';
+import { useSchemaForm } from '../../ui/form/use-schema-form';
+import { Sheet } from '../../ui/sheet';
+
+interface SlotSheetProps {
+  listing: Listing;
+  /** Slots are usually added in a row, so its date, capacity and link carry over. */
+  previousSlot: ViewingSlot | undefined;
+  onClose(): void;
+}
+
+export function SlotSheet({ listing, previousSlot, onClose }: SlotSheetProps): ReactNode {
+  const { t } = useTranslation();
+  const { createId, clock } = useServices();
+  const { name: city, timeZone } = listing.city;
+  const [id] = useState(createId);
+  const form = useSchemaForm(SlotFields, {
+    date: previousSlot
+      ? getCalendarDate(new Date(previousSlot.startsAt), timeZone)
+      : addDays(getCalendarDate(clock.now(), timeZone), 1),
+    time: '17:00',
+    durationMinutes: 30,
+    capacity: previousSlot?.capacity ?? 1,
+    videoUrl: previousSlot?.videoUrl ?? '',
+  });
+  const { control } = form;
+  const confirmDiscard = useConfirmDiscard(form.formState.isDirty);
+  const create = useCommand(
+    (api, fields: SlotFields) => api.viewings.createSlot({ ...fields, id, listingId: listing.id }),
+    {
+      onSuccess: onClose,
+    },
+  );
+  const durationOptions = VIEWING_DURATIONS.map((value) => ({
+    value,
+    label: t('viewings.slots.minutes', { minuteCount: value }),
+  }));
+
+  return (
+    <Sheet
+      title={t('viewings.slots.add')}
+      footer={<SubmitButton label={t('viewings.slots.submit')} form={form} command={create} />}
+      onClose={() => confirmDiscard(onClose)}
+    >
+      <DateField control={control} name="date" label={t('viewings.slots.date')} />
+      <TimeField
+        control={control}
+        name="time"
+        label={t('viewings.slots.time')}
+        hint={t('viewings.slots.timeHint', { city })}
+      />
+      <ChoiceField
+        control={control}
+        name="durationMinutes"
+        label={t('viewings.slots.duration')}
+        options={durationOptions}
+      />
+      <NumberField control={control} name="capacity" label={t('viewings.slots.capacity')} />
+      <TextField
+        isOptional
+        control={control}
+        name="videoUrl"
+        label={t('viewings.slots.videoUrl')}
+        hint={t('viewings.slots.videoUrlHint')}
+        invalidMessage={t('viewings.slots.videoUrlInvalid')}
+        inputMode="url"
+        autoCapitalize="none"
+        returnKeyType="done"
+      />
+    </Sheet>
+  );
+}

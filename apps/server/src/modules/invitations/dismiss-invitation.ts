@@ -1,0 +1,9 @@
+import { appendSyncChanges } from '../../infrastructure/change-log.ts';
+import type { UserContext } from '../../infrastructure/context.ts';
+import { closeInvitations } from './queries.ts';
+
+export function dismissInvitation(context: UserContext, listingId: string): Promise<void> {
+  return context.database.transaction().execute(async (transaction) => {
+    await appendSyncChanges(transaction, await closeInvitations(transaction, { listingId, renterId: context.user.id }));
+  });
+}

@@ -1,0 +1,12 @@
+import type { NotificationType } from '@rental/domain/notifications';
+import type { Viewing } from '@rental/domain/viewings';
+import type { NewNotification } from '../notifications/queries.ts';
+
+export function buildViewingNotification(
+  viewing: Viewing,
+  type: NotificationType,
+  recipient: 'renter' | 'owner',
+): NewNotification {
+  const path = recipient === 'renter' ? `/viewings/${viewing.id}` : `/my-listings/${viewing.listingId}/viewings`;
+  return { userId: viewing[`${recipient}Id`], type, subject: viewing.listingTitle, path };
+}

@@ -1,0 +1,14 @@
+import type { Language } from '@rental/domain/accounts';
+import type { Viewing } from '@rental/domain/viewings';
+
+interface ViewingTexts {
+  getSubject: Record<Viewing['status'], (listingTitle: string) => string>;
+  calendarHint: string;
+}
+
+export const viewingTexts: Record<Language, ViewingTexts> = {
+  en: {
+    getSubject: { booked: (title) => `Viewing: ${title}`, cancelled: (title) => `Viewing cancelled: ${title}` },
+    calendarHint: 'Open the attached file to update your calendar.',
+  },
+};

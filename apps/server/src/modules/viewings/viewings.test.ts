@@ -1,0 +1,102 @@
+import { createRenter } from '@rental/server/testing/factories/accounts';
+import { cityIds, createActiveListing } from '@rental/server/testing/factories/listings';
+import { createVerifiedProfessional } from '@rental/server/testing/factories/verifications';
+import { bookSlot, createSlot } from '@rental/server/testing/factories/viewings';
+import { pullRecords } from '@rental/server/testing/pull-records';
+import { getTestServer, setCurrentTime } from '@rental/server/testing/test-server';
+
+const { mailer, runQueuedJobs, runScheduledJob } = getTestServer();
+let owner;
+let renter;
+let listing;
+
+beforeEach(async () => {
+  [owner, renter] = await Promise.all([createVerifiedProfessional(), createRenter()]);
+  listing = await createActiveListing(owner, { cityId: cityIds.toronto });
+});
+
+async function getLatestCalendar({ email }) {
+  await runQueuedJobs();
+  return mailer.getMailsTo(email).findLast((mail) => mail.attachments).attachments[0].content;
+}
+
+test("a slot's time is read in the property's time zone", async () => {
+  expect(await createSlot(owner, listing, { date: '2027-01-12', time: '17:30' })).toMatchObject({
+    startsAt: '2027-01-12T22:30:00.000Z',
+  });
+});
+
+test.each([
+  [{ date: '2027-01-07' }, 'SLOT_NOT_IN_FUTURE'],
+  [{ date: '2027-03-14', time: '02:30' }, 'SLOT_TIME_SKIPPED'],
+  [{ videoUrl: 'tel:123456' }, 'BAD_REQUEST'],
+])('refuses a slot with %j', async (fields, code) => {
+  await expect(createSlot(owner, listing, fields)).rejects.toMatchObject({ code });
+});
+
+test('the video link is hidden until the slot is booked', async () => {
+  await createSlot(owner, listing, { videoUrl: 'https://video.example.com/room' });
+
+  const [openSlot] = await renter.api.viewings.listOpenSlots({ listingId: listing.id });
+
+  expect(Object.keys(openSlot).sort()).toEqual(['endsAt', 'id', 'isVideo', 'startsAt', 'timeZone']);
+});
+
+test('concurrent bookings never pass the capacity', async () => {
+  const slot = await createSlot(owner, listing, { capacity: 3 });
+  const renters = await Promise.all(Array.from({ length: 12 }, () => createRenter()));
+
+  const results = await Promise.all(renters.map((user) => bookSlot(user, slot).catch((error) => error.code)));
+
+  expect(results.filter((result) => result === 'SLOT_UNAVAILABLE')).toHaveLength(9);
+  expect(await pullRecords(owner, 'viewings')).toHaveLength(3);
+});
+
+test('moving a viewing frees its first slot', async () => {
+  const [firstSlot, secondSlot] = [
+    await createSlot(owner, listing),
+    await createSlot(owner, listing, { time: '18:00' }),
+  ];
+  await bookSlot(renter, firstSlot);
+
+  await bookSlot(renter, secondSlot);
+
+  expect(await renter.api.viewings.listOpenSlots({ listingId: listing.id })).toMatchObject([{ id: firstSlot.id }]);
+});
+
+test('cancelling twice frees one place', async () => {
+  const slot = await createSlot(owner, listing, { capacity: 2 });
+  const [viewing] = [await bookSlot(renter, slot), await bookSlot(await createRenter(), slot)];
+
+  await Promise.all([renter.api.viewings.cancel(viewing), renter.api.viewings.cancel(viewing)]);
+
+  expect(await pullRecords(owner, 'viewingSlots')).toMatchObject([{ bookedCount: 1 }]);
+});
+
+test('both parties get a calendar file', async () => {
+  await bookSlot(renter, await createSlot(owner, listing, { date: '2027-01-12', time: '17:30' }));
+
+  expect(await getLatestCalendar(renter)).toContain('DTSTART:20270112T223000Z');
+  expect(await getLatestCalendar(owner)).toContain('DTSTART:20270112T223000Z');
+});
+
+test("archiving the listing cancels the event in the renter's calendar", async () => {
+  const { id } = await bookSlot(renter, await createSlot(owner, listing));
+
+  await owner.api.listings.archive(listing);
+
+  expect(await getLatestCalendar(renter)).toMatch(new RegExp(`UID:${id}.*SEQUENCE:1.*STATUS:CANCELLED`, 's'));
+});
+
+test('each party gets one reminder', async () => {
+  const slot = await createSlot(owner, listing, { date: '2027-01-12', time: '17:30', capacity: 2 });
+  await Promise.all([bookSlot(renter, slot), bookSlot(await createRenter(), slot)]);
+  await setCurrentTime('2027-01-12T20:00:00Z');
+
+  await runScheduledJob('send-viewing-reminders');
+  await runScheduledJob('send-viewing-reminders');
+
+  for (const user of [renter, owner]) {
+    expect((await pullRecords(user, 'notifications')).filter(({ type }) => type === 'viewing_soon')).toHaveLength(1);
+  }
+});
