@@ -5,6 +5,7 @@ import * as applications from './modules/applications/jobs.ts';
 import * as conversations from './modules/conversations/jobs.ts';
 import * as documents from './modules/documents/jobs.ts';
 import * as imports from './modules/imports/jobs.ts';
+import * as inspections from './modules/inspections/jobs.ts';
 import * as invitations from './modules/invitations/jobs.ts';
 import * as leases from './modules/leases/jobs.ts';
 import * as listings from './modules/listings/jobs.ts';
@@ -23,6 +24,7 @@ export const jobs: Job[] = [
   ...conversations.jobs,
   ...documents.jobs,
   ...imports.jobs,
+  ...inspections.jobs,
   ...invitations.jobs,
   ...leases.jobs,
   ...listings.jobs,

@@ -5,6 +5,7 @@ import * as cities from './modules/cities/router.ts';
 import * as conversations from './modules/conversations/router.ts';
 import * as documents from './modules/documents/router.ts';
 import * as imports from './modules/imports/router.ts';
+import * as inspections from './modules/inspections/router.ts';
 import * as invitations from './modules/invitations/router.ts';
 import * as leases from './modules/leases/router.ts';
 import * as listings from './modules/listings/router.ts';
@@ -25,6 +26,7 @@ export const router = publicApi.router({
   conversations: conversations.router,
   documents: documents.router,
   imports: imports.router,
+  inspections: inspections.router,
   invitations: invitations.router,
   leases: leases.router,
   listings: listings.router,

@@ -3,6 +3,7 @@ import * as applications from './applications.ts';
 import * as conversations from './conversations.ts';
 import * as documents from './documents.ts';
 import * as imports from './imports.ts';
+import * as inspections from './inspections.ts';
 import * as invitations from './invitations.ts';
 import * as leases from './leases.ts';
 import * as listings from './listings.ts';
@@ -22,6 +23,7 @@ export const collections = {
   ...conversations.collections,
   ...documents.collections,
   ...imports.collections,
+  ...inspections.collections,
   ...invitations.collections,
   ...leases.collections,
   ...listings.collections,

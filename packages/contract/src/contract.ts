@@ -5,6 +5,7 @@ import * as cities from './cities.ts';
 import * as conversations from './conversations.ts';
 import * as documents from './documents.ts';
 import * as imports from './imports.ts';
+import * as inspections from './inspections.ts';
 import * as invitations from './invitations.ts';
 import * as leases from './leases.ts';
 import * as listings from './listings.ts';
@@ -27,6 +28,7 @@ export const contract = {
   conversations: conversations.routes,
   documents: documents.routes,
   imports: imports.routes,
+  inspections: inspections.routes,
   invitations: invitations.routes,
   leases: leases.routes,
   listings: listings.routes,

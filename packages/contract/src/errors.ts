@@ -4,6 +4,7 @@ import * as applications from './applications.ts';
 import * as conversations from './conversations.ts';
 import * as documents from './documents.ts';
 import * as imports from './imports.ts';
+import * as inspections from './inspections.ts';
 import * as invitations from './invitations.ts';
 import * as leases from './leases.ts';
 import * as matches from './matches.ts';
@@ -30,6 +31,7 @@ export const errorStatuses = {
   ...conversations.errorStatuses,
   ...documents.errorStatuses,
   ...imports.errorStatuses,
+  ...inspections.errorStatuses,
   ...invitations.errorStatuses,
   ...leases.errorStatuses,
   ...matches.errorStatuses,

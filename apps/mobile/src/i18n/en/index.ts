@@ -6,6 +6,7 @@ import * as common from './common';
 import * as conversations from './conversations';
 import * as documents from './documents';
 import * as imports from './imports';
+import * as inspections from './inspections';
 import * as invitations from './invitations';
 import * as leases from './leases';
 import * as listings from './listings';
@@ -27,6 +28,7 @@ export const en = {
   conversations: conversations.texts,
   documents: documents.texts,
   imports: imports.texts,
+  inspections: inspections.texts,
   invitations: invitations.texts,
   leases: leases.texts,
   listings: listings.texts,
@@ -46,6 +48,7 @@ export const en = {
     ...conversations.errors,
     ...documents.errors,
     ...imports.errors,
+    ...inspections.errors,
     ...invitations.errors,
     ...leases.errors,
     ...matches.errors,

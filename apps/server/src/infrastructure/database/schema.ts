@@ -4,6 +4,7 @@ import type * as cities from './tables/cities.ts';
 import type * as conversations from './tables/conversations.ts';
 import type * as documents from './tables/documents.ts';
 import type * as imports from './tables/imports.ts';
+import type * as inspections from './tables/inspections.ts';
 import type * as invitations from './tables/invitations.ts';
 import type * as leases from './tables/leases.ts';
 import type * as listings from './tables/listings.ts';
@@ -24,6 +25,7 @@ export type Schema = accounts.Tables &
   conversations.Tables &
   documents.Tables &
   imports.Tables &
+  inspections.Tables &
   invitations.Tables &
   leases.Tables &
   listings.Tables &

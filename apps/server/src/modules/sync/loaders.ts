@@ -5,6 +5,7 @@ import * as applications from '../applications/sync.ts';
 import * as conversations from '../conversations/sync.ts';
 import * as documents from '../documents/sync.ts';
 import * as imports from '../imports/sync.ts';
+import * as inspections from '../inspections/sync.ts';
 import * as invitations from '../invitations/sync.ts';
 import * as leases from '../leases/sync.ts';
 import * as listings from '../listings/sync.ts';
@@ -28,6 +29,7 @@ export const loaders: Loaders = {
   ...conversations.loaders,
   ...documents.loaders,
   ...imports.loaders,
+  ...inspections.loaders,
   ...invitations.loaders,
   ...leases.loaders,
   ...listings.loaders,

@@ -1,0 +1,3 @@
+export const texts = {} as const;
+
+export const errors = {} as const;

@@ -1,0 +1,3 @@
+import type { Job } from '../../infrastructure/jobs.ts';
+
+export const jobs: Job[] = [];

@@ -1,0 +1,5 @@
+export const routes = {};
+
+export const collections = {};
+
+export const errorStatuses = {};
