@@ -8,6 +8,7 @@ import { ApiError } from './infrastructure/api-error.ts';
 import type { AppContext, Dependencies } from './infrastructure/context.ts';
 import { createDatabase } from './infrastructure/database/connection.ts';
 import { registerDocumentFileRoutes } from './modules/documents/file-routes.ts';
+import { registerListingExportRoute } from './modules/imports/file-routes.ts';
 import { registerPhotoFileRoutes } from './modules/listings/file-routes.ts';
 import { registerShareRoute } from './modules/listings/share-route.ts';
 import { registerSyncSocketRoute } from './modules/sync/socket-route.ts';
@@ -37,6 +38,7 @@ export function createApp(dependencies: Dependencies): App {
   server.register(websocket, { options: { maxPayload: MAX_SOCKET_MESSAGE_BYTES } });
   server.register(registerApiRoutes, context);
   server.register(registerDocumentFileRoutes, context);
+  server.register(registerListingExportRoute, context);
   server.register(registerPhotoFileRoutes, context);
   server.register(registerShareRoute, context);
   server.register(registerSyncSocketRoute, context);

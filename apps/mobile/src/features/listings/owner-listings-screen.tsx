@@ -4,14 +4,16 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { usePagedRecords, useRecordCount } from '../../data/use-records';
-import { IconButton } from '../../ui/button';
+import { Button, IconButton } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
-import { Column } from '../../ui/layout';
+import { Column, Row } from '../../ui/layout';
 import { List } from '../../ui/list';
 import { Screen } from '../../ui/screen';
 import { matchesSearch, SearchInput } from '../../ui/search-input';
 import { ChipGroup } from '../../ui/toggle-chip';
 import { spacing } from '../../ui/tokens';
+import { BulkActionsSheet } from '../imports/bulk-actions-sheet';
+import { PublishDraftsButton } from '../imports/publish-drafts-button';
 import { ListingRow } from './listing-row';
 import { ListingStatusChip } from './listing-status-chip';
 
@@ -19,7 +21,9 @@ export function OwnerListingsScreen(): ReactNode {
   const { status } = useLocalSearchParams<{ status?: ListingStatus }>();
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
   const listingCount = useRecordCount('listings');
+  const draftCount = useRecordCount('listings', { status: 'draft' }) ?? 0;
   const { records, loadMore } = usePagedRecords('listings', {
     where: { status },
     orderBy: 'updatedAt',
@@ -35,7 +39,17 @@ export function OwnerListingsScreen(): ReactNode {
 
   if (listingCount === 0) {
     return (
-      <Screen title={t('navigation.tabs.listings')}>
+      <Screen
+        title={t('navigation.tabs.listings')}
+        footer={
+          <Button
+            variant="secondary"
+            icon="cloud-upload-outline"
+            label={t('imports.menu.import')}
+            onPress={() => router.navigate('/imports/new')}
+          />
+        }
+      >
         <EmptyState
           icon="business-outline"
           title={t('listings.list.emptyTitle')}
@@ -45,11 +59,22 @@ export function OwnerListingsScreen(): ReactNode {
       </Screen>
     );
   }
+  const isShowingAllDrafts = status === 'draft' && query === '' && draftCount > 0;
   return (
     <Screen
       title={t('navigation.tabs.listings')}
       layout="fixed"
-      headerAction={<IconButton icon="add" {...addAction} />}
+      headerAction={
+        <Row gap="none">
+          <IconButton icon="ellipsis-horizontal" label={t('imports.menu.title')} onPress={() => setIsMenuOpen(true)} />
+          <IconButton icon="add" {...addAction} />
+        </Row>
+      }
+      footer={
+        isShowingAllDrafts && (
+          <PublishDraftsButton draftCount={draftCount} onPublished={() => router.setParams({ status: 'active' })} />
+        )
+      }
     >
       <Column padding="lg" style={{ paddingVertical: spacing.sm }}>
         <SearchInput label={t('listings.list.search')} value={query} onChangeText={setQuery} />
@@ -83,6 +108,7 @@ export function OwnerListingsScreen(): ReactNode {
           </ListingRow>
         )}
       />
+      {isMenuOpen && <BulkActionsSheet hasDrafts={draftCount > 0} onClose={() => setIsMenuOpen(false)} />}
     </Screen>
   );
 }

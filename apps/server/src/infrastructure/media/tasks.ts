@@ -4,3 +4,8 @@ export { decryptPdf } from './decrypt-pdf.ts';
 export { inspectFile } from './inspect-file.ts';
 export { renderPage } from './render-page.ts';
 export { renderPhoto } from './render-photo.ts';
+
+/* eslint-disable no-restricted-imports -- This file is the worker's registry, and these tasks hold an area's rules. */
+export { convertTable } from '../../modules/imports/table/convert-table.ts';
+export { inspectTable } from '../../modules/imports/table/inspect-table.ts';
+/* eslint-enable no-restricted-imports */

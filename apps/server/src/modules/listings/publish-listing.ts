@@ -1,11 +1,9 @@
-import { getNextListingStatus, type Listing } from '@rental/domain/listings';
+import type { Listing } from '@rental/domain/listings';
 import { appendSyncChanges } from '../../infrastructure/change-log.ts';
-import { getInstant } from '../../infrastructure/clock.ts';
 import type { UserContext } from '../../infrastructure/context.ts';
-import { enqueueJob } from '../../infrastructure/jobs.ts';
-import { createAlertsJob } from '../matches/jobs.ts';
 import { lockVerifiedProfessional } from '../verifications/queries.ts';
-import { getListingChanges, lockOwnerListing, updateListingColumns } from './queries.ts';
+import { activateListings } from './activate-listings.ts';
+import { getOwnerListing, lockOwnerListing } from './queries.ts';
 
 export function publishListing(context: UserContext, listingId: string): Promise<Listing> {
   return context.database.transaction().execute(async (transaction) => {
@@ -14,14 +12,12 @@ export function publishListing(context: UserContext, listingId: string): Promise
     if (listing.status === 'active') {
       return listing;
     }
-    const now = getInstant(context.clock);
-    const publishedListing = await updateListingColumns(transaction, listingId, {
-      status: getNextListingStatus(listing.status, 'publish'),
-      publishedAt: now,
-      updatedAt: now,
+    const changes = await activateListings(transaction, context.clock, {
+      listingIds: [listingId],
+      status: listing.status,
     });
-    await enqueueJob(transaction, createAlertsJob, { listingId });
-    await appendSyncChanges(transaction, await getListingChanges(transaction, [listingId]));
+    const publishedListing = await getOwnerListing(transaction, listingId, owner.id);
+    await appendSyncChanges(transaction, changes);
     return publishedListing;
   });
 }

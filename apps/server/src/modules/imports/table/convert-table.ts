@@ -1,0 +1,66 @@
+import type { ImportField, ImportSettings } from '@rental/domain/imports';
+import { CellError, findConsensus, shortenText, type Cell, type Column, type Rejection } from '../cells/cell.ts';
+import { findDateOrder } from '../cells/dates.ts';
+import { isBlank, unescapeCell } from '../cells/escaping.ts';
+import { findDecimalSeparator } from '../cells/numbers.ts';
+import { convertRow, type ConvertedRow, type RowContext } from './convert-row.ts';
+import { readTable } from './read-table.ts';
+import type { TableRow } from './table-rows.ts';
+
+export type NumberedRow = ConvertedRow & { rowNumber: number };
+
+type Columns = Map<ImportField, Column & { index: number }>;
+type ConversionInput = ImportSettings & RowContext & { content: Uint8Array };
+
+function describeColumns(rows: TableRow[], { mapping, answers }: ImportSettings): Columns {
+  const columns: Columns = new Map();
+  for (const [index, field] of mapping.entries()) {
+    if (field) {
+      const texts = [...new Set(rows.map(({ cells }) => shortenText(cells[index] ?? '')))];
+      const decimalSeparator = findConsensus(texts.map(findDecimalSeparator));
+      columns.set(field, {
+        index,
+        field,
+        answers,
+        decimalSeparator,
+        dateOrder: findConsensus(texts.map(findDateOrder)),
+      });
+    }
+  }
+  return columns;
+}
+
+function findCell(columns: Columns, { cells }: TableRow, field: ImportField): Cell | undefined {
+  const column = columns.get(field);
+  if (!column) {
+    return undefined;
+  }
+  const text = cells[column.index] ?? '';
+  const isNamibia = field === 'country' && text === 'NA';
+  return { ...column, text: isBlank(text) && !isNamibia ? '' : unescapeCell(text) };
+}
+
+/** Converts every row that can be read without the database, and says why each other row cannot. */
+export async function convertTable(input: ConversionInput): Promise<{ rows: NumberedRow[]; rejections: Rejection[] }> {
+  const table = await readTable(input.content, input.hasHeader);
+  const columns = describeColumns(table.rows, input);
+  const rows: NumberedRow[] = [];
+  const rejections: Rejection[] = [];
+
+  for (const row of table.rows) {
+    const { rowNumber, cells, hasUnclosedQuote } = row;
+    if (hasUnclosedQuote || cells.length > table.columnCount) {
+      rejections.push({ rowNumber, cause: hasUnclosedQuote ? 'unclosed_quote' : 'extra_cells', field: null, text: '' });
+      continue;
+    }
+    try {
+      rows.push({ rowNumber, ...convertRow((field) => findCell(columns, row, field), input) });
+    } catch (error) {
+      if (!(error instanceof CellError)) {
+        throw error;
+      }
+      rejections.push({ rowNumber, ...error.rejection });
+    }
+  }
+  return { rows, rejections };
+}

@@ -1,0 +1,55 @@
+import { MediaError } from '../../../infrastructure/media/media-error.ts';
+import { readCsvRows } from './csv.ts';
+import { findHeaderField } from './header-names.ts';
+import { assertRowCount, MAX_LEADING_ROW_COUNT, type TableRow } from './table-rows.ts';
+import { readXlsxRows } from './xlsx.ts';
+
+const ZIP_SIGNATURE = Buffer.from('PK\x03\x04');
+
+export interface Table {
+  header: string[] | undefined;
+  columnCount: number;
+  rows: TableRow[];
+}
+
+function hasNumber({ cells }: TableRow): boolean {
+  return cells.some((cell) => /^\p{Sc}?\s?\d/u.test(cell));
+}
+
+function isKnownHeader(row: TableRow): boolean {
+  return !hasNumber(row) && row.cells.filter((cell) => findHeaderField(cell)).length >= 2;
+}
+
+function getMedianWidth(rows: TableRow[]): number {
+  const widths = rows.map(({ cells }) => cells.length).sort((left, right) => left - right);
+  return widths[Math.floor(widths.length / 2)] ?? 0;
+}
+
+/** Skips the titles and notes above a table, which are much narrower than its rows. */
+function findFirstRowIndex(rows: TableRow[]): number {
+  const minWidth = getMedianWidth(rows.filter(({ cells }) => cells.length > 1)) / 2;
+  const isWide = ({ cells }: TableRow): boolean => cells.length > minWidth;
+  const headerIndex = rows.slice(0, MAX_LEADING_ROW_COUNT).findIndex((row) => isWide(row) && isKnownHeader(row));
+  return headerIndex === -1 ? Math.max(0, rows.slice(0, MAX_LEADING_ROW_COUNT).findIndex(isWide)) : headerIndex;
+}
+
+/** Reads a CSV file or a workbook's first sheet. Without `hasHeader`, a first row that has no number is the header. */
+export async function readTable(content: Uint8Array, hasHeader?: boolean): Promise<Table> {
+  const isWorkbook = ZIP_SIGNATURE.equals(content.subarray(0, ZIP_SIGNATURE.length));
+  const fileRows = isWorkbook ? await readXlsxRows(content) : readCsvRows(content);
+  const tableRows = fileRows.slice(findFirstRowIndex(fileRows));
+  const [firstRow] = tableRows;
+  const header = firstRow && (hasHeader ?? !hasNumber(firstRow)) ? firstRow.cells : undefined;
+  // Joined files and printed reports repeat their header.
+  const rows = tableRows.filter(({ cells }) => !header?.every((name, index) => name === cells[index]));
+  if (rows.length === 0) {
+    throw new MediaError('IMPORT_EMPTY', 'The table has no rows');
+  }
+  assertRowCount(rows.length);
+  // In CSV, a row that is wider than the header and most other rows has an unquoted delimiter.
+  const columnCount =
+    header && !isWorkbook
+      ? Math.max(header.length, rows.length > 2 ? getMedianWidth(rows) : 0)
+      : Math.max(...tableRows.map(({ cells }) => cells.length));
+  return { header, columnCount, rows };
+}

@@ -1,0 +1,67 @@
+import type { ApiInputs } from '@rental/contract';
+import type { ImportDefaults, ImportPreview, ImportReport } from '@rental/domain/imports';
+import { getTestServer } from '../test-server.ts';
+import type { TestUser } from './accounts.ts';
+import { uploadContent } from './documents.ts';
+import { cityIds } from './listings.ts';
+
+/** The lines of a text file, or a file's bytes. */
+type TableContent = string[] | Uint8Array;
+
+interface ImportOptions {
+  defaults?: Partial<ImportDefaults>;
+  answers?: Record<string, string>;
+}
+
+export function uploadTable(owner: TestUser, content: TableContent): Promise<string> {
+  return uploadContent(owner, Array.isArray(content) ? Buffer.from(content.join('\n')) : content);
+}
+
+/** Uploads a table and accepts what the server suggests for it. */
+export async function createImportInput(
+  owner: TestUser,
+  content: TableContent = ['address,rent', 'Weserstraße 5,900'],
+  { defaults, answers = {} }: ImportOptions = {},
+): Promise<ApiInputs['imports']['start']> {
+  const id = await uploadTable(owner, content);
+  const { hasHeader, mapping, rentPeriod, areaUnit } = await owner.api.imports.inspect({ id });
+  return {
+    id,
+    fileName: 'listings.csv',
+    hasHeader,
+    mapping,
+    answers,
+    defaults: {
+      country: 'DE',
+      cityId: cityIds.berlin,
+      currency: 'EUR',
+      rentPeriod: rentPeriod ?? 'month',
+      areaUnit: areaUnit ?? 'squareMetres',
+      beds: 2,
+      baths: 1,
+      furnished: false,
+      petsAllowed: false,
+      availableFrom: '2027-02-01',
+      ...defaults,
+    },
+  };
+}
+
+export async function previewTable(
+  owner: TestUser,
+  content: TableContent,
+  options?: ImportOptions,
+): Promise<ImportPreview> {
+  return owner.api.imports.preview(await createImportInput(owner, content, options));
+}
+
+export async function importTable(
+  owner: TestUser,
+  content?: TableContent,
+  options?: ImportOptions,
+): Promise<ImportReport> {
+  const input = await createImportInput(owner, content, options);
+  await owner.api.imports.start(input);
+  await getTestServer().runQueuedJobs();
+  return owner.api.imports.get({ id: input.id });
+}
