@@ -5,7 +5,6 @@ import { appendRow, type TableRow } from './table-rows.ts';
 
 // The comma loses a tie, because addresses and numbers contain it too.
 const DELIMITERS = ['\t', '|', ';', ','];
-const FORMAT_HEADER_LENGTH = 32;
 const SAMPLE_LENGTH = 64 * 1024;
 
 function decodeText(content: Uint8Array): string {
@@ -31,10 +30,6 @@ function findDelimiter(text: string): string | undefined {
 
 export function readCsvRows(content: Uint8Array): TableRow[] {
   const text = decodeText(content).replace(/\r\n?/g, '\n');
-  // Binary formats have a NUL in their header. One further on spoils only its row.
-  if (text.slice(0, FORMAT_HEADER_LENGTH).includes('\0') || text.startsWith('%PDF')) {
-    throw new MediaError('IMPORT_UNREADABLE', 'The file is neither CSV nor XLSX');
-  }
   const options = { delimiter: findDelimiter(text), newline: '\n', fastMode: false } as const;
   const rows: TableRow[] = [];
   let rowNumber = 0;

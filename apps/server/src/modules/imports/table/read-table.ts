@@ -1,3 +1,4 @@
+import { fileTypeFromBuffer } from 'file-type';
 import { MediaError } from '../../../infrastructure/media/media-error.ts';
 import { readCsvRows } from './csv.ts';
 import { findHeaderField } from './header-names.ts';
@@ -5,11 +6,21 @@ import { assertRowCount, MAX_LEADING_ROW_COUNT, type TableRow } from './table-ro
 import { readXlsxRows } from './xlsx.ts';
 
 const ZIP_SIGNATURE = Buffer.from('PK\x03\x04');
+// What people pick by mistake. `cfb` is the container of .xls files and of protected workbooks.
+const REFUSED_FORMATS = ['cfb', 'pdf', 'jpg', 'png', 'heic'];
 
 export interface Table {
   header: string[] | undefined;
   columnCount: number;
   rows: TableRow[];
+}
+
+async function readTextRows(content: Uint8Array): Promise<TableRow[]> {
+  const format = (await fileTypeFromBuffer(content))?.ext;
+  if (format && REFUSED_FORMATS.includes(format)) {
+    throw new MediaError('IMPORT_UNREADABLE', `The format must be CSV or XLSX, received ${format}`);
+  }
+  return readCsvRows(content);
 }
 
 function hasNumber({ cells }: TableRow): boolean {
@@ -36,7 +47,7 @@ function findFirstRowIndex(rows: TableRow[]): number {
 /** Reads a CSV file or a workbook's first sheet. Without `hasHeader`, a first row that has no number is the header. */
 export async function readTable(content: Uint8Array, hasHeader?: boolean): Promise<Table> {
   const isWorkbook = ZIP_SIGNATURE.equals(content.subarray(0, ZIP_SIGNATURE.length));
-  const fileRows = isWorkbook ? await readXlsxRows(content) : readCsvRows(content);
+  const fileRows = await (isWorkbook ? readXlsxRows(content) : readTextRows(content));
   const tableRows = fileRows.slice(findFirstRowIndex(fileRows));
   const [firstRow] = tableRows;
   const header = firstRow && (hasHeader ?? !hasNumber(firstRow)) ? firstRow.cells : undefined;
