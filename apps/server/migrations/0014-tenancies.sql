@@ -48,14 +48,53 @@ CREATE TABLE payment (
   CHECK ((period_start IS NOT NULL AND period_end IS NOT NULL) = (kind = 'rent'))
 );
 CREATE INDEX ON payment (tenancy_id, due_date);
+CREATE INDEX ON payment (due_date) WHERE balance > 0;
 
--- An amount that the owner received.
+-- Makes each reminder go out once.
+CREATE TABLE payment_reminder (
+  payment_id uuid NOT NULL REFERENCES payment,
+  type text NOT NULL CHECK (type IN ('payment_due_soon', 'payment_overdue')),
+  PRIMARY KEY (payment_id, type)
+);
+
+-- The document ids are not foreign keys, because a receipt stays listed after either party deletes their copy.
+CREATE TABLE receipt (
+  id uuid PRIMARY KEY,
+  payment_id uuid NOT NULL REFERENCES payment,
+  name text NOT NULL,
+  renter_document_id uuid NOT NULL,
+  owner_document_id uuid NOT NULL,
+  created_at timestamptz NOT NULL,
+  UNIQUE (payment_id, renter_document_id)
+);
+
+CREATE TABLE deposit (
+  id uuid PRIMARY KEY REFERENCES tenancy,
+  status text NOT NULL CHECK (status IN ('due', 'held', 'returned')),
+  amount bigint NOT NULL CHECK (amount >= 0),
+  held_amount bigint NOT NULL CHECK (held_amount >= 0),
+  received_date date,
+  deductions jsonb NOT NULL,
+  arrears_deduction bigint NOT NULL CHECK (arrears_deduction BETWEEN 0 AND held_amount),
+  revision integer NOT NULL,
+  response text CHECK (response IN ('pending', 'accepted', 'disputed')),
+  dispute_reason text,
+  returned_date date,
+  CHECK ((held_amount = 0) = (status = 'due')),
+  CHECK ((returned_date IS NOT NULL) = (status = 'returned'))
+);
+
+-- An amount that changed hands. It is positive if it lowers what the renter owes.
 CREATE TABLE ledger_entry (
   id uuid PRIMARY KEY,
   payment_id uuid NOT NULL REFERENCES payment,
+  kind text NOT NULL CHECK (kind IN ('received', 'refund', 'deposit', 'reversal')),
   amount bigint NOT NULL CHECK (amount <> 0),
   received_date date NOT NULL,
-  recorded_at timestamptz NOT NULL
+  note text NOT NULL,
+  recorded_at timestamptz NOT NULL,
+  reversed_entry_id uuid UNIQUE REFERENCES ledger_entry,
+  CHECK ((reversed_entry_id IS NOT NULL) = (kind = 'reversal'))
 );
 CREATE INDEX ON ledger_entry (payment_id);
 

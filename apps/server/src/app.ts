@@ -12,6 +12,7 @@ import { registerListingExportRoute } from './modules/imports/file-routes.ts';
 import { registerPhotoFileRoutes } from './modules/listings/file-routes.ts';
 import { registerShareRoute } from './modules/listings/share-route.ts';
 import { registerSyncSocketRoute } from './modules/sync/socket-route.ts';
+import { registerStatementFileRoutes } from './modules/tenancies/file-routes.ts';
 
 const MAX_JSON_BODY_BYTES = 1024 * 1024;
 const MAX_SOCKET_MESSAGE_BYTES = 1024;
@@ -41,6 +42,7 @@ export function createApp(dependencies: Dependencies): App {
   server.register(registerListingExportRoute, context);
   server.register(registerPhotoFileRoutes, context);
   server.register(registerShareRoute, context);
+  server.register(registerStatementFileRoutes, context);
   server.register(registerSyncSocketRoute, context);
   server.get('/health', () => ({ status: 'ok' }));
 

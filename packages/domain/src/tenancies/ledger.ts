@@ -1,4 +1,4 @@
-import type { Payment } from './schemas.ts';
+import type { LedgerEntry, Payment } from './schemas.ts';
 
 type PaymentAmounts = Pick<Payment, 'amount' | 'isCancelled' | 'receivedAmount'>;
 
@@ -6,7 +6,7 @@ export function sumAmounts(amounts: number[]): number {
   return amounts.reduce((total, amount) => total + amount, 0);
 }
 
-export function getChargedAmount({ amount, isCancelled }: PaymentAmounts): number {
+function getChargedAmount({ amount, isCancelled }: PaymentAmounts): number {
   return isCancelled ? 0 : amount;
 }
 
@@ -34,4 +34,28 @@ export function calculateBalances<Item extends PaymentAmounts>(payments: Item[])
     remainingOutgoing -= outgoing;
     return { ...payment, balance: getChargedAmount(payment) - payment.receivedAmount - incoming + outgoing };
   });
+}
+
+/** Splits `amount` over `payments` in their order, each up to the size of its balance. Any remainder is left out. */
+export function allocateAmount(
+  amount: number,
+  payments: Pick<Payment, 'id' | 'balance'>[],
+): Pick<LedgerEntry, 'paymentId' | 'amount'>[] {
+  let remainingAmount = amount;
+  return payments
+    .map(({ id, balance }) => {
+      const share = Math.min(Math.abs(balance), remainingAmount);
+      remainingAmount -= share;
+      return { paymentId: id, amount: share };
+    })
+    .filter((allocation) => allocation.amount > 0);
+}
+
+/** Returns the credit that `calculateBalances` moved to the payment, or a negative amount if it moved credit away. */
+export function getTransferredCredit(payment: PaymentAmounts & Pick<Payment, 'balance'>): number {
+  return getChargedAmount(payment) - payment.receivedAmount - payment.balance;
+}
+
+export function canReverseEntry({ kind, isReversed }: LedgerEntry): boolean {
+  return (kind === 'received' || kind === 'refund') && !isReversed;
 }

@@ -1,4 +1,5 @@
-import { addDays } from '../values/index.ts';
+import { addDays, getLatestDate } from '../values/index.ts';
+import { getHorizonDate } from './schedule.ts';
 import type { Tenancy, TenancyStatus } from './schemas.ts';
 
 type DateRange = Pick<Tenancy, 'startDate' | 'endDate'>;
@@ -20,4 +21,14 @@ export function canRenewTenancy({ moveOutDate, closedDate }: Pick<Tenancy, 'move
 export function isValidRenewalStart(previousLease: DateRange, startDate: string): boolean {
   const hasGap = previousLease.endDate !== null && startDate > addDays(previousLease.endDate, 1);
   return startDate > previousLease.startDate && !hasGap;
+}
+
+/** Staying past the end date takes a renewal. An open-ended lease can be ended as far ahead as its schedule runs. */
+export function getMaxMoveOutDate(lease: DateRange, today: string): string {
+  return lease.endDate ?? getHorizonDate(getLatestDate(today, lease.startDate));
+}
+
+/** Whether the tenancy has ended or has a move-out date, so that the parties can settle it. */
+export function isTenancyEnding({ status, moveOutDate }: Pick<Tenancy, 'status' | 'moveOutDate'>): boolean {
+  return status === 'ended' || moveOutDate !== null;
 }

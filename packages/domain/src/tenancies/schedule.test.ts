@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 import { addDays, MAX_AMOUNT } from '../values/index.ts';
-import { createPaymentSchedule, createRentSchedule } from './schedule.ts';
+import { createPaymentSchedule, createRentSchedule, createTenancySchedule } from './schedule.ts';
 
 const rent = 150_000;
 
@@ -13,6 +13,14 @@ const termsArbitrary = fc
 
 function assertForAnyTerms(assertTerms) {
   return fc.assert(fc.property(termsArbitrary, assertTerms), { seed: 1 });
+}
+
+/** Each period must start on the day after the previous one ends. */
+function expectExactCoverage(schedule, { startDate, endDate }) {
+  expect([...schedule.map((item) => item.periodStart), addDays(endDate, 1)]).toEqual([
+    startDate,
+    ...schedule.map((item) => addDays(item.periodEnd, 1)),
+  ]);
 }
 
 test.each([
@@ -62,14 +70,29 @@ test.each([
 });
 
 test('the periods cover each day of the lease exactly once', async () => {
-  await assertForAnyTerms((terms) => {
-    const schedule = createRentSchedule(terms);
+  await assertForAnyTerms((terms) => expectExactCoverage(createRentSchedule(terms), terms));
+});
 
-    expect([...schedule.map((item) => item.periodStart), addDays(terms.endDate, 1)]).toEqual([
-      terms.startDate,
-      ...schedule.map((item) => addDays(item.periodEnd, 1)),
-    ]);
-  });
+test('the periods of an open-ended lease and its renewal cover each day until the move-out exactly once', async () => {
+  const property = fc.property(
+    termsArbitrary,
+    fc.integer({ min: 1, max: 1500 }),
+    fc.integer({ min: 1, max: 28 }),
+    (terms, renewalOffset, dueDay) => {
+      const lease = { ...terms, id: 'first', endDate: null, fees: [] };
+      const renewal = { ...lease, id: 'renewal', startDate: addDays(terms.startDate, renewalOffset), dueDay };
+
+      const schedule = createTenancySchedule({
+        leases: [lease, renewal],
+        moveOutDate: terms.endDate,
+        today: '2027-01-01',
+      });
+
+      expectExactCoverage(schedule, terms);
+    },
+  );
+
+  await fc.assert(property, { seed: 1 });
 });
 
 test('each payment is due within the days that it covers', async () => {

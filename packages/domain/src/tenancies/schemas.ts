@@ -24,12 +24,16 @@ export const Tenancy = type({
   address: 'string',
   timeZone: 'string',
   currency: CurrencyCode,
-  /** The sum of all payments' balances, future ones included. */
+  /** Everything charged, future rent included, minus everything received. Negative for credit. */
   balance: 'number.integer',
+  hasUnpaidPayments: 'boolean',
   /** The due date of the oldest unpaid payment, or the last due date if all are paid. */
   nextDueDate: CalendarDate,
 });
 export type Tenancy = typeof Tenancy.infer;
+
+export const MoveOutFields = type({ moveOutDate: CalendarDate });
+export type MoveOutFields = typeof MoveOutFields.infer;
 
 export const ChargeFields = type({ note: createTextSchema(1, 200), amount: PositiveAmount, dueDate: CalendarDate });
 export type ChargeFields = typeof ChargeFields.infer;
@@ -55,3 +59,34 @@ export const Payment = type({
   paidAt: Instant.or('null'),
 });
 export type Payment = typeof Payment.infer;
+
+export const EntryFields = type({ amount: PositiveAmount, receivedDate: CalendarDate, note: createTextSchema(0, 200) });
+export type EntryFields = typeof EntryFields.infer;
+
+/** An amount that changed hands. An entry is never changed: a `reversal` entry undoes it. */
+export const LedgerEntry = type({
+  id: Id,
+  tenancyId: Id,
+  paymentId: Id,
+  /** A `deposit` entry is an amount that the owner kept from the deposit. */
+  kind: "'received' | 'refund' | 'deposit' | 'reversal'",
+  /** Positive if it lowers what the renter owes. */
+  amount: 'number.integer',
+  receivedDate: CalendarDate,
+  note: 'string',
+  recordedAt: Instant,
+  isReversed: 'boolean',
+});
+export type LedgerEntry = typeof LedgerEntry.infer;
+
+export const MAX_RECEIPT_COUNT = 10;
+
+export const Receipt = type({
+  id: Id,
+  paymentId: Id,
+  name: 'string',
+  /** The reader's own copy, which the reader may since have deleted. */
+  documentId: Id,
+  createdAt: Instant,
+});
+export type Receipt = typeof Receipt.infer;

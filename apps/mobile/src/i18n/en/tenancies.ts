@@ -38,6 +38,14 @@ export const texts = {
 } as const;
 
 export const errors = {
+  DATE_IN_FUTURE: "That date hasn't come yet. Choose today or an earlier day.",
+  DEDUCTIONS_CHANGED: 'The deductions have just changed. Look at them again before you answer.',
+  DEDUCTIONS_EXCEED_DEPOSIT: 'The deductions come to more than the deposit you hold. Add the rest as a charge.',
+  DEDUCTION_EXCEEDS_BALANCE: 'The deduction for unpaid rent and charges is more than the renter owes. Lower it first.',
+  DEPOSIT_EXCEEDED: 'That is more than the deposit in the lease.',
+  MOVE_OUT_DATE_INVALID: 'Choose a date within the lease. With no end date, it can be up to 12 months ahead.',
+  RECEIPT_LIMIT_REACHED: 'A payment can have up to 10 receipts.',
+  REFUND_EXCEEDS_CREDIT: 'That is more than the renter has in credit.',
   TENANCY_NOT_RENEWABLE: "This lease can't be renewed, because the tenancy is ending or has a newer lease.",
   RENEWAL_START_INVALID: 'A renewal starts after the current lease began, and no later than the day after it ends.',
 } as const;

@@ -4,6 +4,7 @@ export { decryptPdf } from './decrypt-pdf.ts';
 export { inspectFile } from './inspect-file.ts';
 export { renderPage } from './render-page.ts';
 export { renderPhoto } from './render-photo.ts';
+export { renderStatement } from './render-statement.ts';
 
 /* eslint-disable no-restricted-imports -- This file is the worker's registry, and these tasks hold an area's rules. */
 export { convertTable } from '../../modules/imports/table/convert-table.ts';

@@ -2,7 +2,7 @@ import type { ApiInputs } from '@rental/contract';
 import { createScheduledCharge, type Payment } from '@rental/domain/tenancies';
 import { appendSyncChanges } from '../../infrastructure/change-log.ts';
 import type { UserContext } from '../../infrastructure/context.ts';
-import { notifyRenter } from './notify-renter.ts';
+import { notifyCounterparty } from './notify-counterparty.ts';
 import { findPartyPayment, getPartyPayment, insertPayment } from './payment-queries.ts';
 import { createPartyChange, lockPartyTenancy } from './queries.ts';
 import { reconcileTenancy } from './reconcile-tenancy.ts';
@@ -25,7 +25,7 @@ export function addCharge(context: UserContext, input: ApiInputs['tenancies']['a
     await appendSyncChanges(transaction, [
       createPartyChange(tenancy, 'payments', id),
       ...(await reconcileTenancy(transaction, context.clock, tenancyId)),
-      ...(await notifyRenter(transaction, context.clock, tenancy, 'charge_added')),
+      ...(await notifyCounterparty(transaction, context, tenancy, { type: 'charge_added', path: `/payments/${id}` })),
     ]);
     return getPartyPayment(transaction, id, context.user.id);
   });

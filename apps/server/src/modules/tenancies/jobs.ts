@@ -6,6 +6,7 @@ import type { Database } from '../../infrastructure/database/connection.ts';
 import type { Job } from '../../infrastructure/jobs.ts';
 import { listExpiredTenancies, listTenanciesToExtend } from './queries.ts';
 import { reconcileTenancy } from './reconcile-tenancy.ts';
+import { sendPaymentRemindersJob } from './reminder-job.ts';
 
 async function reconcileTenancies(database: Database, clock: Clock, tenancies: { id: string }[]): Promise<void> {
   for (const { id } of tenancies) {
@@ -33,4 +34,4 @@ const extendRentSchedulesJob: Job = {
   },
 };
 
-export const jobs: Job[] = [endExpiredTenanciesJob, extendRentSchedulesJob];
+export const jobs: Job[] = [endExpiredTenanciesJob, extendRentSchedulesJob, sendPaymentRemindersJob];

@@ -1,8 +1,8 @@
-import type { Payment } from '@rental/domain/tenancies';
-import { sql } from 'kysely';
+import type { Payment, Tenancy } from '@rental/domain/tenancies';
 import { requireFound } from '../../infrastructure/api-error.ts';
 import type { Database, Transaction } from '../../infrastructure/database/connection.ts';
 import type { Schema } from '../../infrastructure/database/schema.ts';
+import { lockPartyTenancy } from './queries.ts';
 
 export function loadSyncedPayments(database: Database, userId: string, ids: string[]): Promise<Payment[]> {
   return database
@@ -55,23 +55,13 @@ export async function updatePayment(
   await transaction.updateTable('payment').set(columns).where('id', '=', paymentId).execute();
 }
 
-/** Returns the sum of the ledger entries by payment id. */
-export async function sumLedgerEntries(database: Database, tenancyId: string): Promise<Map<string, number>> {
-  const rows = await database
-    .selectFrom('ledgerEntry')
-    .innerJoin('payment', 'payment.id', 'ledgerEntry.paymentId')
-    .select(['paymentId', sql<number>`sum(ledger_entry.amount)::bigint`.as('amount')])
-    .where('payment.tenancyId', '=', tenancyId)
-    .groupBy('paymentId')
-    .execute();
-  return new Map(rows.map(({ paymentId, amount }) => [paymentId, amount]));
-}
-
-export async function hasLedgerEntry(database: Database, entryId: string): Promise<boolean> {
-  const entry = await database.selectFrom('ledgerEntry').select('id').where('id', '=', entryId).executeTakeFirst();
-  return entry !== undefined;
-}
-
-export async function insertLedgerEntry(transaction: Transaction, entry: Schema['ledgerEntry']): Promise<void> {
-  await transaction.insertInto('ledgerEntry').values(entry).execute();
+/** Locks the payment's tenancy. */
+export async function lockPartyPayment(
+  transaction: Transaction,
+  paymentId: string,
+  userId: string,
+): Promise<{ tenancy: Tenancy; payment: Payment }> {
+  const { tenancyId } = await getPartyPayment(transaction, paymentId, userId);
+  const tenancy = await lockPartyTenancy(transaction, tenancyId, userId);
+  return { tenancy, payment: await getPartyPayment(transaction, paymentId, userId) };
 }

@@ -1,10 +1,12 @@
+import { PENDING_LEASE_STATUSES } from '@rental/domain/leases';
 import type { Fee } from '@rental/domain/listings';
 import type { Tenancy } from '@rental/domain/tenancies';
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import { requireFound } from '../../infrastructure/api-error.ts';
 import type { SyncChange } from '../../infrastructure/change-log.ts';
 import type { Database, Transaction } from '../../infrastructure/database/connection.ts';
 import type { Schema } from '../../infrastructure/database/schema.ts';
+import { lockListings } from '../listings/queries.ts';
 
 type DateRange = Pick<Tenancy, 'startDate' | 'endDate'>;
 
@@ -28,7 +30,11 @@ export function loadSyncedTenancies(database: Database, userId: string, ids: str
     .innerJoin('lease', 'lease.id', 'tenancy.leaseId')
     .selectAll('tenancy')
     .select(['renterName', 'ownerName', 'address', 'timeZone', 'currency'])
-    .select([balance.as('balance'), nextDueDate.as('nextDueDate')])
+    .select([
+      balance.as('balance'),
+      sql<boolean>`${balance} > 0`.as('hasUnpaidPayments'),
+      nextDueDate.as('nextDueDate'),
+    ])
     .where('tenancy.id', 'in', ids)
     .where(({ or }) => or({ 'tenancy.renterId': userId, 'tenancy.ownerId': userId }))
     .execute();
@@ -48,6 +54,28 @@ export async function lockTenancy(transaction: Transaction, tenancyId: string): 
 export async function lockPartyTenancy(transaction: Transaction, tenancyId: string, userId: string): Promise<Tenancy> {
   await lockTenancy(transaction, tenancyId);
   return getPartyTenancy(transaction, tenancyId, userId);
+}
+
+/** Locks the listing first, for a use case that changes the tenancy's dates or writes to its thread. */
+export async function lockPartyTenancyWithListing(
+  transaction: Transaction,
+  tenancyId: string,
+  userId: string,
+): Promise<Tenancy> {
+  const { listingId } = await getPartyTenancy(transaction, tenancyId, userId);
+  await lockListings(transaction, [listingId]);
+  return lockPartyTenancy(transaction, tenancyId, userId);
+}
+
+export function lockUnclosedTenancies(transaction: Transaction, userId: string): Promise<{ id: string }[]> {
+  return transaction
+    .selectFrom('tenancy')
+    .select('id')
+    .where(({ or }) => or({ renterId: userId, ownerId: userId }))
+    .where('closedDate', 'is', null)
+    .orderBy('id')
+    .forNoKeyUpdate()
+    .execute();
 }
 
 /** Returns undefined unless `leaseId` is the latest lease of a tenancy. */
@@ -79,19 +107,38 @@ export function getLeaseTerms(database: Database, leaseId: string): Promise<Leas
     .executeTakeFirstOrThrow();
 }
 
+function createOverlapCondition({ startDate, endDate }: DateRange): RawBuilder<boolean> {
+  return sql`daterange(start_date, end_date, '[]') && daterange(${startDate}, ${endDate}, '[]')`;
+}
+
 export async function hasOverlappingTenancy(
   database: Database,
   listingId: string,
-  { startDate, endDate }: DateRange,
+  range: DateRange,
   excludedTenancyId?: string,
 ): Promise<boolean> {
   const tenancies = await database
     .selectFrom('tenancy')
     .select('id')
     .where('listingId', '=', listingId)
-    .where(sql<boolean>`daterange(start_date, end_date, '[]') && daterange(${startDate}, ${endDate}, '[]')`)
+    .where(createOverlapCondition(range))
     .execute();
   return tenancies.some(({ id }) => id !== excludedTenancyId);
+}
+
+export async function hasOverlappingPendingLease(
+  database: Database,
+  listingId: string,
+  range: DateRange,
+): Promise<boolean> {
+  const lease = await database
+    .selectFrom('lease')
+    .select('id')
+    .where('listingId', '=', listingId)
+    .where('status', 'in', PENDING_LEASE_STATUSES)
+    .where(createOverlapCondition(range))
+    .executeTakeFirst();
+  return lease !== undefined;
 }
 
 type NewTenancy = Omit<Schema['tenancy'], 'moveOutDate' | 'requestedMoveOutDate' | 'closedDate'>;

@@ -1,4 +1,5 @@
-import type { Payment, Tenancy } from '@rental/domain/tenancies';
+import type { Deposit, LedgerEntry, Payment, Receipt, Tenancy } from '@rental/domain/tenancies';
+import type { JSONColumnType } from 'kysely';
 
 export interface Tables {
   tenancy: Pick<
@@ -17,5 +18,8 @@ export interface Tables {
   >;
   tenancyLease: { tenancyId: string; leaseId: string };
   payment: Payment & { leaseId: string | null };
-  ledgerEntry: { id: string; paymentId: string; amount: number; receivedDate: string; recordedAt: string };
+  paymentReminder: { paymentId: string; type: 'payment_due_soon' | 'payment_overdue' };
+  receipt: Omit<Receipt, 'documentId'> & { renterDocumentId: string; ownerDocumentId: string };
+  deposit: Omit<Deposit, 'deductions'> & { deductions: JSONColumnType<Deposit['deductions']> };
+  ledgerEntry: Omit<LedgerEntry, 'tenancyId' | 'isReversed'> & { reversedEntryId: string | null };
 }

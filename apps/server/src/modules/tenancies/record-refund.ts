@@ -1,0 +1,41 @@
+import { randomUUID } from 'node:crypto';
+import type { ApiInputs } from '@rental/contract';
+import { allocateAmount } from '@rental/domain/tenancies';
+import { ApiError } from '../../infrastructure/api-error.ts';
+import { appendSyncChanges } from '../../infrastructure/change-log.ts';
+import type { UserContext } from '../../infrastructure/context.ts';
+import { appendLedgerEntries } from './append-ledger-entries.ts';
+import { hasLedgerEntry } from './ledger-queries.ts';
+import { notifyCounterparty } from './notify-counterparty.ts';
+import { listPayments } from './payment-queries.ts';
+import { lockPartyTenancy } from './queries.ts';
+
+/** Records that the owner paid credit back, as one entry for each overpaid payment. The first entry has `id`. */
+export function recordRefund(
+  context: UserContext,
+  { id, tenancyId, amount, ...fields }: ApiInputs['tenancies']['recordRefund'],
+): Promise<void> {
+  return context.database.transaction().execute(async (transaction) => {
+    const tenancy = await lockPartyTenancy(transaction, tenancyId, context.user.id);
+    if (await hasLedgerEntry(transaction, id)) {
+      return;
+    }
+    const credit = Math.max(-tenancy.balance, 0);
+    if (amount > credit) {
+      throw new ApiError('REFUND_EXCEEDS_CREDIT', `amount must be at most ${credit}, received ${amount}`);
+    }
+    const overpaidPayments = (await listPayments(transaction, tenancyId)).filter(({ balance }) => balance < 0);
+    const entries = allocateAmount(amount, overpaidPayments).map((allocation, index) => ({
+      ...fields,
+      id: index === 0 ? id : randomUUID(),
+      kind: 'refund' as const,
+      paymentId: allocation.paymentId,
+      amount: -allocation.amount,
+    }));
+    const path = `/tenancies/${tenancyId}`;
+    await appendSyncChanges(transaction, [
+      ...(await appendLedgerEntries(transaction, context.clock, tenancy, entries)),
+      ...(await notifyCounterparty(transaction, context, tenancy, { type: 'refund_recorded', path })),
+    ]);
+  });
+}
