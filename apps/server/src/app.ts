@@ -11,6 +11,7 @@ import { registerDocumentFileRoutes } from './modules/documents/file-routes.ts';
 import { registerListingExportRoute } from './modules/imports/file-routes.ts';
 import { registerPhotoFileRoutes } from './modules/listings/file-routes.ts';
 import { registerShareRoute } from './modules/listings/share-route.ts';
+import { registerAccountExportRoute } from './modules/privacy/export-route.ts';
 import { registerSyncSocketRoute } from './modules/sync/socket-route.ts';
 import { registerStatementFileRoutes } from './modules/tenancies/file-routes.ts';
 
@@ -43,6 +44,7 @@ export function createApp(dependencies: Dependencies): App {
   server.register(registerPhotoFileRoutes, context);
   server.register(registerShareRoute, context);
   server.register(registerStatementFileRoutes, context);
+  server.register(registerAccountExportRoute, context);
   server.register(registerSyncSocketRoute, context);
   server.get('/health', () => ({ status: 'ok' }));
 

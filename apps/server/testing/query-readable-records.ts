@@ -1,6 +1,6 @@
 import { collections, type CollectionName } from '@rental/contract';
 import type { AppContext } from '../src/infrastructure/context.ts';
-import { loaders } from '../src/modules/sync/loaders.ts';
+import { loaders } from '../src/loaders.ts';
 
 /** Records by `collection/id`. */
 export type RecordsByKey = Record<string, object>;

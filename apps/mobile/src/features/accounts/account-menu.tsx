@@ -44,6 +44,20 @@ export function AccountMenu(): ReactNode {
           title={t('accounts.devices.title')}
           onPress={() => router.navigate('/devices')}
         />
+        {role !== 'verifier' && (
+          <>
+            <ListRow
+              icon="download-outline"
+              title={t('privacy.export.title')}
+              onPress={() => router.navigate('/export-data')}
+            />
+            <ListRow
+              icon="trash-outline"
+              title={t('privacy.deletion.title')}
+              onPress={() => router.navigate('/delete-account')}
+            />
+          </>
+        )}
         <SignOutRow />
       </RowGroup>
     </>

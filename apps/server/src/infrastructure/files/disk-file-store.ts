@@ -39,5 +39,7 @@ export function createDiskFileStore(rootDirectory: string): FileStore {
     async delete(key) {
       await rm(join(rootDirectory, key), { force: true });
     },
+
+    deleteDirectory: (directory) => rm(join(rootDirectory, directory), { force: true, recursive: true }),
   };
 }

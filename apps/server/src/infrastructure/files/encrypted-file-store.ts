@@ -45,5 +45,6 @@ export function createEncryptedFileStore(store: FileStore, encryptionKeys: Encry
       return file && decryptFile(encryptionKeys, key, file);
     },
     delete: (key) => store.delete(key),
+    deleteDirectory: (directory) => store.deleteDirectory(directory),
   };
 }

@@ -6,4 +6,6 @@ export interface FileStore {
   read(key: string): Promise<Buffer | undefined>;
   /** Succeeds if `key` does not exist. */
   delete(key: string): Promise<void>;
+  /** Deletes every key that starts with `directory` and a slash. */
+  deleteDirectory(directory: string): Promise<void>;
 }

@@ -58,7 +58,7 @@ export async function lockPartyApplication(
 /** Includes drafts, so the result must not reach the owner. */
 export function findOpenApplications(
   database: Database,
-  filter: { listingId: string; renterId?: string },
+  filter: { listingId: string } | { renterId: string },
 ): Promise<Application[]> {
   return database
     .selectFrom('application')

@@ -1,7 +1,7 @@
 import { collections, type ApiOutputs } from '@rental/contract';
 import type { UserContext } from '../../infrastructure/context.ts';
 import type { Schema } from '../../infrastructure/database/schema.ts';
-import { loaders } from './loaders.ts';
+import { loaders } from '../../loaders.ts';
 import { findChangesAfter, getSyncState } from './queries.ts';
 
 type SyncPage = ApiOutputs['sync']['pull'];

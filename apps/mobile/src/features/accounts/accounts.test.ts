@@ -6,7 +6,7 @@ import { createClient, createEmail, setPassword, signIn } from '@rental/server/t
 import { createDraftListing } from '@rental/server/testing/factories/listings';
 import { createVerifiedProfessional } from '@rental/server/testing/factories/verifications';
 import { getTestServer } from '@rental/server/testing/test-server';
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 const { mailer, clock } = getTestServer();
 
@@ -136,4 +136,27 @@ test('changes the password from the settings', async () => {
   await expect(createClient().accounts.signInWithPassword(credentials)).resolves.toMatchObject({
     user: { id: user.id },
   });
+});
+
+test('exports the data through the share sheet', async () => {
+  const { files } = await renderApp({ user: await createVerifiedProfessional(), path: '/account' });
+
+  await pressControl('Export your data');
+  await pressControl('Export');
+
+  await waitFor(() => expect(files.sharedFiles).toMatchObject([{ name: 'rental-companion.zip' }]));
+});
+
+test('deletes the account with an emailed code', async () => {
+  const user = await createVerifiedProfessional();
+  await renderApp({ user, path: '/account' });
+
+  await pressControl('Delete account');
+  await pressControl('Email me a code');
+  await screen.findByLabelText('Code');
+  await fillField('Code', mailer.getLatestCode(user.email));
+  await pressControl('Delete my account');
+  await screen.findByLabelText('Email');
+
+  await expect(signIn(user.email)).rejects.toMatchObject({ code: 'REGISTRATION_REQUIRED' });
 });
