@@ -1,13 +1,12 @@
 import type { ImportReport } from '@rental/domain/imports';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useFormat } from '../../i18n/use-format';
 import { Card } from '../../ui/card';
 import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
 
 function Count({ label, count, color }: { label: string; count: number; color: 'accent' | 'warning' }): ReactNode {
-  const countText = useFormat().formatNumber(count);
+  const countText = useTranslation().t('imports.counts.value', { value: count });
   return (
     <Column accessible aria-label={`${label}: ${countText}`} align="center" gap="none">
       <Text variant="display" color={count > 0 ? color : 'neutral'}>

@@ -36,7 +36,7 @@ test.each([
 test.each([
   ['beds', 'Studio', { beds: 0, title: 'Studio at Weserstraße 5' }],
   ['beds', '3 Beds', { beds: 3, title: '3-bedroom home at Weserstraße 5' }],
-  ['rooms', '2,5', { beds: 1 }],
+  ['rooms', '2,5', { beds: 2 }],
   ['size', '1000 sq ft', { sizeM2: 92.90304 }],
   ['size', 'null', { sizeM2: null }],
   ['available', 'Immediate', { availableFrom: '2027-01-08' }],

@@ -14,8 +14,8 @@ const FEE_PATTERN = /(?<label>.+?): (?<amount>[^:\n]+) \((?<frequency>monthly|on
 
 export function parseBoolean({ text }: Cell): boolean | undefined {
   // The lookup ignores punctuation, and would read -1 or "yes?" as yes.
-  const answer = /^-|\?/.test(text) ? undefined : findYesOrNo(text);
-  return answer && answer === 'yes';
+  const keyword = /^-|\?/.test(text) ? undefined : findYesOrNo(text);
+  return keyword && keyword === 'yes';
 }
 
 export function parseCurrency({ text }: Cell): string | undefined {
@@ -32,10 +32,10 @@ export function parseBedCount(cell: Cell): number | undefined {
   return Number.isInteger(bedCount) ? bedCount : undefined;
 }
 
-/** One room is the living room, and a half room is not a bedroom. */
+/** One room is the living room, and a half room is a small bedroom. */
 export function parseRoomsAsBedCount(cell: Cell): number | undefined {
   const roomCount = findKeyword(cell.text) === 'studio' ? 1 : parseRoomCount(cell);
-  return roomCount === undefined ? undefined : Math.max(0, Math.floor(roomCount) - 1);
+  return roomCount === undefined ? undefined : Math.max(0, Math.ceil(roomCount) - 1);
 }
 
 /** An empty cell and 0 both mean that the value is unknown. */

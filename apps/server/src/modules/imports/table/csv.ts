@@ -1,36 +1,62 @@
 import { detect } from 'chardet';
 import Papa from 'papaparse';
 import { MediaError } from '../../../infrastructure/media/media-error.ts';
-import { appendRow, type TableRow } from './table-rows.ts';
+import { isKnownHeader } from './header-names.ts';
+import { appendRow, assertColumnCount, MAX_LEADING_ROW_COUNT, type TableRow } from './table-rows.ts';
 
-// The comma loses a tie, because addresses and numbers contain it too.
+// The comma comes last, because addresses and numbers contain it too.
 const DELIMITERS = ['\t', '|', ';', ','];
+const MIN_REGULAR_SHARE = 0.7;
 const SAMPLE_LENGTH = 64 * 1024;
+const LONG_LINE_PATTERN = /^.{1000000}/gm;
 
 function decodeText(content: Uint8Array): string {
+  // Detection takes seconds on a large file, and learns nothing from the ASCII at its start.
+  const nonAsciiIndex = Math.max(
+    0,
+    content.findIndex((byte) => byte > 0x7f),
+  );
+  const sampleOffset = nonAsciiIndex - (nonAsciiIndex % SAMPLE_LENGTH);
+  const sample = content.subarray(sampleOffset, nonAsciiIndex + SAMPLE_LENGTH);
   try {
-    return new TextDecoder(detect(content) ?? 'utf-8').decode(content);
+    return new TextDecoder(detect(sample) ?? 'utf-8').decode(content);
   } catch {
     throw new MediaError('IMPORT_UNREADABLE', 'The text encoding is not supported');
   }
 }
 
-/** Counts the rows that `delimiter` splits into the most frequent number of cells. */
-function countRegularRows(sample: string, delimiter: string): number {
-  const rows = Papa.parse<string[]>(sample, { delimiter }).data.filter((cells) => cells.length > 1);
+/** Counts the rows that have the most frequent number of cells, if that is more than one. */
+function countRegularRows(rows: string[][]): number {
   const groups = Map.groupBy(rows, (cells) => cells.length);
+  groups.delete(1);
   return Math.max(0, ...[...groups.values()].map((group) => group.length));
 }
 
-// Papa Parse's own detection compares neighbouring rows, so a title row misleads it.
-function findDelimiter(text: string): string | undefined {
-  const rowCounts = DELIMITERS.map((delimiter) => countRegularRows(text.slice(0, SAMPLE_LENGTH), delimiter));
-  return DELIMITERS[rowCounts.indexOf(Math.max(...rowCounts))];
+// Papa Parse's own detection picks the comma after a title row, and where addresses and numbers have commas.
+function findDelimiter(text: string): string {
+  const candidates = DELIMITERS.map((delimiter) => {
+    const rows = Papa.parse<string[]>(text.slice(0, SAMPLE_LENGTH), { delimiter }).data;
+    const hasKnownHeader = rows.slice(0, MAX_LEADING_ROW_COUNT).some(isKnownHeader);
+    return { delimiter, hasKnownHeader, rowCount: countRegularRows(rows) };
+  });
+  const minRowCount = MIN_REGULAR_SHARE * Math.max(...candidates.map(({ rowCount }) => rowCount));
+  const candidate =
+    candidates.find(({ hasKnownHeader }) => hasKnownHeader) ??
+    candidates.find(({ rowCount }) => rowCount > minRowCount);
+  return candidate?.delimiter ?? ',';
+}
+
+/** The parser holds a whole row in memory, and a line of nothing but delimiters has millions of cells. */
+function assertLongLinesAreNarrow(text: string, delimiter: string): void {
+  for (const [line] of text.matchAll(LONG_LINE_PATTERN)) {
+    assertColumnCount(Papa.parse<string[]>(line, { delimiter }).data[0]?.length ?? 0);
+  }
 }
 
 export function readCsvRows(content: Uint8Array): TableRow[] {
   const text = decodeText(content).replace(/\r\n?/g, '\n');
   const options = { delimiter: findDelimiter(text), newline: '\n', fastMode: false } as const;
+  assertLongLinesAreNarrow(text, options.delimiter);
   const rows: TableRow[] = [];
   let rowNumber = 0;
   let rowOffset = 0;

@@ -50,3 +50,11 @@ export function findHeaderField(name: string): ImportField | undefined {
     .toLowerCase();
   return findField(words) ?? findField(words.replace(QUALIFIER_PATTERN, ''));
 }
+
+export function hasNumber(cells: string[]): boolean {
+  return cells.some((cell) => /^\p{Sc}?\s?\d/u.test(cell));
+}
+
+export function isKnownHeader(cells: string[]): boolean {
+  return !hasNumber(cells) && cells.filter((cell) => findHeaderField(cell)).length >= 2;
+}

@@ -75,10 +75,31 @@ test('suggests a mapping from the values of a file without a header', async () =
   expect(mapping).toEqual(['rent', 'size', 'rooms', 'addressLine', null, 'availableFrom']);
 });
 
+test('keeps the delimiter of a file whose addresses have commas when one row is short', async () => {
+  const lines = [...Array(4).fill('900|Weserstraße 5, Berlin|68'), '900|Weserstraße 5, Berlin'];
+
+  expect((await inspectTable(lines)).mapping).toEqual(['rent', 'addressLine', 'size']);
+});
+
+test('keeps the delimiter of a header when every row has a semicolon', async () => {
+  const lines = ['address,rent,amenities', ...Array(9).fill('Weserstraße 5,900,balcony;garden')];
+
+  expect((await inspectTable(lines)).mapping).toEqual(['addressLine', 'rent', 'amenities']);
+});
+
 test('suggests the units that the header names', async () => {
   const summary = await inspectTable(['address,rent_per_week,Size (sq ft)', '1 High Street,300,700']);
 
   expect(summary).toMatchObject({ rentPeriod: 'week', areaUnit: 'squareFeet' });
+});
+
+test('keeps a narrow first row of a file without a header', async () => {
+  const { rowCount } = await inspectTable([
+    'Weserstraße 4,900,,,',
+    ...Array(3).fill('Weserstraße 5,900,68,2,2027-03-01'),
+  ]);
+
+  expect(rowCount).toBe(4);
 });
 
 test('treats the first row as data when hasHeader is false', async () => {

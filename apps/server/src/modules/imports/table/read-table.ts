@@ -1,7 +1,7 @@
 import { fileTypeFromBuffer } from 'file-type';
 import { MediaError } from '../../../infrastructure/media/media-error.ts';
 import { readCsvRows } from './csv.ts';
-import { findHeaderField } from './header-names.ts';
+import { hasNumber, isKnownHeader } from './header-names.ts';
 import { assertRowCount, MAX_LEADING_ROW_COUNT, type TableRow } from './table-rows.ts';
 import { readXlsxRows } from './xlsx.ts';
 
@@ -23,14 +23,6 @@ async function readTextRows(content: Uint8Array): Promise<TableRow[]> {
   return readCsvRows(content);
 }
 
-function hasNumber({ cells }: TableRow): boolean {
-  return cells.some((cell) => /^\p{Sc}?\s?\d/u.test(cell));
-}
-
-function isKnownHeader(row: TableRow): boolean {
-  return !hasNumber(row) && row.cells.filter((cell) => findHeaderField(cell)).length >= 2;
-}
-
 function getMedianWidth(rows: TableRow[]): number {
   const widths = rows.map(({ cells }) => cells.length).sort((left, right) => left - right);
   return widths[Math.floor(widths.length / 2)] ?? 0;
@@ -40,7 +32,7 @@ function getMedianWidth(rows: TableRow[]): number {
 function findFirstRowIndex(rows: TableRow[]): number {
   const minWidth = getMedianWidth(rows.filter(({ cells }) => cells.length > 1)) / 2;
   const isWide = ({ cells }: TableRow): boolean => cells.length > minWidth;
-  const headerIndex = rows.slice(0, MAX_LEADING_ROW_COUNT).findIndex((row) => isWide(row) && isKnownHeader(row));
+  const headerIndex = rows.slice(0, MAX_LEADING_ROW_COUNT).findIndex((row) => isWide(row) && isKnownHeader(row.cells));
   return headerIndex === -1 ? Math.max(0, rows.slice(0, MAX_LEADING_ROW_COUNT).findIndex(isWide)) : headerIndex;
 }
 
@@ -48,9 +40,13 @@ function findFirstRowIndex(rows: TableRow[]): number {
 export async function readTable(content: Uint8Array, hasHeader?: boolean): Promise<Table> {
   const isWorkbook = ZIP_SIGNATURE.equals(content.subarray(0, ZIP_SIGNATURE.length));
   const fileRows = await (isWorkbook ? readXlsxRows(content) : readTextRows(content));
-  const tableRows = fileRows.slice(findFirstRowIndex(fileRows));
-  const [firstRow] = tableRows;
-  const header = firstRow && (hasHeader ?? !hasNumber(firstRow)) ? firstRow.cells : undefined;
+  const firstRowIndex = findFirstRowIndex(fileRows);
+  const firstRow = fileRows[firstRowIndex];
+  const header = firstRow && (hasHeader ?? !hasNumber(firstRow.cells)) ? firstRow.cells : undefined;
+  // Without a header, a narrow first row can be a listing whose last cells are empty.
+  const tableRows = fileRows.filter(
+    ({ cells }, index) => index >= firstRowIndex || (!header && cells.length > 1 && hasNumber(cells)),
+  );
   // Joined files and printed reports repeat their header.
   const rows = tableRows.filter(({ cells }) => !header?.every((name, index) => name === cells[index]));
   if (rows.length === 0) {
