@@ -7,8 +7,17 @@ import { createDiskFileStore } from '../src/infrastructure/files/disk-file-store
 import { createEncryptedFileStore } from '../src/infrastructure/files/encrypted-file-store.ts';
 import { createLogger } from '../src/infrastructure/logger.ts';
 import { createMediaPool } from '../src/infrastructure/media/media-pool.ts';
+import { createSealCertificate, type SealCertificate } from '../src/infrastructure/seal-certificate.ts';
 
 const LOCAL_SECRET = 'for-development-and-testing-only';
+
+let sealCertificate: SealCertificate | undefined;
+
+/** Generating a key is slow, so it happens at the first seal of a process. */
+function getSealCertificate(): SealCertificate {
+  sealCertificate ??= createSealCertificate('Rental Companion (development)');
+  return sealCertificate;
+}
 
 interface LocalAppOptions extends Pick<Dependencies, 'clock' | 'mailer' | 'pushSender'> {
   databaseUrl: string;
@@ -28,6 +37,7 @@ export function createLocalApp({ databaseUrl, fileDirectory, ...standIns }: Loca
       Buffer.from(LOCAL_SECRET),
     ]),
     signingSecret: LOCAL_SECRET,
+    getSealCertificate,
   });
   // The preview runs on another origin.
   app.server.register(cors, { methods: ['GET', 'POST', 'PUT', 'DELETE'] });

@@ -18,6 +18,8 @@ const Configuration = type({
   SIGNING_SECRET: 'string >= 32',
   FILE_DIRECTORY: 'string > 0',
   FILE_ENCRYPTION_KEYS: EncryptionKeyList,
+  SEAL_CERTIFICATE_FILE: 'string > 0',
+  SEAL_CERTIFICATE_PASSWORD: 'string',
   SMTP_HOST: 'string > 0',
   SMTP_PORT: Port.default('587'),
   SMTP_SECURITY: "'starttls' | 'tls' | 'none' = 'starttls'",

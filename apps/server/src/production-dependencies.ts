@@ -9,8 +9,13 @@ import { createLogger } from './infrastructure/logger.ts';
 import { createSmtpMailer } from './infrastructure/mailer.ts';
 import { createMediaPool } from './infrastructure/media/media-pool.ts';
 import { createExpoPushSender } from './infrastructure/push/expo-push-sender.ts';
+import { readSealCertificate } from './infrastructure/seal-certificate.ts';
 
 export function createProductionDependencies(configuration: Configuration): Dependencies {
+  const sealCertificate = readSealCertificate(
+    configuration.SEAL_CERTIFICATE_FILE,
+    configuration.SEAL_CERTIFICATE_PASSWORD,
+  );
   const logger = createLogger(configuration.LOG_LEVEL);
   return {
     pool: createPool(configuration.DATABASE_URL, logger),
@@ -32,5 +37,6 @@ export function createProductionDependencies(configuration: Configuration): Depe
       configuration.FILE_ENCRYPTION_KEYS,
     ),
     signingSecret: configuration.SIGNING_SECRET,
+    getSealCertificate: () => sealCertificate,
   };
 }

@@ -1,8 +1,10 @@
 import { spawn, type ChildProcess } from 'node:child_process';
+import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { join } from 'node:path';
 import { setTimeout } from 'node:timers/promises';
 import getPort from 'get-port';
+import { writeSealCertificate } from '../src/infrastructure/seal-certificate.ts';
 
 const POLL_INTERVAL_MS = 100;
 
@@ -17,11 +19,14 @@ export async function createProductionVariables(
   databaseUrl: string,
   fileDirectory: string,
 ): Promise<Record<string, string>> {
+  const seal = writeSealCertificate(join(fileDirectory, `seal-${randomUUID()}.p12`), 'Rental Companion (test)');
   return {
     DATABASE_URL: databaseUrl,
     FILE_DIRECTORY: fileDirectory,
     FILE_ENCRYPTION_KEYS: 'a'.repeat(64),
     SIGNING_SECRET: 's'.repeat(32),
+    SEAL_CERTIFICATE_FILE: seal.path,
+    SEAL_CERTIFICATE_PASSWORD: seal.password,
     SMTP_HOST: '127.0.0.1',
     SMTP_PORT: String(await getPort({ host: '127.0.0.1' })),
     SMTP_SECURITY: 'none',

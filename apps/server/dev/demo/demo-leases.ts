@@ -24,6 +24,7 @@ export async function sendDemoLease({ agent, renter, listing }: Parties, date: s
     deposit: listing.deposit,
     dueDay: 1,
     additionalTerms: '',
+    templateId: null,
   };
   return agent.api.leases.send({ id: randomUUID(), applicationId: application.id, offer });
 }

@@ -7,6 +7,7 @@ import type { Logger } from './logger.ts';
 import type { Mailer } from './mailer.ts';
 import type { MediaPool } from './media/media-pool.ts';
 import type { PushSender } from './push/push-sender.ts';
+import type { SealCertificate } from './seal-certificate.ts';
 
 /** Everything that touches the outside world. Each entry point passes in its own implementations. */
 export interface Dependencies {
@@ -20,6 +21,7 @@ export interface Dependencies {
   privateFiles: FileStore;
   /** The HMAC key for signed URLs and email codes. */
   signingSecret: string;
+  getSealCertificate(): SealCertificate;
 }
 
 export interface AppContext extends Dependencies {

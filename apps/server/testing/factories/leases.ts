@@ -1,6 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import type { Application } from '@rental/domain/applications';
-import type { Lease, OfferFields, SigningFields } from '@rental/domain/leases';
+import {
+  createSuggestedRenewal,
+  type Lease,
+  type LeaseTemplate,
+  type OfferFields,
+  type SigningFields,
+} from '@rental/domain/leases';
 import type { TestUser } from './accounts.ts';
 import { createApplicationScenario, type ApplicationScenario, type ScenarioOptions } from './applications.ts';
 
@@ -22,6 +28,7 @@ export function buildOffer(overrides?: Partial<OfferFields>): OfferFields {
     dueDay: 1,
     deposit: 280_000,
     additionalTerms: '',
+    templateId: null,
     ...overrides,
   };
 }
@@ -32,6 +39,18 @@ export function createSentLease(
   offer?: Partial<OfferFields>,
 ): Promise<Lease> {
   return owner.api.leases.send({ id: randomUUID(), applicationId: application.id, offer: buildOffer(offer) });
+}
+
+export function createRenewal(owner: TestUser, lease: Lease, overrides?: Partial<OfferFields>): Promise<Lease> {
+  const offer = { ...createSuggestedRenewal(lease, lease.startDate), ...overrides };
+  return owner.api.leases.renew({ id: randomUUID(), previousLeaseId: lease.id, offer });
+}
+
+export async function createTemplate(owner: TestUser, overrides?: Partial<LeaseTemplate>): Promise<LeaseTemplate> {
+  const text = 'Die Miete beträgt {{rent}} ab dem {{startDate}}.';
+  const template = { id: randomUUID(), name: 'Mietvertrag', locale: 'de', text, ...overrides };
+  await owner.api.leases.saveTemplate(template);
+  return template;
 }
 
 export function signLease(

@@ -30,3 +30,7 @@ export function getNextLeaseStatus(status: LeaseStatus, event: LeaseEvent): Leas
 export function getLeaseParty(lease: Pick<Lease, 'renterId'>, userId: string): LeaseParty {
   return lease.renterId === userId ? 'renter' : 'owner';
 }
+
+export function getOtherLeaseParty(lease: Pick<Lease, 'renterId'>, userId: string): LeaseParty {
+  return lease.renterId === userId ? 'owner' : 'renter';
+}

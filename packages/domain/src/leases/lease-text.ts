@@ -1,62 +1,67 @@
-import type { Application } from '../applications/index.ts';
-import { formatListingAddress, type Fee, type Listing } from '../listings/index.ts';
+import type { Fee } from '../listings/index.ts';
 import { formatMoney } from '../values/index.ts';
+import type { LeaseFacts } from './lease-facts.ts';
 import type { OfferFields } from './schemas.ts';
+import {
+  findPlaceholderName,
+  formatPlaceholder,
+  PLACEHOLDER_PATTERN,
+  type PlaceholderName,
+  type TemplateText,
+} from './templates.ts';
+import { hasRightToLeftText, isolateText } from './text-layout.ts';
 
-export interface LeaseTemplate {
-  /** Holds placeholders such as `{{rent}}`. */
-  text: string;
-  /** The locale in which dates and amounts are written. */
-  locale: string;
-}
-
-interface LeaseSource {
-  listing: Listing;
-  application: Pick<Application, 'renterName' | 'profileSnapshot'>;
-  offer: OfferFields;
-}
+export type LeaseSource = Omit<LeaseFacts & OfferFields, 'previousLeaseId' | 'templateId' | 'timeZone'>;
 
 // A dash reads as "none" in a template of any language.
 const EMPTY_VALUE = '—';
 
-function getPlaceholderValues({ listing, application, offer }: LeaseSource, locale: string): Map<string, string> {
+function getPlaceholderValues(source: LeaseSource, { text, locale }: TemplateText): Record<PlaceholderName, string> {
   const dateFormat = new Intl.DateTimeFormat(locale, {
     day: 'numeric',
     month: 'long',
     year: 'numeric',
     timeZone: 'UTC',
   });
-  const formatAmount = (amount: number): string => formatMoney(amount, listing.currency, locale);
+  const formatName = (name: string): string => (hasRightToLeftText(name + text) ? isolateText(name) : name);
+  const formatAmount = (amount: number): string => formatMoney(amount, source.currency, locale);
   const formatFees = (frequency: Fee['frequency']): string =>
-    listing.fees
+    source.fees
       .filter((fee) => fee.frequency === frequency)
-      .map((fee) => `${fee.label} (${formatAmount(fee.amount)})`)
+      .map((fee) => `${formatName(fee.label)} (${formatAmount(fee.amount)})`)
       .join('; ');
 
-  return new Map([
-    ['landlordName', listing.ownerName],
-    ['renterName', application.renterName],
-    ['address', formatListingAddress(listing)],
-    ['occupants', String(application.profileSnapshot?.occupants ?? '')],
-    ['startDate', dateFormat.format(new Date(offer.startDate))],
-    ['endDate', dateFormat.format(new Date(offer.endDate))],
-    ['rent', formatAmount(offer.rent)],
-    ['currency', listing.currency],
-    ['dueDay', String(offer.dueDay)],
-    ['deposit', formatAmount(offer.deposit)],
-    ['monthlyFees', formatFees('monthly')],
-    ['oneTimeFees', formatFees('one_time')],
-    ['additionalTerms', offer.additionalTerms],
-  ]);
+  return {
+    landlordName: formatName(source.ownerName),
+    renterName: formatName(source.renterName),
+    address: formatName(source.address),
+    occupants: String(source.occupants ?? ''),
+    startDate: dateFormat.format(new Date(source.startDate)),
+    endDate: source.endDate === null ? '' : dateFormat.format(new Date(source.endDate)),
+    rent: formatAmount(source.rent),
+    currency: source.currency,
+    dueDay: String(source.dueDay),
+    deposit: formatAmount(source.deposit),
+    monthlyFees: formatFees('monthly'),
+    oneTimeFees: formatFees('one_time'),
+    additionalTerms: source.additionalTerms,
+  };
 }
 
-/** Replaces placeholders in one pass, so that a name or term that looks like a placeholder stays as typed. */
-export function renderLeaseText(template: LeaseTemplate, source: LeaseSource): string {
-  const values = getPlaceholderValues(source, template.locale);
-  return template.text.replace(/\{\{(\w+)\}\}/g, (placeholder, name: string) => {
-    if (!values.has(name)) {
+/**
+ * Replaces placeholders in one pass, so that a name or term that looks like a placeholder stays as typed. Additional
+ * terms go at the end if the template has no placeholder for them.
+ */
+export function renderLeaseText(template: TemplateText, source: LeaseSource): string {
+  const values = getPlaceholderValues(source, template);
+  const text = template.text.replace(PLACEHOLDER_PATTERN, (placeholder) => {
+    const name = findPlaceholderName(placeholder);
+    if (!name) {
       throw new RangeError(`template.text holds the unknown placeholder ${placeholder}`);
     }
-    return values.get(name) || EMPTY_VALUE;
+    return values[name] || EMPTY_VALUE;
   });
+  const shouldAppendTerms =
+    source.additionalTerms !== '' && !template.text.includes(formatPlaceholder('additionalTerms'));
+  return shouldAppendTerms ? `${text}\n\n${source.additionalTerms}` : text;
 }

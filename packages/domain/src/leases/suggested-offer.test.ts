@@ -1,4 +1,4 @@
-import { createSuggestedOffer, getSuggestedTerm } from './suggested-offer.ts';
+import { createSuggestedOffer, createSuggestedRenewal, getSuggestedTerm } from './suggested-offer.ts';
 
 test.each([
   ['2027-02-01', '2028-01-31', 1],
@@ -12,4 +12,12 @@ test('a suggested lease never starts in the past', () => {
   const offer = createSuggestedOffer({ availableFrom: '2026-11-01' }, '2026-12-01', '2027-01-08');
 
   expect(offer.startDate).toBe('2027-01-08');
+});
+
+test.each([
+  [{ startDate: '2026-03-15', endDate: '2027-03-14', dueDay: 15 }, '2027-03-15', '2028-03-14'],
+  [{ startDate: '2026-03-15', endDate: null, dueDay: 15 }, '2027-02-15', null],
+  [{ startDate: '2026-03-15', endDate: null, dueDay: 3 }, '2027-02-01', null],
+])('a renewal of %j is suggested from %s to %s', (lease, startDate, endDate) => {
+  expect(createSuggestedRenewal(lease, '2027-01-31')).toMatchObject({ startDate, endDate });
 });

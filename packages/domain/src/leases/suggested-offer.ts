@@ -1,6 +1,6 @@
 import type { Listing } from '../listings/index.ts';
-import { addDays, addMonths, getDayOfMonth, getLatestDate } from '../values/index.ts';
-import { MAX_DUE_DAY, type OfferFields } from './schemas.ts';
+import { addDays, addMonths, getDayOfMonth, getLatestDate, setDayOfMonth } from '../values/index.ts';
+import { MAX_DUE_DAY, type Lease, type OfferFields } from './schemas.ts';
 
 /** Suggests a term of one year, with a due day that avoids partial periods where it can. */
 export function getSuggestedTerm(startDate: string): Pick<OfferFields, 'endDate' | 'dueDay'> {
@@ -15,5 +15,22 @@ export function createSuggestedOffer(
   today: string,
 ): OfferFields {
   const startDate = getLatestDate(availableFrom, moveIn, today);
-  return { ...getSuggestedTerm(startDate), startDate, rent, deposit, additionalTerms: '' };
+  return { ...getSuggestedTerm(startDate), startDate, rent, deposit, additionalTerms: '', templateId: null };
+}
+
+/** Returns the first day of the rent period that begins in the month after `today`. */
+function getNextPeriodStart({ startDate, dueDay }: Lease, today: string): string {
+  const periodStartDay = getDayOfMonth(startDate) === dueDay ? dueDay : 1;
+  return addMonths(setDayOfMonth(getLatestDate(startDate, today), periodStartDay), 1);
+}
+
+/** Continues `lease` on the same terms: for a year after its last day, or from next month if it is open-ended. */
+export function createSuggestedRenewal(lease: Lease, today: string): OfferFields {
+  const { rent, dueDay, deposit, additionalTerms, templateId } = lease;
+  const terms = { rent, dueDay, deposit, additionalTerms, templateId };
+  if (lease.endDate === null) {
+    return { ...terms, startDate: getNextPeriodStart(lease, today), endDate: null };
+  }
+  const startDate = addDays(lease.endDate, 1);
+  return { ...terms, startDate, endDate: getSuggestedTerm(startDate).endDate };
 }

@@ -40,6 +40,10 @@ function LeaseReview({ lease }: { lease: Lease }): ReactNode {
   const tenancy = useRecords('tenancies', { where: { leaseId: id }, limit: 1 })?.[0];
   useMarkViewed(!lease[`${party}ViewedAt`], (api) => api.leases.markViewed({ id }));
 
+  const isRenewalToCountersign = lease.previousLeaseId !== null && party === 'owner' && status === 'signed_by_renter';
+  const statusKey = isRenewalToCountersign
+    ? 'leases.renewal.toCountersign'
+    : (`leases.status.${party}.${status}` as const);
   const footer = canApplyLeaseEvent(status, `${party}Sign`) ? (
     <SignButton lease={lease} />
   ) : (
@@ -52,8 +56,12 @@ function LeaseReview({ lease }: { lease: Lease }): ReactNode {
     )
   );
   return (
-    <Screen title={t('leases.title')} footer={footer} onRefresh={useRuntime().sync.pull}>
-      <Banner tone={statusTones[status]} message={t(`leases.status.${party}.${status}`, { renterName, ownerName })} />
+    <Screen
+      title={t(lease.previousLeaseId ? 'leases.renewal.title' : 'leases.title')}
+      footer={footer}
+      onRefresh={useRuntime().sync.pull}
+    >
+      <Banner tone={statusTones[status]} message={t(statusKey, { renterName, ownerName })} />
       <Card>
         <Column gap="none">
           <RentText rent={calculateMonthlyTotal(lease)} currency={lease.currency} />

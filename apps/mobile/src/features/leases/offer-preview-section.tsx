@@ -1,10 +1,9 @@
-import type { Application } from '@rental/domain/applications';
-import { DEFAULT_LEASE_TEMPLATE, OfferFields, renderLeaseText } from '@rental/domain/leases';
-import type { Listing } from '@rental/domain/listings';
+import { getDefaultTemplate, OfferFields, renderLeaseText, type LeaseFacts } from '@rental/domain/leases';
 import { type } from '@rental/domain/values';
 import { useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { useRecord } from '../../data/use-records';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import type { FormControl } from '../../ui/form/use-schema-form';
@@ -15,22 +14,23 @@ import { ScheduleCard } from './schedule-card';
 
 interface OfferPreviewSectionProps {
   control: FormControl<OfferFields>;
-  application: Application;
-  listing: Listing;
+  facts: LeaseFacts;
 }
 
 /** Shows the schedule and the text that the form would send, whenever its values are valid. */
-export function OfferPreviewSection({ control, application, listing }: OfferPreviewSectionProps): ReactNode {
+export function OfferPreviewSection({ control, facts }: OfferPreviewSectionProps): ReactNode {
   const { t } = useTranslation();
   const [isTextOpen, setIsTextOpen] = useState(false);
   const offer = OfferFields(useWatch({ control }));
+  const template = useRecord('leaseTemplates', useWatch({ control, name: 'templateId' }) ?? undefined);
 
   if (offer instanceof type.errors) {
     return null;
   }
+  const terms = { ...offer, ...facts };
   return (
     <Section title={t('leases.sections.schedule')}>
-      <ScheduleCard terms={{ ...offer, fees: listing.fees, currency: listing.currency }} />
+      <ScheduleCard terms={terms} />
       <Button
         variant="secondary"
         icon="document-text-outline"
@@ -39,8 +39,8 @@ export function OfferPreviewSection({ control, application, listing }: OfferPrev
       />
       {isTextOpen && (
         <Sheet title={t('leases.sections.text')} onClose={() => setIsTextOpen(false)}>
-          <Banner tone="neutral" message={t('leases.offer.localLaw')} />
-          <LeaseTextCard body={renderLeaseText(DEFAULT_LEASE_TEMPLATE, { listing, application, offer })} />
+          {!template && <Banner tone="neutral" message={t('leases.offer.localLaw')} />}
+          <LeaseTextCard body={renderLeaseText(template ?? getDefaultTemplate(terms), terms)} />
         </Sheet>
       )}
     </Section>

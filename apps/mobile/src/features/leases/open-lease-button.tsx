@@ -5,11 +5,11 @@ import { useTranslation } from 'react-i18next';
 import { useRecords } from '../../data/use-records';
 import { Button } from '../../ui/button';
 
-/** Opens the one lease of an application that is not void. */
+/** Opens the one first lease of an application that is not void. */
 export function OpenLeaseButton({ applicationId }: { applicationId: string }): ReactNode {
   const { t } = useTranslation();
   const lease = useRecords('leases', {
-    where: { applicationId, status: [...PENDING_LEASE_STATUSES, 'fully_signed'] },
+    where: { applicationId, previousLeaseId: null, status: [...PENDING_LEASE_STATUSES, 'fully_signed'] },
     limit: 1,
   })?.[0];
   return lease ? <Button label={t('leases.review')} onPress={() => router.navigate(`/leases/${lease.id}`)} /> : null;

@@ -1,4 +1,5 @@
 import type { Lease } from '@rental/domain/leases';
+import { calculateMonthlyTotal } from '@rental/domain/listings';
 import { createPaymentSchedule, type ScheduledPayment } from '@rental/domain/tenancies';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,7 +8,10 @@ import { RowGroup } from '../../ui/card';
 import { ListRow } from '../../ui/list-row';
 import { Text } from '../../ui/text';
 
-type ScheduleTerms = Pick<Lease, 'startDate' | 'endDate' | 'rent' | 'dueDay' | 'deposit' | 'fees' | 'currency'>;
+type ScheduleTerms = Pick<
+  Lease,
+  'startDate' | 'endDate' | 'rent' | 'dueDay' | 'deposit' | 'fees' | 'currency' | 'previousLeaseId'
+>;
 
 interface PaymentGroup extends ScheduledPayment {
   paymentCount: number;
@@ -37,7 +41,7 @@ export function ScheduleCard({ terms }: { terms: ScheduleTerms }): ReactNode {
   );
   return (
     <RowGroup>
-      {terms.deposit > 0 && (
+      {terms.deposit > 0 && terms.previousLeaseId === null && (
         <ListRow
           title={t('listings.fields.deposit')}
           subtitle={formatDate(terms.startDate)}
@@ -57,6 +61,13 @@ export function ScheduleCard({ terms }: { terms: ScheduleTerms }): ReactNode {
             trailing={renderAmount(amount)}
           />
         ),
+      )}
+      {terms.endDate === null && (
+        <ListRow
+          title={t('leases.laterPayments')}
+          subtitle={t('leases.noEndDate')}
+          trailing={renderAmount(calculateMonthlyTotal(terms))}
+        />
       )}
     </RowGroup>
   );

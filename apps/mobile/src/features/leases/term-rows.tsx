@@ -11,7 +11,10 @@ export function TermRows({ lease }: { lease: Lease }): ReactNode {
   return (
     <>
       <DetailRow label={t('leases.fields.startDate')} value={formatDate(lease.startDate)} />
-      <DetailRow label={t('leases.fields.endDate')} value={formatDate(lease.endDate)} />
+      <DetailRow
+        label={t('leases.fields.endDate')}
+        value={lease.endDate ? formatDate(lease.endDate) : t('leases.noEndDate')}
+      />
       <DetailRow label={t('listings.fields.rent')} value={formatMoney(lease.rent, lease.currency)} />
       {monthlyFees.map(({ label, amount }, index) => (
         <DetailRow key={index} label={label} value={formatMoney(amount, lease.currency)} />
@@ -20,7 +23,10 @@ export function TermRows({ lease }: { lease: Lease }): ReactNode {
         label={t('leases.fields.dueDay')}
         value={t('leases.dueDayValue', { count: lease.dueDay, ordinal: true })}
       />
-      <DetailRow label={t('listings.fields.deposit')} value={formatMoney(lease.deposit, lease.currency)} />
+      <DetailRow
+        label={t(lease.previousLeaseId ? 'leases.renewal.deposit' : 'listings.fields.deposit')}
+        value={formatMoney(lease.deposit, lease.currency)}
+      />
     </>
   );
 }

@@ -2,6 +2,8 @@
 export { applyWatermark } from './apply-watermark.ts';
 export { decryptPdf } from './decrypt-pdf.ts';
 export { inspectFile } from './inspect-file.ts';
+export { renderConditionReport, renderReportPhoto } from './render-condition-report.ts';
+export { renderLease } from './render-lease.ts';
 export { renderPage } from './render-page.ts';
 export { renderPhoto } from './render-photo.ts';
 export { renderStatement } from './render-statement.ts';

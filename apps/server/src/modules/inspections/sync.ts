@@ -1,1 +1,3 @@
-export const loaders = {};
+import { loadSyncedReports } from './queries.ts';
+
+export const loaders = { conditionReports: loadSyncedReports };

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { createApplicationScenario } from '@rental/server/testing/factories/applications';
-import { buildOffer, createLeaseScenario, signLease } from '@rental/server/testing/factories/leases';
+import { buildOffer, createLeaseScenario, createTemplate, signLease } from '@rental/server/testing/factories/leases';
+import { createTenancy } from '@rental/server/testing/factories/tenancies';
 import { describeRouteAccess } from '@rental/server/testing/route-access';
 
 const createLeaseInput = async (parties) => ({ id: (await createLeaseScenario(parties)).lease.id });
@@ -13,6 +14,19 @@ describeRouteAccess('leases', {
       return { id: randomUUID(), applicationId: application.id, offer: buildOffer() };
     },
   },
+  renew: {
+    allowed: ['professional'],
+    async createInput(parties) {
+      const { lease } = await createTenancy(parties);
+      return {
+        id: randomUUID(),
+        previousLeaseId: lease.id,
+        offer: buildOffer({ startDate: '2028-02-01', endDate: null }),
+      };
+    },
+  },
+  saveTemplate: { allowed: ['professional'], createInput: ({ professional }) => createTemplate(professional) },
+  deleteTemplate: { allowed: ['professional'], createInput: ({ professional }) => createTemplate(professional) },
   markViewed: { allowed: ['renter', 'professional'], createInput: createLeaseInput },
   sign: {
     allowed: ['renter', 'professional'],

@@ -64,6 +64,17 @@ export async function hasPendingLease(database: Database, listingId: string): Pr
   return lease !== undefined;
 }
 
+export function listPendingRenewals(database: Database, userId: string): Promise<{ id: string }[]> {
+  return database
+    .selectFrom('lease')
+    .select('id')
+    .where(({ or }) => or({ renterId: userId, ownerId: userId }))
+    .where('status', 'in', PENDING_LEASE_STATUSES)
+    .where('previousLeaseId', 'is not', null)
+    .orderBy('listingId')
+    .execute();
+}
+
 export async function insertLease(transaction: Transaction, lease: Insertable<Schema['lease']>): Promise<Lease> {
   await transaction.insertInto('lease').values(lease).execute();
   return getPartyLease(transaction, lease.id, lease.ownerId);
@@ -73,7 +84,7 @@ export async function insertLease(transaction: Transaction, lease: Insertable<Sc
 export async function updateLease(
   transaction: Transaction,
   leaseId: string,
-  columns: Partial<Pick<Lease, 'status' | 'renterViewedAt' | 'ownerViewedAt'>>,
+  columns: Partial<Pick<Lease, 'status' | `${LeaseParty}ViewedAt` | `${LeaseParty}DocumentId`>>,
 ): Promise<void> {
   await transaction.updateTable('lease').set(columns).where('id', '=', leaseId).execute();
 }

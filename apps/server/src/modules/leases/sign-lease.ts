@@ -5,12 +5,15 @@ import { appendSyncChanges, type SyncChange } from '../../infrastructure/change-
 import { getInstant, type Clock } from '../../infrastructure/clock.ts';
 import type { UserContext } from '../../infrastructure/context.ts';
 import type { Transaction } from '../../infrastructure/database/connection.ts';
+import { enqueueJob } from '../../infrastructure/jobs.ts';
 import { lockUser } from '../accounts/queries.ts';
 import { announceEvent } from '../applications/announce-event.ts';
 import { createApplicationChange, updateApplication } from '../applications/queries.ts';
 import { closeListing } from '../listings/close-listing.ts';
 import { pauseSearch } from '../matches/queries.ts';
+import { renewTenancy } from '../tenancies/renew-tenancy.ts';
 import { startTenancy } from '../tenancies/start-tenancy.ts';
+import { fileLeaseJob } from './file-lease-job.ts';
 import { createLeaseChange, getPartyLease, lockPartyLease, updateLease, type LockedLease } from './queries.ts';
 import { recordSignature } from './record-signature.ts';
 
@@ -19,6 +22,10 @@ async function activateLease(
   clock: Clock,
   { listing, application, lease }: LockedLease,
 ): Promise<SyncChange[]> {
+  const { previousLeaseId } = lease;
+  if (previousLeaseId) {
+    return renewTenancy(transaction, clock, { ...lease, previousLeaseId });
+  }
   const now = getInstant(clock);
   const status = getNextApplicationStatus(application.status, 'lease');
   // This comes first, because `closeListing` declines every application that is still open.
@@ -47,6 +54,7 @@ export function signLease(context: UserContext, { id, ...fields }: ApiInputs['le
     await updateLease(transaction, id, { status });
     if (isFullySigned) {
       changes.push(...(await activateLease(transaction, context.clock, { listing, application, lease })));
+      await enqueueJob(transaction, fileLeaseJob, { leaseId: id, ownerId: lease.ownerId });
     }
     const eventChanges = await announceEvent(transaction, context.clock, {
       event: isFullySigned ? 'lease_fully_signed' : 'lease_signed_by_renter',

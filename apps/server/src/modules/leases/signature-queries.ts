@@ -30,3 +30,13 @@ export async function insertLeaseSignature(
 ): Promise<void> {
   await transaction.insertInto('leaseSignature').values(signature).execute();
 }
+
+/** Returns the renter's signature first. */
+export function listLeaseSignatures(database: Database, leaseId: string): Promise<Schema['leaseSignature'][]> {
+  return database
+    .selectFrom('leaseSignature')
+    .selectAll()
+    .where('leaseId', '=', leaseId)
+    .orderBy('party', 'desc')
+    .execute();
+}

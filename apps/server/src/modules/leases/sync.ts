@@ -1,4 +1,9 @@
 import { loadSyncedLeases } from './queries.ts';
 import { loadSyncedSavedSignatures } from './signature-queries.ts';
+import { loadSyncedTemplates } from './template-queries.ts';
 
-export const loaders = { leases: loadSyncedLeases, savedSignatures: loadSyncedSavedSignatures };
+export const loaders = {
+  leases: loadSyncedLeases,
+  leaseTemplates: loadSyncedTemplates,
+  savedSignatures: loadSyncedSavedSignatures,
+};

@@ -5,12 +5,17 @@ import type { UserContext } from '../../infrastructure/context.ts';
 import { announceEvent } from '../applications/announce-event.ts';
 import { createApplicationChange, updateApplication } from '../applications/queries.ts';
 import { lockPartyLease, voidPendingLeases } from './queries.ts';
+import { voidRenewal } from './void-renewals.ts';
 
-/** The owner cancels a pending lease, and its application returns to the shortlist. */
+/** The owner cancels a pending lease. The application of a first lease returns to the shortlist. */
 export function voidLease(context: UserContext, leaseId: string): Promise<void> {
   return context.database.transaction().execute(async (transaction) => {
     const { listing, application, lease } = await lockPartyLease(transaction, leaseId, context.user.id);
     if (lease.status === 'void') {
+      return;
+    }
+    if (lease.previousLeaseId) {
+      await appendSyncChanges(transaction, await voidRenewal(transaction, context.clock, { listing, lease }, 'renter'));
       return;
     }
     const now = getInstant(context.clock);

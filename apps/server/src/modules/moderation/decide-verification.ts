@@ -6,6 +6,7 @@ import type { Transaction } from '../../infrastructure/database/connection.ts';
 import { createUserChange, updateUser } from '../accounts/queries.ts';
 import { getUserConversationChanges } from '../conversations/queries.ts';
 import { revokeDocumentAccess } from '../documents/grant-queries.ts';
+import { voidPendingRenewals } from '../leases/void-renewals.ts';
 import { closeListing } from '../listings/close-listing.ts';
 import { findOwnerListingIds, getListingChanges, lockListings } from '../listings/queries.ts';
 import { createNotifications } from '../notifications/create-notifications.ts';
@@ -39,6 +40,7 @@ async function applyRefusal(
   for (const listing of await findActiveListings(transaction, userId)) {
     changes.push(...(await closeListing(transaction, clock, listing, 'archive')));
   }
+  changes.push(...(await voidPendingRenewals(transaction, clock, userId)));
   await deleteVerifiedProfessional(transaction, userId);
   await closeOpenReports(
     transaction,

@@ -1,5 +1,5 @@
 import type { SignInMethod } from '@rental/domain/accounts';
-import type { Lease, LeaseParty, SavedSignature, Signature } from '@rental/domain/leases';
+import type { Lease, LeaseParty, LeaseTemplate, SavedSignature, Signature } from '@rental/domain/leases';
 import type { Fee } from '@rental/domain/listings';
 import type { JSONColumnType } from 'kysely';
 
@@ -19,5 +19,6 @@ export interface Tables {
     firstViewedAt: string;
     signedAt: string;
   };
+  leaseTemplate: LeaseTemplate & { ownerId: string };
   savedSignature: SavedSignature;
 }

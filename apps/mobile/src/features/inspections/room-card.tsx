@@ -1,0 +1,132 @@
+import {
+  canEditReport,
+  isReportFrozen,
+  type ConditionReport,
+  type Room,
+  type RoomCondition,
+} from '@rental/domain/inspections';
+import type { Tenancy } from '@rental/domain/tenancies';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useRuntime } from '../../data/use-runtime';
+import { useUser } from '../../data/use-user';
+import { Card } from '../../ui/card';
+import { Divider } from '../../ui/divider';
+import { Icon, type IconName } from '../../ui/icon';
+import { Row } from '../../ui/layout';
+import { StatusChip } from '../../ui/status-chip';
+import { Text } from '../../ui/text';
+import { spacing, type Tone } from '../../ui/tokens';
+import { Touchable } from '../../ui/touchable';
+import { FileSourceSheet, IMAGE_MIME_TYPES } from '../documents/file-source-sheet';
+import { UploadList } from '../documents/upload-list';
+import { useUploads } from '../documents/use-uploads';
+import { RemarkSheet } from './remark-sheet';
+import { RoomEvidence } from './room-evidence';
+import { RoomSheet } from './room-sheet';
+
+const MAX_PICK_COUNT = 10;
+
+const conditionTones: Record<RoomCondition | 'unchecked', Tone> = {
+  good: 'accent',
+  worn: 'warning',
+  damaged: 'danger',
+  unchecked: 'neutral',
+};
+
+/** `label` also names the room, since every card has the same actions. */
+function RoomAction({
+  icon,
+  text,
+  ...props
+}: {
+  icon: IconName;
+  text: string;
+  label: string;
+  onPress(): void;
+}): ReactNode {
+  return (
+    <Touchable {...props}>
+      <Row gap="xs">
+        <Icon name={icon} color="accent" size={20} />
+        <Text variant="label" color="accent">
+          {text}
+        </Text>
+      </Row>
+    </Touchable>
+  );
+}
+
+interface RoomCardProps {
+  tenancy: Tenancy;
+  report: ConditionReport;
+  room: Room;
+  /** The report to compare a move-out report with. */
+  moveInReport: ConditionReport | undefined;
+}
+
+export function RoomCard({ tenancy, report, room, moveInReport }: RoomCardProps): ReactNode {
+  const { t } = useTranslation();
+  const { api, sync } = useRuntime();
+  const textAction = useUser().id === report.authorId ? 'room' : 'remark';
+  const [openSheet, setOpenSheet] = useState<'room' | 'remark' | 'photos' | null>(null);
+  const closeSheet = (): void => setOpenSheet(null);
+  const uploads = useUploads(async ({ id }) => {
+    await api.inspections.addPhoto({ reportId: report.id, roomId: room.id, uploadId: id });
+    await sync.pull();
+  });
+  const condition = room.condition ?? 'unchecked';
+  const moveInRoom = moveInReport?.rooms.find(({ id }) => id === room.id);
+  const addPhotosLabel = t('inspections.photos.add', { room: room.name });
+
+  return (
+    <Card>
+      <Row justify="space-between" shouldWrap>
+        <Text role="heading" variant="strong">
+          {room.name}
+        </Text>
+        <StatusChip tone={conditionTones[condition]} label={t(`inspections.conditions.${condition}`)} />
+      </Row>
+      <RoomEvidence tenancy={tenancy} report={report} room={room} />
+      <UploadList uploads={uploads} />
+      {canEditReport(report, tenancy) && (
+        <Row gap="none" shouldWrap style={{ columnGap: spacing.xl, marginVertical: -spacing.sm }}>
+          <RoomAction
+            icon="create-outline"
+            text={t(`inspections.${textAction}.action`)}
+            label={t(`inspections.${textAction}.actionLabel`, { room: room.name })}
+            onPress={() => setOpenSheet(textAction)}
+          />
+          <RoomAction
+            icon="camera-outline"
+            text={t('inspections.photos.action')}
+            label={addPhotosLabel}
+            onPress={() => setOpenSheet('photos')}
+          />
+        </Row>
+      )}
+      {moveInReport && moveInRoom && (
+        <>
+          <Divider />
+          <Text variant="label" color="neutral">
+            {t(isReportFrozen(moveInReport) ? 'inspections.room.atMoveIn' : 'inspections.room.atMoveInUnconfirmed', {
+              condition: t(`inspections.conditions.${moveInRoom.condition ?? 'unchecked'}`),
+            })}
+          </Text>
+          <RoomEvidence tenancy={tenancy} report={moveInReport} room={moveInRoom} />
+        </>
+      )}
+      {openSheet === 'room' && <RoomSheet report={report} room={room} onClose={closeSheet} />}
+      {openSheet === 'remark' && <RemarkSheet reportId={report.id} room={room} onClose={closeSheet} />}
+      {openSheet === 'photos' && (
+        <FileSourceSheet
+          title={addPhotosLabel}
+          maxCount={MAX_PICK_COUNT}
+          mimeTypes={IMAGE_MIME_TYPES}
+          onPick={uploads.add}
+          onClose={closeSheet}
+        />
+      )}
+    </Card>
+  );
+}

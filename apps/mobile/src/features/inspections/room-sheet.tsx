@@ -1,0 +1,80 @@
+import {
+  canRemoveRoom,
+  ROOM_CONDITIONS,
+  RoomFields,
+  type ConditionReport,
+  type Room,
+} from '@rental/domain/inspections';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useCommand } from '../../data/use-command';
+import { useServices } from '../../data/use-runtime';
+import { Button } from '../../ui/button';
+import { ErrorBanner } from '../../ui/error-banner';
+import { ChoiceField } from '../../ui/form/choice-field';
+import { SubmitButton } from '../../ui/form/submit-button';
+import { TextField } from '../../ui/form/text-field';
+import { useConfirmDiscard } from '../../ui/form/use-leave-guard';
+import { useSchemaForm } from '../../ui/form/use-schema-form';
+import { Sheet } from '../../ui/sheet';
+import { useConfirm } from '../../ui/use-confirm';
+
+/** Edits `room`, or adds a room if there is none. */
+export function RoomSheet({
+  report,
+  room,
+  onClose,
+}: {
+  report: ConditionReport;
+  room?: Room;
+  onClose(): void;
+}): ReactNode {
+  const { t } = useTranslation();
+  const confirmAction = useConfirm();
+  const [newRoomId] = useState(useServices().createId);
+  const ids = { reportId: report.id, roomId: room?.id ?? newRoomId };
+  const form = useSchemaForm(RoomFields, {
+    name: room?.name ?? '',
+    condition: room?.condition ?? null,
+    notes: room?.notes ?? '',
+  });
+  const confirmDiscard = useConfirmDiscard(form.formState.isDirty);
+  const save = useCommand((api, fields: RoomFields) => api.inspections.saveRoom({ ...fields, ...ids }), {
+    onSuccess: onClose,
+  });
+  const removal = useCommand((api) => api.inspections.removeRoom(ids));
+  const question = t('inspections.room.remove', { returnObjects: true });
+
+  return (
+    <Sheet
+      title={room?.name ?? t('inspections.room.add')}
+      footer={<SubmitButton label={t('common.save')} form={form} command={save} />}
+      onClose={() => confirmDiscard(onClose)}
+    >
+      <TextField control={form.control} name="name" label={t('inspections.room.name')} />
+      <ChoiceField
+        control={form.control}
+        name="condition"
+        label={t('inspections.room.condition')}
+        options={ROOM_CONDITIONS.map((value) => ({ value, label: t(`inspections.conditions.${value}`) }))}
+      />
+      <TextField
+        control={form.control}
+        name="notes"
+        label={t('inspections.room.notes')}
+        hint={t('inspections.room.notesHint')}
+        isOptional
+        multiline
+      />
+      <ErrorBanner error={removal.error} />
+      {room && canRemoveRoom(report, room) && (
+        <Button
+          variant="danger"
+          label={question.confirmLabel}
+          isBusy={removal.isRunning}
+          onPress={() => confirmAction(question, removal.run)}
+        />
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,71 @@
+import type { ApiClient } from '@rental/contract';
+import { OfferFields, PENDING_LEASE_STATUSES, type Lease, type LeaseFacts } from '@rental/domain/leases';
+import type { Listing } from '@rental/domain/listings';
+import { router } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useCommand } from '../../data/use-command';
+import { useRecords } from '../../data/use-records';
+import { useServices } from '../../data/use-runtime';
+import { Banner } from '../../ui/banner';
+import { RowGroup } from '../../ui/card';
+import { FallbackScreen } from '../../ui/fallback-screen';
+import { SubmitButton } from '../../ui/form/submit-button';
+import { useLeaveGuard } from '../../ui/form/use-leave-guard';
+import { useSchemaForm } from '../../ui/form/use-schema-form';
+import { Screen } from '../../ui/screen';
+import { ListingRow } from '../listings/listing-row';
+import { OfferPreviewSection } from './offer-preview-section';
+import { OfferTermsSection } from './offer-terms-section';
+
+interface OfferFormProps {
+  listing: Listing;
+  facts: LeaseFacts;
+  suggestedOffer: OfferFields;
+  sendOffer(api: ApiClient, input: { id: string; offer: OfferFields }): Promise<Lease>;
+}
+
+/** The form of a first lease and of a renewal. */
+export function OfferForm({ listing, facts, suggestedOffer, sendOffer }: OfferFormProps): ReactNode {
+  const { t } = useTranslation();
+  const { createId } = useServices();
+  const [id] = useState(createId);
+  const pendingLease = useRecords('leases', {
+    where: { listingId: listing.id, status: PENDING_LEASE_STATUSES },
+    limit: 1,
+  })?.[0];
+  const form = useSchemaForm(OfferFields, suggestedOffer);
+  const allowLeaving = useLeaveGuard(form.formState.isDirty);
+  const send = useCommand((api, offer: OfferFields) => sendOffer(api, { id, offer }), {
+    onSuccess() {
+      allowLeaving();
+      router.replace(`/leases/${id}`);
+    },
+  });
+
+  return (
+    <Screen
+      title={t(facts.previousLeaseId ? 'leases.renewal.offer' : 'leases.offer.title')}
+      footer={
+        <SubmitButton
+          label={t(facts.previousLeaseId ? 'leases.renewal.send' : 'leases.offer.send')}
+          form={form}
+          command={send}
+        />
+      }
+    >
+      {pendingLease && pendingLease.id !== id && (
+        <Banner
+          tone="warning"
+          message={t('leases.offer.alreadyPending', { name: pendingLease.renterName })}
+          action={{ label: t('leases.review'), onPress: () => router.navigate(`/leases/${pendingLease.id}`) }}
+        />
+      )}
+      <RowGroup>
+        <ListingRow listing={listing} subtitle={t('leases.offer.recipient', { name: facts.renterName })} />
+      </RowGroup>
+      <OfferTermsSection form={form} facts={facts} />
+      <OfferPreviewSection control={form.control} facts={facts} />
+    </Screen>
+  );
+}

@@ -1,0 +1,19 @@
+import type { Language } from '@rental/domain/accounts';
+import { TemplateLocale } from '@rental/domain/leases';
+import englishLanguages from 'cldr-localenames-full/main/en/languages.json';
+
+const localeNames: Record<Language, Record<string, string>> = {
+  en: englishLanguages.main.en.localeDisplayNames.languages,
+};
+
+export function getLocaleName(locale: string, language: Language): string {
+  return localeNames[language][locale] ?? locale;
+}
+
+export function listTemplateLocales(language: Language): { id: string; title: string }[] {
+  const collator = new Intl.Collator(language);
+  return Object.entries(localeNames[language])
+    .filter(([locale]) => TemplateLocale.allows(locale))
+    .map(([id, title]) => ({ id, title }))
+    .sort((left, right) => collator.compare(left.title, right.title));
+}
