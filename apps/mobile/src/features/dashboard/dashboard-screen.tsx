@@ -8,6 +8,8 @@ import { RecentConversationsSection } from '../conversations/recent-conversation
 import { LeasesToSignSection } from '../leases/leases-to-sign-section';
 import { ListingCountsSection } from '../listings/listing-counts-section';
 import { NotificationsButton } from '../notifications/notifications-button';
+import { ArrearsSection } from '../tenancies/dashboard/arrears-section';
+import { RentSection } from '../tenancies/dashboard/rent-section';
 import { VerificationBanner } from '../verifications/verification-banner';
 
 export function DashboardScreen(): ReactNode {
@@ -22,6 +24,8 @@ export function DashboardScreen(): ReactNode {
       <ListingCountsSection />
       <LeasesToSignSection />
       <NewApplicationsSection />
+      <RentSection />
+      <ArrearsSection />
       <OpenIssuesSection />
       <RecentConversationsSection />
     </Screen>

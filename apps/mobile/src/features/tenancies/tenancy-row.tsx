@@ -7,7 +7,7 @@ import { useFormat } from '../../i18n/use-format';
 import { Avatar } from '../../ui/avatar';
 import { ListRow } from '../../ui/list-row';
 import { StatusChip } from '../../ui/status-chip';
-import { paymentStatusTones } from './payment-row';
+import { paymentStatusTones } from './ledger/use-payment-status';
 
 export function TenancyRow({ tenancy, now }: { tenancy: Tenancy; now: Date }): ReactNode {
   const { id, balance, nextDueDate, timeZone } = tenancy;
@@ -15,7 +15,7 @@ export function TenancyRow({ tenancy, now }: { tenancy: Tenancy; now: Date }): R
   const { formatDate } = useFormat();
   const name = useUser().role === 'renter' ? tenancy.ownerName : tenancy.renterName;
   const status = getPaymentStatus({ dueDate: nextDueDate, balance, timeZone, now });
-  const statusText = t(`tenancies.list.balance.${status}`, { date: formatDate(nextDueDate) });
+  const statusText = t(`tenancies.list.balance.${balance < 0 ? 'credit' : status}`, { date: formatDate(nextDueDate) });
   return (
     <ListRow
       title={name}

@@ -104,6 +104,15 @@ test("the date cannot move into the next renter's pending lease", async () => {
   await expect(recordMoveOut('2027-05-01')).rejects.toMatchObject({ code: 'TENANCY_OVERLAP' });
 });
 
+test('confirming the same date again closes a request for another', async () => {
+  await recordMoveOut('2027-05-15');
+  await renter.api.tenancies.requestMoveOut({ id: tenancy.id, moveOutDate: '2027-04-30' });
+
+  await recordMoveOut('2027-05-15');
+
+  expect(await pullTenancy()).toMatchObject({ requestedMoveOutDate: null });
+});
+
 describe("the renter's request", () => {
   beforeEach(() => renter.api.tenancies.requestMoveOut({ id: tenancy.id, moveOutDate: '2027-04-30' }));
 

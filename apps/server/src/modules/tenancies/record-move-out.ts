@@ -34,7 +34,7 @@ export function recordMoveOut(
   const { clock, user } = context;
   return context.database.transaction().execute(async (transaction) => {
     const tenancy = await lockPartyTenancyWithListing(transaction, id, user.id);
-    if (moveOutDate === tenancy.moveOutDate) {
+    if (moveOutDate === tenancy.moveOutDate && tenancy.requestedMoveOutDate === null) {
       return;
     }
     if (moveOutDate !== null) {

@@ -6,7 +6,7 @@ const en = {
   renter: 'Renter',
   owner: 'Landlord',
   statementDate: 'Statement date',
-  owed: 'Due by this date',
+  owed: 'Balance on this date',
   credit: 'Paid ahead on this date',
   posted: 'Posted',
   upcoming: 'Not yet due',

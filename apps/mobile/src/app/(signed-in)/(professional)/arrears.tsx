@@ -1,0 +1,1 @@
+export { ArrearsScreen as default } from '../../../features/tenancies/dashboard/arrears-screen';

@@ -1,0 +1,1 @@
+export { DeductionsScreen as default } from '../../../../features/tenancies/deposit/deductions-screen';

@@ -1,0 +1,37 @@
+import { summarizePayments, type Tenancy } from '@rental/domain/tenancies';
+import { countDaysBetween, getCalendarDate } from '@rental/domain/values';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '../../../i18n/use-format';
+import { Column } from '../../../ui/layout';
+import { ListRow } from '../../../ui/list-row';
+import { Text } from '../../../ui/text';
+import { usePayments } from '../use-payments';
+
+export function ArrearsRow({ tenancy, now }: { tenancy: Tenancy; now: Date }): ReactNode {
+  const { id, timeZone, currency, nextDueDate } = tenancy;
+  const { t } = useTranslation();
+  const { formatMoney } = useFormat();
+  const payments = usePayments(id);
+  const amountText = payments ? formatMoney(summarizePayments(payments, { timeZone, now }).arrears, currency) : '';
+  const ageText = t('tenancies.arrears.age', { count: countDaysBetween(nextDueDate, getCalendarDate(now, timeZone)) });
+  return (
+    <ListRow
+      title={tenancy.renterName}
+      subtitle={tenancy.address}
+      statusText={`${amountText}, ${ageText}`}
+      trailing={
+        <Column gap="none" align="flex-end">
+          <Text variant="strong" color="danger">
+            {amountText}
+          </Text>
+          <Text variant="caption" color="neutral">
+            {ageText}
+          </Text>
+        </Column>
+      }
+      onPress={() => router.navigate(`/tenancies/${id}`)}
+    />
+  );
+}

@@ -1,0 +1,66 @@
+import {
+  calculateReturnAmount,
+  canRespondToDeductions,
+  DepositFields,
+  DepositReturnFields,
+} from '@rental/domain/tenancies';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useCommand } from '../../../data/use-command';
+import { useFormat } from '../../../i18n/use-format';
+import { Banner } from '../../../ui/banner';
+import { AmountField } from '../../../ui/form/amount-field';
+import { DateField } from '../../../ui/form/date-field';
+import { useSchemaForm } from '../../../ui/form/use-schema-form';
+import { Figure } from '../figure';
+import { FormSheet } from '../form-sheet';
+import { usePropertyDate } from '../use-property-date';
+import type { DepositProps } from './deposit-props';
+
+export function RecordDepositSheet({ deposit, tenancy, onClose }: DepositProps & { onClose(): void }): ReactNode {
+  const { t } = useTranslation();
+  const texts = t('tenancies.deposit.record', { returnObjects: true });
+  const today = usePropertyDate(tenancy);
+  const { id, amount, heldAmount, receivedDate } = deposit;
+  const form = useSchemaForm(
+    DepositFields,
+    heldAmount < amount ? { heldAmount: amount, receivedDate: today } : { heldAmount, receivedDate },
+  );
+  const command = useCommand((api, fields: DepositFields) => api.tenancies.recordDeposit({ ...fields, id }), {
+    onSuccess: onClose,
+  });
+  return (
+    <FormSheet title={texts.title} submitLabel={t('common.save')} form={form} command={command} onClose={onClose}>
+      <AmountField
+        control={form.control}
+        name="heldAmount"
+        label={texts.amount}
+        hint={texts.hint}
+        currency={tenancy.currency}
+      />
+      <DateField control={form.control} name="receivedDate" label={texts.date} />
+    </FormSheet>
+  );
+}
+
+export function ReturnDepositSheet({ deposit, tenancy, onClose }: DepositProps & { onClose(): void }): ReactNode {
+  const { t } = useTranslation();
+  const texts = t('tenancies.deposit.return', { returnObjects: true });
+  const { formatMoney } = useFormat();
+  const form = useSchemaForm(DepositReturnFields, { returnedDate: usePropertyDate(tenancy) });
+  const command = useCommand(
+    (api, fields: DepositReturnFields) => api.tenancies.returnDeposit({ ...fields, id: deposit.id }),
+    { onSuccess: onClose },
+  );
+  return (
+    <FormSheet title={texts.title} submitLabel={texts.submit} form={form} command={command} onClose={onClose}>
+      <Figure
+        label={t('tenancies.deductions.remainder')}
+        value={formatMoney(calculateReturnAmount(deposit), tenancy.currency)}
+        caption={texts.caption}
+      />
+      {canRespondToDeductions(deposit) && <Banner tone="warning" message={texts.unaccepted} />}
+      <DateField control={form.control} name="returnedDate" label={texts.date} />
+    </FormSheet>
+  );
+}

@@ -1,0 +1,62 @@
+import { DisputeFields, sumDeductions, type Deposit } from '@rental/domain/tenancies';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useCommand } from '../../../data/use-command';
+import { useFormat } from '../../../i18n/use-format';
+import { Button } from '../../../ui/button';
+import { ErrorBanner } from '../../../ui/error-banner';
+import { TextField } from '../../../ui/form/text-field';
+import { useSchemaForm } from '../../../ui/form/use-schema-form';
+import { Row } from '../../../ui/layout';
+import { useConfirm } from '../../../ui/use-confirm';
+import { FormSheet } from '../form-sheet';
+import type { DepositProps } from './deposit-props';
+
+function DisputeSheet({ deposit, onClose }: { deposit: Deposit; onClose(): void }): ReactNode {
+  const { id, revision } = deposit;
+  const { t } = useTranslation();
+  const form = useSchemaForm(DisputeFields, { reason: deposit.disputeReason ?? '' });
+  const dispute = useCommand(
+    (api, { reason }: DisputeFields) => api.tenancies.disputeDeductions({ id, revision, reason }),
+    { onSuccess: onClose },
+  );
+  return (
+    <FormSheet
+      title={t('tenancies.dispute.title')}
+      submitLabel={t('tenancies.dispute.submit')}
+      form={form}
+      command={dispute}
+      onClose={onClose}
+    >
+      <TextField control={form.control} name="reason" label={t('tenancies.dispute.reason')} multiline />
+    </FormSheet>
+  );
+}
+
+export function ResponseButtons({ deposit, tenancy }: DepositProps): ReactNode {
+  const { id, revision } = deposit;
+  const { t } = useTranslation();
+  const { formatMoney } = useFormat();
+  const confirmAction = useConfirm();
+  const [isDisputing, setIsDisputing] = useState(false);
+  const acceptance = useCommand((api, shownRevision: number) =>
+    api.tenancies.acceptDeductions({ id, revision: shownRevision }),
+  );
+  const amount = formatMoney(sumDeductions(deposit), tenancy.currency);
+  const question = t('tenancies.deductions.acceptance', { returnObjects: true, amount });
+  return (
+    <>
+      <ErrorBanner error={acceptance.error} />
+      <Row gap="sm" align="stretch">
+        <Button variant="secondary" flex={1} label={t('tenancies.dispute.open')} onPress={() => setIsDisputing(true)} />
+        <Button
+          flex={1}
+          label={question.confirmLabel}
+          isBusy={acceptance.isRunning}
+          onPress={() => confirmAction(question, () => acceptance.run(revision))}
+        />
+      </Row>
+      {isDisputing && <DisputeSheet deposit={deposit} onClose={() => setIsDisputing(false)} />}
+    </>
+  );
+}

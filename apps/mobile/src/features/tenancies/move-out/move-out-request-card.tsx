@@ -1,0 +1,52 @@
+import type { Tenancy } from '@rental/domain/tenancies';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useCommand } from '../../../data/use-command';
+import { useUser } from '../../../data/use-user';
+import { useFormat } from '../../../i18n/use-format';
+import { Button } from '../../../ui/button';
+import { Card } from '../../../ui/card';
+import { ErrorBanner } from '../../../ui/error-banner';
+import { Row } from '../../../ui/layout';
+import { Text } from '../../../ui/text';
+import { useConfirm } from '../../../ui/use-confirm';
+import { MoveOutSheet } from './move-out-sheet';
+
+export function MoveOutRequestCard({ tenancy }: { tenancy: Tenancy }): ReactNode {
+  const { id, requestedMoveOutDate, renterName, ownerName } = tenancy;
+  const { t } = useTranslation();
+  const { formatDate } = useFormat();
+  const confirmAction = useConfirm();
+  const party = useUser().role === 'professional' ? 'owner' : 'renter';
+  const [isReviewing, setIsReviewing] = useState(false);
+  const closing = useCommand((api) => api.tenancies.closeMoveOutRequest({ id }));
+  if (!requestedMoveOutDate) {
+    return null;
+  }
+  const date = formatDate(requestedMoveOutDate);
+  const question = t(`tenancies.moveOut.closing.${party}`, { returnObjects: true });
+  return (
+    <Card>
+      <Text variant="strong">{t(`tenancies.moveOut.requested.${party}`, { renterName, ownerName, date })}</Text>
+      <ErrorBanner error={closing.error} />
+      <Row gap="sm" align="stretch">
+        <Button
+          variant="plain"
+          flex={1}
+          label={question.confirmLabel}
+          isBusy={closing.isRunning}
+          onPress={() => confirmAction(question, closing.run)}
+        />
+        {party === 'owner' && (
+          <Button
+            variant="secondary"
+            flex={1}
+            label={t('tenancies.moveOut.review')}
+            onPress={() => setIsReviewing(true)}
+          />
+        )}
+      </Row>
+      {isReviewing && <MoveOutSheet tenancy={tenancy} onClose={() => setIsReviewing(false)} />}
+    </Card>
+  );
+}

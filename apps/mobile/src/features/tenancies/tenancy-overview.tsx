@@ -1,0 +1,36 @@
+import type { Tenancy } from '@rental/domain/tenancies';
+import type { ReactNode } from 'react';
+import { Column } from '../../ui/layout';
+import { LoadingState } from '../../ui/loading-state';
+import { Text } from '../../ui/text';
+import { ConditionReportsSection } from '../inspections/condition-reports-section';
+import { RenewalSection } from '../leases/renewal-section';
+import { BalanceCard } from './balance-card';
+import { DepositCard } from './deposit/deposit-card';
+import { PaymentsSection } from './ledger/payments-section';
+import { EndNotice } from './move-out/end-notice';
+import { MoveOutRequestCard } from './move-out/move-out-request-card';
+import { usePayments } from './use-payments';
+
+/** What both parties see first: the renter on Home, and the owner on the Tenancy screen. */
+export function TenancyOverview({ tenancy, now }: { tenancy: Tenancy; now: Date }): ReactNode {
+  const payments = usePayments(tenancy.id);
+
+  if (!payments) {
+    return <LoadingState />;
+  }
+  return (
+    <>
+      <Column>
+        <Text color="neutral">{tenancy.address}</Text>
+        <EndNotice tenancy={tenancy} />
+        <BalanceCard tenancy={tenancy} payments={payments} now={now} />
+        <MoveOutRequestCard tenancy={tenancy} />
+        <DepositCard tenancy={tenancy} />
+      </Column>
+      <PaymentsSection tenancy={tenancy} payments={payments} now={now} />
+      <RenewalSection tenancy={tenancy} />
+      <ConditionReportsSection tenancy={tenancy} />
+    </>
+  );
+}
