@@ -30,6 +30,7 @@ export function createFakeFiles(network: Network): FakeFiles {
       nextPick = [];
       return result === 'permission_denied' ? result : result.map(createTemporaryFile);
     },
+    recoverPickedFiles: async () => [],
     async upload({ uri }, url, { signal, onProgress }) {
       const response = await network.fetch(url, {
         method: 'PUT',

@@ -16,6 +16,8 @@ export const browserFiles: Files = {
       input.click();
     }),
 
+  recoverPickedFiles: async () => [],
+
   async upload(file, url, { signal, onProgress }) {
     const body = await (await fetch(file.uri)).blob();
     const response = await fetch(url, { method: 'PUT', body, signal });

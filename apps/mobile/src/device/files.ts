@@ -1,3 +1,4 @@
+import { HOUR_MS } from '@rental/domain/values';
 import { randomUUID } from 'expo-crypto';
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
@@ -34,6 +35,8 @@ export interface UploadOptions {
 export interface Files {
   /** Resolves to temporary copies of the chosen files, or to an empty list if the user cancels. */
   pick(source: FileSource, options: PickOptions): Promise<LocalFile[] | 'permission_denied'>;
+  /** Android can end the app behind the camera or photo picker. Resolves, once, to what the user chose there. */
+  recoverPickedFiles(): Promise<LocalFile[]>;
   /** Sends a PUT request. Resolves to the HTTP status, whatever it is, and rejects if there is no response. */
   upload(file: LocalFile, url: string, options: UploadOptions): Promise<number>;
   /** Downloads `url` to a temporary file called `name`, offers it in the system's share sheet, and deletes it. */
@@ -55,8 +58,14 @@ function deleteIfPresent(entry: File | Directory): void {
   }
 }
 
-export function deleteTemporaryFiles(): void {
-  TEMPORARY_DIRECTORIES.forEach((name) => deleteIfPresent(new Directory(Paths.cache, name)));
+/** By default it spares recent files, one of which may be waiting for `recoverPickedFiles`. */
+export function deleteTemporaryFiles(minAgeMs = HOUR_MS): void {
+  const directories = TEMPORARY_DIRECTORIES.map((name) => new Directory(Paths.cache, name));
+  for (const entry of directories.flatMap((directory) => (directory.exists ? directory.list() : []))) {
+    if (entry instanceof Directory || Date.now() - (entry.lastModified ?? 0) >= minAgeMs) {
+      entry.delete();
+    }
+  }
 }
 
 export const files: Files = {
@@ -75,6 +84,11 @@ export const files: Files = {
     }
     const cameraType = isSelfie ? ImagePicker.CameraType.front : ImagePicker.CameraType.back;
     return convertImages(await ImagePicker.launchCameraAsync({ cameraType, quality: 0.8 }));
+  },
+
+  async recoverPickedFiles() {
+    const result = await ImagePicker.getPendingResultAsync();
+    return result && 'assets' in result ? convertImages(result) : [];
   },
 
   async upload(file, url, { signal, onProgress }) {
@@ -102,7 +116,7 @@ export const files: Files = {
   deleteTemporaryFile: ({ uri }) => deleteIfPresent(new File(uri)),
 
   async clearCaches() {
-    deleteTemporaryFiles();
+    deleteTemporaryFiles(0);
     await Promise.all([Image.clearDiskCache(), Image.clearMemoryCache()]);
   },
 };

@@ -1,3 +1,4 @@
+import { getErrorCode } from '@rental/contract';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -17,7 +18,7 @@ interface FallbackScreenProps {
 export function FallbackScreen({ title = '', isMissing, error, onRetry }: FallbackScreenProps): ReactNode {
   const { t } = useTranslation();
   const leaveScreen = (): void => (router.canGoBack() ? router.back() : router.replace('/'));
-  if (isMissing) {
+  if (isMissing || getErrorCode(error) === 'NOT_FOUND') {
     return (
       <Screen title={title}>
         <EmptyState

@@ -1,11 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../data/use-runtime';
-
-interface Question {
-  title: string;
-  message: string;
-  confirmLabel: string;
-}
+import type { Question } from '../device/dialogs';
 
 /** Returns a function that asks in the system dialog, and calls `onConfirm` if the user agrees. */
 export function useConfirm(): (question: Question, onConfirm: () => void) => void {

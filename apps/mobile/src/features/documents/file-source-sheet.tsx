@@ -1,4 +1,4 @@
-import { useMutation } from '@tanstack/react-query';
+import { useMutation, useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useIsOnline, useServices } from '../../data/use-runtime';
@@ -27,6 +27,7 @@ export function FileSources({ onPick, ...pickOptions }: FileSourcesProps): React
   const { t } = useTranslation();
   const { files } = useServices();
   const isOnline = useIsOnline();
+  const { data: recoveredFiles = [] } = useQuery({ queryKey: ['recovered-files'], queryFn: files.recoverPickedFiles });
   const picker = useMutation({
     mutationFn: (source: FileSource) => files.pick(source, pickOptions),
     onSuccess(result) {
@@ -42,6 +43,13 @@ export function FileSources({ onPick, ...pickOptions }: FileSourcesProps): React
       {picker.data === 'permission_denied' && <Banner tone="danger" message={t('documents.permissionDenied')} />}
       <ErrorBanner error={picker.error} />
       <RowGroup>
+        {recoveredFiles.length > 0 && (
+          <ListRow
+            icon="refresh-outline"
+            title={t('documents.sources.recovered')}
+            onPress={() => onPick(recoveredFiles.slice(0, pickOptions.maxCount))}
+          />
+        )}
         {sources.map(({ source, icon }) => (
           <ListRow
             key={source}

@@ -7,10 +7,10 @@ import { useRuntime } from '../../data/use-runtime';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
+import { FallbackScreen } from '../../ui/fallback-screen';
 import { Column } from '../../ui/layout';
 import { ProgressBar } from '../../ui/progress-bar';
 import { Screen } from '../../ui/screen';
-import { QueryFallbackScreen } from '../moderation/query-fallback-screen';
 import { CountsCard } from './counts-card';
 import { ProblemsSection } from './problems-section';
 import { PublishDraftsButton } from './publish-drafts-button';
@@ -47,7 +47,7 @@ export function ImportReportScreen(): ReactNode {
   const report = query.data;
 
   if (!report) {
-    return <QueryFallbackScreen title={t('imports.title')} query={query} />;
+    return <FallbackScreen title={t('imports.title')} error={query.error} onRetry={query.refetch} />;
   }
   if (report.pendingCount > 0) {
     return (

@@ -34,7 +34,7 @@ export function PublishDraftsButton({ draftCount, importId, onPublished }: Publi
       <Button
         label={t('imports.publish.label', { count: draftCount })}
         isBusy={publish.isRunning}
-        onPress={() => confirmAction(question, publish.run)}
+        onPress={() => confirmAction({ ...question, isDestructive: false }, publish.run)}
       />
     </>
   );

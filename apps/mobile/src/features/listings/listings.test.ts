@@ -82,6 +82,17 @@ describe('the editor', () => {
     expect((await saveListing(id)).photoIds).toHaveLength(1);
   });
 
+  test('offers a photo that was taken while Android had ended the app', async () => {
+    const { files } = (await openEditor()).device;
+    files.setNextPick([{ name: 'camera.jpg', content: await createImage() }]);
+    jest.spyOn(files, 'recoverPickedFiles').mockResolvedValueOnce(await files.pick());
+
+    await pressControl('Add photos');
+    await pressControl('Use the photo from before the app restarted');
+
+    expect(await screen.findByRole('button', { name: 'Photo 1 of 1' })).toBeOnTheScreen();
+  });
+
   test('makes another photo the cover', async () => {
     const [firstId, secondId] = [await createPhoto(owner), await createPhoto(owner)];
     const { id } = await openEditor({ photoIds: [firstId, secondId] });

@@ -1,9 +1,12 @@
 import type { Listing } from '@rental/domain/listings';
 import type { Runtime } from '../../data/runtime';
+import { trimStoredValues } from '../../data/stored-values';
 import { useCachedQuery } from '../../data/use-cached-query';
 import { useRecord } from '../../data/use-records';
 import { useRuntime } from '../../data/use-runtime';
 import { updateStoredValue } from '../../data/use-stored-value';
+
+const MAX_CACHED_LISTING_COUNT = 2000;
 
 interface ListingQuery {
   /** Undefined while it loads, and null if it is gone. */
@@ -21,6 +24,7 @@ export async function prefetchListings(runtime: Runtime, ids: string[]): Promise
   for (const listing of await runtime.api.listings.getMany({ ids })) {
     await updateStoredValue(runtime, getCacheKey(listing.id), [listing]);
   }
+  await trimStoredValues(runtime.localDatabase, getCacheKey(''), MAX_CACHED_LISTING_COUNT);
 }
 
 /** Reads any listing: the synced record if the user has one, and otherwise the cached response. */

@@ -1,9 +1,11 @@
 import { getPhotoPath } from '@rental/contract';
 import type { ListingSummary } from '@rental/domain/listings';
 import type { MatchPage, SearchPreference } from '@rental/domain/matches';
+import { MINUTE_MS } from '@rental/domain/values';
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { Image } from 'expo-image';
 import { useIsFocused } from 'expo-router';
+import { useIsInForeground } from '../../data/foreground';
 import type { Runtime } from '../../data/runtime';
 import { readStoredValue } from '../../data/stored-values';
 import { useIsOnline, useRuntime } from '../../data/use-runtime';
@@ -11,6 +13,7 @@ import { updateStoredValue, useStoredValue } from '../../data/use-stored-value';
 import { prefetchListings } from '../listings/use-listing';
 
 const CACHE_KEY = 'matches';
+const LONG_LIST_STALE_TIME_MS = 5 * MINUTE_MS;
 
 interface CachedMatches {
   preferenceKey: string;
@@ -52,6 +55,7 @@ export function useMatches(preference: SearchPreference): Matches {
   const runtime = useRuntime();
   const isOnline = useIsOnline();
   const isFocused = useIsFocused();
+  const isInForeground = useIsInForeground();
   const preferenceKey = JSON.stringify(preference);
   const cache = useStoredValue<CachedMatches>(CACHE_KEY);
   const query = useInfiniteQuery({
@@ -59,7 +63,9 @@ export function useMatches(preference: SearchPreference): Matches {
     queryFn: ({ pageParam }) => fetchPage(runtime, preferenceKey, pageParam || undefined),
     initialPageParam: '',
     getNextPageParam: (page) => page.nextCursor,
-    enabled: isFocused,
+    enabled: isFocused && isInForeground,
+    // A refetch reloads every page, which is too much for each return from a listing far down the list.
+    staleTime: ({ state }) => (state.data && state.data.pages.length > 1 ? LONG_LIST_STALE_TIME_MS : 0),
   });
 
   const cachedListings = cache?.preferenceKey === preferenceKey ? cache.listings : undefined;

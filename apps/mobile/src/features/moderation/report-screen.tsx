@@ -5,12 +5,12 @@ import { useFormat } from '../../i18n/use-format';
 import { Button } from '../../ui/button';
 import { Card, RowGroup } from '../../ui/card';
 import { ErrorBanner } from '../../ui/error-banner';
+import { FallbackScreen } from '../../ui/fallback-screen';
 import { Column } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
 import { Screen } from '../../ui/screen';
 import { StatusChip } from '../../ui/status-chip';
 import { Text } from '../../ui/text';
-import { QueryFallbackScreen } from './query-fallback-screen';
 import { useDecision, useModerationQuery } from './use-moderation';
 
 const statusTones = { open: 'warning', dismissed: 'neutral', upheld: 'accent' } as const;
@@ -27,7 +27,7 @@ export function ReportScreen(): ReactNode {
   const title = t('moderation.report.title');
   const report = query.data;
   if (!report) {
-    return <QueryFallbackScreen title={title} query={query} />;
+    return <FallbackScreen title={title} error={query.error} onRetry={query.refetch} />;
   }
 
   const { status, verificationId, reporterName } = report;

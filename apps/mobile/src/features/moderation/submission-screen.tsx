@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../i18n/use-format';
 import { Banner } from '../../ui/banner';
 import { Card } from '../../ui/card';
+import { FallbackScreen } from '../../ui/fallback-screen';
 import { Column, Row } from '../../ui/layout';
 import { Screen } from '../../ui/screen';
 import { Section } from '../../ui/section';
@@ -11,7 +12,6 @@ import { Text } from '../../ui/text';
 import { ProtectedView } from '../documents/lock/screen-protection';
 import { VerificationDetails } from '../verifications/verification-details';
 import { VerificationStatusChip } from '../verifications/verification-status-chip';
-import { QueryFallbackScreen } from './query-fallback-screen';
 import { SubmissionActions } from './submission-actions';
 import { SubmissionFiles } from './submission-files';
 import { useModerationQuery } from './use-moderation';
@@ -23,7 +23,7 @@ export function SubmissionScreen(): ReactNode {
   const review = useModerationQuery(['submission', id], (api) => api.moderation.getVerification({ id }));
   const title = t('moderation.submission.title');
   if (!review.data) {
-    return <QueryFallbackScreen title={title} query={review} />;
+    return <FallbackScreen title={title} error={review.error} onRetry={review.refetch} />;
   }
 
   const { verification, email, refusals, isLicenceDuplicated } = review.data;

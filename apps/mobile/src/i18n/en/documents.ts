@@ -9,7 +9,12 @@ export const texts = {
   share: 'Share a copy',
   preparingCopy: 'Preparing your copy…',
   deletion: { title: 'Delete this document?', message: "You can't undo this.", confirmLabel: 'Delete' },
-  sources: { camera: 'Take a photo', library: 'Choose from photos', files: 'Choose a file' },
+  sources: {
+    camera: 'Take a photo',
+    library: 'Choose from photos',
+    files: 'Choose a file',
+    recovered: 'Use the photo from before the app restarted',
+  },
   permissionDenied: "The app isn't allowed to use that. Allow it in your phone's settings, or choose a file instead.",
   upload: {
     progress: 'Uploading {{name}}',

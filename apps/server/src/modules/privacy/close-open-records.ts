@@ -1,18 +1,20 @@
-import type { User } from '@rental/domain/accounts';
 import { canApplyListingEvent } from '@rental/domain/listings';
 import type { SyncChange } from '../../infrastructure/change-log.ts';
-import { getInstant, type Clock } from '../../infrastructure/clock.ts';
+import { getInstant } from '../../infrastructure/clock.ts';
+import type { UserContext } from '../../infrastructure/context.ts';
 import type { Transaction } from '../../infrastructure/database/connection.ts';
 import { closeApplications } from '../applications/close-applications.ts';
 import { findOpenApplications } from '../applications/queries.ts';
 import { closeListing } from '../listings/close-listing.ts';
 import { findOwnerListingIds, getOwnerListing, getReadableListing, lockListings } from '../listings/queries.ts';
+import { closeUserTenancies } from '../tenancies/close-user-tenancies.ts';
 import { cancelBooking } from '../viewings/cancellations.ts';
 import { findUpcomingViewings } from '../viewings/queries.ts';
 import { findInvolvedListingIds } from './erasure-queries.ts';
 
 /** Ends all that the user has under way with others, who are told as if the user had done it step by step. */
-export async function closeOpenRecords(transaction: Transaction, clock: Clock, user: User): Promise<SyncChange[]> {
+export async function closeOpenRecords(transaction: Transaction, context: UserContext): Promise<SyncChange[]> {
+  const { clock, user } = context;
   await lockListings(transaction, await findInvolvedListingIds(transaction, user.id));
   const changes: SyncChange[] = [];
 
@@ -31,5 +33,5 @@ export async function closeOpenRecords(transaction: Transaction, clock: Clock, u
   for (const viewing of await findUpcomingViewings(transaction, { renterId: user.id }, getInstant(clock))) {
     changes.push(...(await cancelBooking(transaction, clock, viewing, 'owner')));
   }
-  return changes;
+  return [...changes, ...(await closeUserTenancies(transaction, context))];
 }

@@ -74,6 +74,10 @@ describe('a deleted tenant', () => {
     expect(await pullRecords(scenario.professional, 'leases')).toMatchObject([{ body: scenario.lease.body }]);
   });
 
+  test('ends the tenancy in the app', async () => {
+    expect(await pullRecords(scenario.professional, 'tenancies')).toMatchObject([{ status: 'ended' }]);
+  });
+
   test('leaves the landlord a read-only thread', async () => {
     expect(await pullRecords(scenario.professional, 'conversations')).toMatchObject([
       { readOnlyReason: 'account_deleted' },

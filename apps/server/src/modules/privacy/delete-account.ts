@@ -19,7 +19,7 @@ export async function deleteAccount(context: UserContext, code: string): Promise
   await redeemEmailCode(context, { email, code, purpose: 'delete_account' }, async (transaction) => {
     const user = await lockUser(transaction, context.user.id);
     const changes = [
-      ...(await closeOpenRecords(transaction, context.clock, user)),
+      ...(await closeOpenRecords(transaction, context)),
       ...(await eraseSharedRecords(transaction, user.id)),
     ];
 

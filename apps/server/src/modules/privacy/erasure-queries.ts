@@ -25,6 +25,7 @@ const ownRowColumns: TableColumn[] = [
   ['report', 'professionalId'],
   ['verification', 'userId'],
   ['verifiedProfessional', 'userId'],
+  ['listingImport', 'ownerId'],
   ['photo', 'ownerId'],
   ['upload', 'ownerId'],
   ['document', 'ownerId'],
