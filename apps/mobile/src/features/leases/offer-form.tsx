@@ -9,7 +9,6 @@ import { useRecords } from '../../data/use-records';
 import { useServices } from '../../data/use-runtime';
 import { Banner } from '../../ui/banner';
 import { RowGroup } from '../../ui/card';
-import { FallbackScreen } from '../../ui/fallback-screen';
 import { SubmitButton } from '../../ui/form/submit-button';
 import { useLeaveGuard } from '../../ui/form/use-leave-guard';
 import { useSchemaForm } from '../../ui/form/use-schema-form';

@@ -23,7 +23,7 @@ const TEMPLATE = `
 #heading(data.title)
 #show-details(data.details)
 #for room in data.rooms {
-  block(above: 2.4em, sticky: true, stroke: (bottom: rule), inset: (bottom: 7pt), grid(
+  block(above: 2.4em, sticky: room.entries.len() > 0, stroke: (bottom: rule), inset: (bottom: 7pt), grid(
     columns: (1fr, auto),
     column-gutter: 1em,
     align: bottom,
@@ -36,7 +36,7 @@ const TEMPLATE = `
     grid(
       columns: (1fr, 1fr),
       gutter: 4mm,
-      ..entry.photoIds.map(id => image("/" + id + ".jpg", width: 100%, height: 60mm, fit: "contain")),
+      ..entry.photoIds.map(id => image("/" + id + ".jpg", width: 100%, height: 54mm, fit: "contain")),
     )
   }
 }

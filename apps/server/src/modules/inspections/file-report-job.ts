@@ -7,7 +7,7 @@ import { getDocumentLanguage, lockParties, storePartyDocuments } from '../leases
 import { getPartyTenancy } from '../tenancies/queries.ts';
 import type { TenancyReport } from './lock-report.ts';
 import { readPhotoFile } from './photo-files.ts';
-import { createReportChange, getPartyReport, updateReport } from './queries.ts';
+import { createReportChange, getPartyReport, loadSyncedReports, updateReport } from './queries.ts';
 import { createReportPdfData } from './report-pdf-data.ts';
 import { reportTexts } from './texts.ts';
 
@@ -30,7 +30,11 @@ async function renderReportPdf(
 export const fileReportJob: Job<{ reportId: string; ownerId: string }> = {
   name: 'file-condition-report',
   async run(context, { reportId, ownerId }) {
-    const report = await getPartyReport(context.database, reportId, ownerId);
+    const [report] = await loadSyncedReports(context.database, ownerId, [reportId]);
+    if (!report) {
+      // Both accounts were deleted after the job was enqueued.
+      return;
+    }
     const tenancy = await getPartyTenancy(context.database, report.tenancyId, ownerId);
     const pdf = await renderReportPdf(context, { tenancy, report });
 

@@ -81,6 +81,12 @@ describe('an open report', () => {
     await expect(professional.api.inspections.removeRoom(room)).rejects.toMatchObject({ code: 'ROOM_HAS_REMARKS' });
   });
 
+  test('refuses an edit once its tenancy is closed', async () => {
+    await getTestServer().context.pool.query('UPDATE tenancy SET closed_date = start_date WHERE id = $1', [tenancy.id]);
+
+    await expect(saveRemark()).rejects.toMatchObject({ code: 'CONDITION_REPORT_CLOSED' });
+  });
+
   test('keeps its author when the other party starts it too', async () => {
     expect(await startReport(renter, tenancy, 'move_in')).toMatchObject({ id: reportId, authorId: professional.id });
   });

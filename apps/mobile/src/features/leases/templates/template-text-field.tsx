@@ -17,6 +17,7 @@ import { TextField } from '../../../ui/form/text-field';
 import type { Form } from '../../../ui/form/use-schema-form';
 import { ListRow } from '../../../ui/list-row';
 import { Sheet } from '../../../ui/sheet';
+import { CONTROL_HEIGHT } from '../../../ui/tokens';
 import { LeaseTextCard } from '../lease-text-card';
 import { useExampleSource } from './use-example-source';
 
@@ -57,7 +58,7 @@ export function TemplateTextField({ form: { control, setValue, trigger } }: { fo
         hint={t('leases.templates.textHint')}
         invalidMessage={t('leases.templates.unknownPlaceholder', { placeholder: findUnknownPlaceholder(text) ?? '' })}
         multiline
-        numberOfLines={10}
+        style={{ minHeight: 5 * CONTROL_HEIGHT }}
         onSelectionChange={(event) => setSelection(event.nativeEvent.selection)}
       />
       <Button variant="secondary" icon="add" label={t('leases.templates.insert')} onPress={showPlaceholders} />
