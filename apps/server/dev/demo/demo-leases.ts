@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { Lease } from '@rental/domain/leases';
 import type { Listing } from '@rental/domain/listings';
 import { Payment } from '@rental/domain/tenancies';
-import { addDays } from '@rental/domain/values';
+import { addDays, getLatestDate } from '@rental/domain/values';
 import type { DemoRenter } from './demo-renters.ts';
 import type { DemoUser } from './demo-users.ts';
 
@@ -29,10 +29,10 @@ export async function sendDemoLease({ agent, renter, listing }: Parties, date: s
   return agent.api.leases.send({ id: randomUUID(), applicationId: application.id, offer });
 }
 
-/** Creates a tenancy that began three months ago, with all rent but the latest received. */
+/** Creates a tenancy that began three months ago, with its deposit held and half of the latest rent unpaid. */
 export async function startDemoTenancy(parties: Parties, today: string): Promise<void> {
   const { agent, renter } = parties;
-  const { id, textHash } = await sendDemoLease(parties, addDays(today, -90));
+  const { id, textHash, deposit, startDate } = await sendDemoLease(parties, addDays(today, -90));
   for (const { api, displayName } of [renter, agent]) {
     await api.leases.sign({
       id,
@@ -45,10 +45,21 @@ export async function startDemoTenancy(parties: Parties, today: string): Promise
   }
 
   const { changes } = await renter.api.sync.pull({});
-  const payments = changes
+  for (const change of changes.filter(({ collection }) => collection === 'deposits')) {
+    await agent.api.tenancies.recordDeposit({ id: change.id, heldAmount: deposit, receivedDate: startDate });
+  }
+  const pastPayments = changes
     .filter(({ collection }) => collection === 'payments')
-    .map(({ record }) => Payment.assert(record));
-  for (const payment of payments.filter(({ dueDate }) => dueDate < addDays(today, -31))) {
-    await agent.api.tenancies.markReceived({ id: randomUUID(), paymentId: payment.id });
+    .map(({ record }) => Payment.assert(record))
+    .filter(({ dueDate }) => dueDate < today);
+  const latestDueDate = getLatestDate(...pastPayments.map(({ dueDate }) => dueDate));
+  for (const { id: paymentId, amount, dueDate } of pastPayments) {
+    await agent.api.tenancies.recordAmount({
+      id: randomUUID(),
+      paymentId,
+      amount: dueDate === latestDueDate ? Math.round(amount / 2) : amount,
+      receivedDate: dueDate,
+      note: 'Bank transfer',
+    });
   }
 }
