@@ -1,5 +1,5 @@
 import { cityIds } from '@rental/server/testing/factories/listings';
-import { createTenancy } from '@rental/server/testing/factories/tenancies';
+import { createTenancy, pullPayments } from '@rental/server/testing/factories/tenancies';
 import { pullRecords } from '@rental/server/testing/pull-records';
 import { getTestServer, setCurrentTime } from '@rental/server/testing/test-server';
 
@@ -13,6 +13,20 @@ test.each([
   await getTestServer().runScheduledJob('end-expired-tenancies');
 
   expect(await pullRecords(renter, 'tenancies')).toMatchObject([{ status }]);
+});
+
+test('an open-ended schedule is kept 12 months ahead', async () => {
+  await setCurrentTime('2027-01-08T12:10:00.000Z');
+  const { renter, tenancy, payments } = await createTenancy({ offer: { startDate: '2027-02-01', endDate: null } });
+  await setCurrentTime('2027-03-02T12:10:00.000Z');
+
+  await getTestServer().runScheduledJob('extend-rent-schedules');
+
+  expect(await pullPayments(renter, tenancy)).toMatchObject([
+    ...payments,
+    { dueDate: '2028-02-01' },
+    { dueDate: '2028-03-01' },
+  ]);
 });
 
 test("PostgreSQL knows every city's time zone", async () => {
