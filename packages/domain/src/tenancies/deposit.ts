@@ -27,7 +27,7 @@ export type DepositReturnFields = typeof DepositReturnFields.infer;
 export const Deposit = DeductionFields.merge({
   id: Id,
   status: "'due' | 'held' | 'returned'",
-  /** What the latest lease asks for. */
+  /** What the lease asks for. */
   amount: Amount,
   /** The total that the owner has received. */
   heldAmount: Amount,

@@ -4,7 +4,6 @@ import type { SyncChange } from '../../infrastructure/change-log.ts';
 import type { Clock } from '../../infrastructure/clock.ts';
 import type { Transaction } from '../../infrastructure/database/connection.ts';
 import type { Schema } from '../../infrastructure/database/schema.ts';
-import { upsertDeposit } from './deposit-queries.ts';
 import { insertPayment } from './payment-queries.ts';
 import { createPartyChange, insertTenancyLease, type LeaseTerms } from './queries.ts';
 import { reconcileTenancy } from './reconcile-tenancy.ts';
@@ -18,8 +17,7 @@ export async function attachLease(
 ): Promise<SyncChange[]> {
   const link = { tenancyId: tenancy.id, leaseId: lease.id };
   await insertTenancyLease(transaction, link);
-  await upsertDeposit(transaction, tenancy.id, lease.deposit);
-  const changes = [createPartyChange(tenancy, 'deposits', tenancy.id)];
+  const changes: SyncChange[] = [];
   for (const charge of createPaymentSchedule(lease).filter(({ kind }) => kind === 'charge')) {
     const id = randomUUID();
     await insertPayment(transaction, { ...charge, ...link, id, currency: lease.currency });

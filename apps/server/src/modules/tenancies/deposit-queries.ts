@@ -29,12 +29,10 @@ export async function lockPartyDeposit(
   return { tenancy, deposit: await getDeposit(transaction, tenancyId) };
 }
 
-/** For a renewal, changes only the amount asked for: what the owner holds carries over. */
-export async function upsertDeposit(transaction: Transaction, tenancyId: string, amount: number): Promise<void> {
+export async function insertDeposit(transaction: Transaction, tenancyId: string, amount: number): Promise<void> {
   await transaction
     .insertInto('deposit')
     .values({ id: tenancyId, status: 'due', amount, heldAmount: 0, deductions: '[]', arrearsDeduction: 0, revision: 0 })
-    .onConflict((conflict) => conflict.column('id').doUpdateSet({ amount }))
     .execute();
 }
 

@@ -11,10 +11,8 @@ function assertHeldAmountAllowed(deposit: Deposit, heldAmount: number): void {
   if (deposit.status === 'returned') {
     throw new ApiError('INVALID_STATE', `Deposit ${deposit.id} has been returned`);
   }
-  // A renewal can ask for less than the owner already holds.
-  const maxAmount = Math.max(deposit.amount, deposit.heldAmount);
-  if (heldAmount > maxAmount) {
-    throw new ApiError('DEPOSIT_EXCEEDED', `heldAmount must be at most ${maxAmount}, received ${heldAmount}`);
+  if (heldAmount > deposit.amount) {
+    throw new ApiError('DEPOSIT_EXCEEDED', `heldAmount must be at most ${deposit.amount}, received ${heldAmount}`);
   }
   if (heldAmount < sumDeductions(deposit)) {
     throw new ApiError('DEDUCTIONS_EXCEED_DEPOSIT', `heldAmount ${heldAmount} is less than the deductions`);

@@ -4,7 +4,8 @@ import type { SyncChange } from '../../infrastructure/change-log.ts';
 import type { Clock } from '../../infrastructure/clock.ts';
 import type { Transaction } from '../../infrastructure/database/connection.ts';
 import { attachLease } from './attach-lease.ts';
-import { insertTenancy, type LeaseTerms } from './queries.ts';
+import { insertDeposit } from './deposit-queries.ts';
+import { createPartyChange, insertTenancy, type LeaseTerms } from './queries.ts';
 
 /** Creates the tenancy of a fully signed lease, with the schedule that both parties saw. */
 export async function startTenancy(
@@ -23,5 +24,9 @@ export async function startTenancy(
     startDate,
     endDate,
   });
-  return attachLease(transaction, clock, tenancy, lease);
+  await insertDeposit(transaction, tenancy.id, lease.deposit);
+  return [
+    createPartyChange(tenancy, 'deposits', tenancy.id),
+    ...(await attachLease(transaction, clock, tenancy, lease)),
+  ];
 }
