@@ -1,11 +1,11 @@
 import { join } from 'node:path';
 import cors from '@fastify/cors';
+import { pino } from 'pino';
 import { createApp, type App } from '../src/app.ts';
 import type { Dependencies } from '../src/infrastructure/context.ts';
 import { createPool } from '../src/infrastructure/database/connection.ts';
 import { createDiskFileStore } from '../src/infrastructure/files/disk-file-store.ts';
 import { createEncryptedFileStore } from '../src/infrastructure/files/encrypted-file-store.ts';
-import { createLogger } from '../src/infrastructure/logger.ts';
 import { createMediaPool } from '../src/infrastructure/media/media-pool.ts';
 import { createSealCertificate, type SealCertificate } from '../src/infrastructure/seal-certificate.ts';
 
@@ -26,7 +26,8 @@ interface LocalAppOptions extends Pick<Dependencies, 'clock' | 'mailer' | 'pushS
 
 /** The real app on real PostgreSQL and real files, with the stand-ins that development and tests pass in. */
 export function createLocalApp({ databaseUrl, fileDirectory, ...standIns }: LocalAppOptions): App {
-  const logger = createLogger('error');
+  // Unlike the production logger, this one prints error messages.
+  const logger = pino({ level: 'error' });
   const app = createApp({
     ...standIns,
     logger,

@@ -6,6 +6,7 @@ CREATE TABLE "user" (
   language text NOT NULL,
   password_hash text,
   created_at timestamptz NOT NULL,
+  suspended_at timestamptz,
   deleted_at timestamptz
 );
 CREATE UNIQUE INDEX user_email_key ON "user" (email) WHERE deleted_at IS NULL;

@@ -1,10 +1,8 @@
-import helmet from '@fastify/helmet';
 import websocket from '@fastify/websocket';
-import { errorStatuses } from '@rental/contract';
-import { fastify, type FastifyInstance } from 'fastify';
+import type { FastifyInstance } from 'fastify';
 import { registerApiRoutes } from './http/api-routes.ts';
-import { reportError } from './http/report-error.ts';
-import { ApiError } from './infrastructure/api-error.ts';
+import { createServer } from './http/create-server.ts';
+import { registerHealthRoutes } from './http/health-routes.ts';
 import type { AppContext, Dependencies } from './infrastructure/context.ts';
 import { createDatabase } from './infrastructure/database/connection.ts';
 import { registerDocumentFileRoutes } from './modules/documents/file-routes.ts';
@@ -15,29 +13,20 @@ import { registerAccountExportRoute } from './modules/privacy/export-route.ts';
 import { registerSyncSocketRoute } from './modules/sync/socket-route.ts';
 import { registerStatementFileRoutes } from './modules/tenancies/file-routes.ts';
 
-const MAX_JSON_BODY_BYTES = 1024 * 1024;
-const MAX_SOCKET_MESSAGE_BYTES = 1024;
+// A phone that lost its network never confirms a close, and must not hold up a shutdown.
+const SOCKET_OPTIONS = { maxPayload: 1024, closeTimeout: 2000 };
 
 export interface App {
   server: FastifyInstance;
   context: AppContext;
 }
 
-export function createApp(dependencies: Dependencies): App {
+export function createApp(dependencies: Dependencies, trustedProxies?: string): App {
   const context: AppContext = { ...dependencies, database: createDatabase(dependencies.pool) };
-  const server = fastify({ loggerInstance: context.logger, bodyLimit: MAX_JSON_BODY_BYTES });
+  const server = createServer(context.logger, trustedProxies);
 
-  server.setErrorHandler((error, request, reply) => {
-    const apiError = reportError(error, request.log);
-    return reply.code(errorStatuses[apiError.code]).send(apiError.toJSON());
-  });
-  server.setNotFoundHandler(() => {
-    throw new ApiError('NOT_FOUND', 'The route was not found');
-  });
-
-  // No response depends on cookies, so a page on another origin may embed photos.
-  server.register(helmet, { crossOriginResourcePolicy: { policy: 'cross-origin' } });
-  server.register(websocket, { options: { maxPayload: MAX_SOCKET_MESSAGE_BYTES } });
+  server.register(websocket, { options: SOCKET_OPTIONS });
+  server.register(registerHealthRoutes, context);
   server.register(registerApiRoutes, context);
   server.register(registerDocumentFileRoutes, context);
   server.register(registerListingExportRoute, context);
@@ -46,8 +35,15 @@ export function createApp(dependencies: Dependencies): App {
   server.register(registerStatementFileRoutes, context);
   server.register(registerAccountExportRoute, context);
   server.register(registerSyncSocketRoute, context);
-  server.get('/health', () => ({ status: 'ok' }));
 
+  return { server, context };
+}
+
+/** The app of a process that serves no users. Its only routes are the health checks. */
+export function createWorkerApp(dependencies: Dependencies): App {
+  const context: AppContext = { ...dependencies, database: createDatabase(dependencies.pool) };
+  const server = createServer(context.logger);
+  server.register(registerHealthRoutes, context);
   return { server, context };
 }
 

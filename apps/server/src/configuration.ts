@@ -2,6 +2,7 @@ import { type } from '@rental/domain/values';
 import type { EncryptionKeys } from './infrastructure/files/encrypted-file-store.ts';
 
 const Port = type('string.integer.parse').to('1 <= number <= 65535');
+const HttpUrl = type(/^https?:\/\//).describe('an http:// or https:// URL');
 
 const EncryptionKeyList = type(/^[\da-f]{64}(?:,[\da-f]{64})*$/i)
   .describe('keys of 64 hexadecimal digits, separated by commas')
@@ -10,32 +11,55 @@ const EncryptionKeyList = type(/^[\da-f]{64}(?:,[\da-f]{64})*$/i)
     return [Buffer.from(currentKey, 'hex'), ...previousKeys.map((key) => Buffer.from(key, 'hex'))];
   });
 
-const Configuration = type({
+const CommonConfiguration = type({
   DATABASE_URL: type(/^postgres(?:ql)?:\/\//).describe('a postgres:// URL'),
-  HOST: "string > 0 = '127.0.0.1'",
+  // Migrating takes two connections.
+  DATABASE_POOL_SIZE: type('string.integer.parse').to('number >= 2').default('10'),
+  PROCESS_ROLE: "'all' | 'api' | 'worker' = 'all'",
+  HOST: "string = '127.0.0.1'",
   PORT: Port.default('3000'),
+  'TRUSTED_PROXIES?': 'string',
+  METRICS_HOST: "string = '127.0.0.1'",
+  'METRICS_PORT?': Port,
   LOG_LEVEL: "'debug' | 'info' | 'warn' | 'error' = 'info'",
+  'SENTRY_DSN?': HttpUrl,
   SIGNING_SECRET: 'string >= 32',
-  FILE_DIRECTORY: 'string > 0',
   FILE_ENCRYPTION_KEYS: EncryptionKeyList,
-  SEAL_CERTIFICATE_FILE: 'string > 0',
-  SEAL_CERTIFICATE_PASSWORD: 'string',
-  SMTP_HOST: 'string > 0',
+  SEAL_CERTIFICATE_FILE: 'string',
+  SEAL_CERTIFICATE_PASSWORD: "string = ''",
+  SMTP_HOST: 'string',
   SMTP_PORT: Port.default('587'),
   SMTP_SECURITY: "'starttls' | 'tls' | 'none' = 'starttls'",
   'SMTP_USER?': 'string',
   'SMTP_PASSWORD?': 'string',
-  MAIL_FROM: 'string > 0',
+  MAIL_FROM: 'string',
   'EXPO_ACCESS_TOKEN?': 'string',
 });
-export type Configuration = typeof Configuration.infer;
 
-/** Ends the process with one line for each missing or invalid variable. */
+const DiskConfiguration = CommonConfiguration.merge({
+  FILE_STORE: type("'disk'").describe('"disk" or "s3"').default('disk'),
+  FILE_DIRECTORY: 'string',
+});
+
+const S3Configuration = CommonConfiguration.merge({
+  FILE_STORE: "'s3'",
+  'S3_ENDPOINT?': HttpUrl,
+  S3_REGION: "string = 'us-east-1'",
+  S3_BUCKET: 'string',
+  S3_ACCESS_KEY_ID: 'string',
+  S3_SECRET_ACCESS_KEY: 'string',
+});
+
+export type Configuration = typeof DiskConfiguration.infer | typeof S3Configuration.infer;
+
+/** Throws with one line for each missing or invalid variable. An empty variable counts as missing. */
 export function readConfiguration(): Configuration {
-  const configuration = Configuration({ ...process.env });
+  const variables = Object.fromEntries(Object.entries(process.env).filter(([, value]) => value !== ''));
+  const configuration = variables.FILE_STORE === 's3' ? S3Configuration(variables) : DiskConfiguration(variables);
   if (configuration instanceof type.errors) {
-    console.error(`Invalid configuration (see .env.example):\n${configuration.summary}`);
-    process.exit(1);
+    // The default message quotes the value, which can be a secret.
+    const lines = [...configuration].map(({ propString, expected }) => `${propString} must be ${expected}`);
+    throw new Error(`Invalid configuration (see .env.example):\n${lines.join('\n')}`);
   }
   return configuration;
 }

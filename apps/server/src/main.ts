@@ -1,18 +1,40 @@
-import { once } from 'node:events';
-import { closeApp, createApp } from './app.ts';
+import { setTimeout } from 'node:timers/promises';
 import { readConfiguration } from './configuration.ts';
-import { startJobRunner } from './infrastructure/jobs.ts';
-import { jobs } from './jobs.ts';
-import { prepareDatabase } from './prepare-database.ts';
-import { createProductionDependencies } from './production-dependencies.ts';
+import { formatErrorChain } from './infrastructure/error-chain.ts';
+import type { Logger } from './infrastructure/logger.ts';
+import { flushErrorReports, startMonitoring } from './infrastructure/monitoring.ts';
+import { startServices, type Services } from './start-services.ts';
 
-const configuration = readConfiguration();
-const app = createApp(createProductionDependencies(configuration));
+const DRAIN_TIMEOUT_MS = 25_000;
 
-await prepareDatabase(app.context);
-const jobRunner = await startJobRunner(app.context, jobs);
-await app.server.listen({ host: configuration.HOST, port: configuration.PORT });
+async function startOrExit(): Promise<Services> {
+  try {
+    const configuration = readConfiguration();
+    startMonitoring(configuration.SENTRY_DSN);
+    return await startServices(configuration);
+  } catch (error) {
+    console.error(`The server cannot start. ${formatErrorChain(error)}`);
+    process.exit(1);
+  }
+}
 
-await Promise.race([once(process, 'SIGTERM'), once(process, 'SIGINT')]);
-await jobRunner.stop();
-await closeApp(app);
+async function exitWithFailure(logger: Logger, message: string, error?: Error): Promise<never> {
+  logger.fatal({ err: error }, message);
+  await flushErrorReports();
+  process.exit(1);
+}
+
+/** The listeners stay, because npm repeats a signal that its whole process group received. */
+function waitForStopSignal(): Promise<unknown> {
+  return new Promise((resolve) => process.on('SIGTERM', resolve).on('SIGINT', resolve));
+}
+
+const { logger, failure, stop } = await startOrExit();
+process.on('uncaughtException', (error) => exitWithFailure(logger, 'Uncaught exception', error));
+
+await Promise.race([waitForStopSignal(), failure]);
+logger.info('Draining');
+void setTimeout(DRAIN_TIMEOUT_MS).then(() => exitWithFailure(logger, 'Draining timed out'));
+await stop();
+await flushErrorReports();
+process.exit(0);

@@ -1,4 +1,5 @@
 import type pg from 'pg';
+import { runWithAdvisoryLock } from './infrastructure/database/advisory-lock.ts';
 import { createDatabase } from './infrastructure/database/connection.ts';
 import { migrateDatabase } from './infrastructure/database/migrate.ts';
 import type { Logger } from './infrastructure/logger.ts';
@@ -10,13 +11,8 @@ export async function prepareDatabase(
   { pool, logger }: { pool: pg.Pool; logger: Logger },
   cities: AsyncIterable<GeoNamesCity> = readGeoNamesCities(),
 ): Promise<void> {
-  const lockClient = await pool.connect();
-  try {
-    await lockClient.query("SELECT pg_advisory_lock(hashtext('prepare-database'))");
+  await runWithAdvisoryLock(pool, 'prepare-database', async () => {
     await migrateDatabase(pool, logger);
     await importCities(createDatabase(pool), cities);
-  } finally {
-    // Destroying the connection releases the lock.
-    lockClient.release(true);
-  }
+  });
 }

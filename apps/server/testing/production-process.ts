@@ -35,12 +35,15 @@ export async function createProductionVariables(
 }
 
 /** Runs the production entry on loopback, and resolves once it serves requests. */
-export async function startProductionProcess(variables: Record<string, string>): Promise<ProductionProcess> {
+export async function startProductionProcess(
+  variables: Record<string, string>,
+  stdout: 'ignore' | 'pipe' = 'ignore',
+): Promise<ProductionProcess> {
   const env = { PORT: String(await getPort({ host: '127.0.0.1' })), ...variables };
   const url = `http://127.0.0.1:${env.PORT}`;
   const child = spawn(process.execPath, [join(import.meta.dirname, '../src/main.ts')], {
-    env,
-    stdio: ['ignore', 'ignore', 'inherit'],
+    env: { ...env, NODE_ENV: 'production' },
+    stdio: ['ignore', stdout, 'inherit'],
   });
   const exit = once(child, 'exit');
 

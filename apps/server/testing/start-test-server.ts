@@ -16,6 +16,7 @@ import { createVerifier } from '../src/modules/accounts/create-verifier.ts';
 import { createFakeClock, type FakeClock } from './fake-clock.ts';
 import { createFakeMailer, type FakeMailer } from './fake-mailer.ts';
 import { createFakePushSender, type FakePushSender } from './fake-push-sender.ts';
+import { createProductionVariables, startProductionProcess } from './production-process.ts';
 import { queryReadableRecords, type RecordsByKey } from './query-readable-records.ts';
 
 export interface TestServer {
@@ -31,6 +32,8 @@ export interface TestServer {
   WebSocket: typeof WebSocket;
   /** The server's instance. A native addon cannot be loaded again in each Jest sandbox. */
   sharp: typeof sharp;
+  createProductionVariables(): Promise<Record<string, string>>;
+  startProductionProcess: typeof startProductionProcess;
   createVerifier(email: string): Promise<unknown>;
   queryReadableRecords(userIds: string[]): Promise<RecordsByKey[]>;
   /** Runs every queued job, delayed ones too, until none is left. Throws if one fails. Jobs run at no other time. */
@@ -97,6 +100,8 @@ export async function startTestServer(): Promise<TestServer> {
     fetch,
     WebSocket,
     sharp,
+    createProductionVariables: () => createProductionVariables(options.databaseUrl, options.fileDirectory),
+    startProductionProcess,
     createVerifier: (email) => createVerifier(context, { email, displayName: 'Vera Novak' }),
     queryReadableRecords: (userIds) => queryReadableRecords(context, userIds),
     runQueuedJobs: () => runQueuedJobs(context),

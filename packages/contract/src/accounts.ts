@@ -40,6 +40,7 @@ export const routes = {
 export const collections = { users: User };
 
 export const errorStatuses = {
+  ACCOUNT_SUSPENDED: 403,
   CODE_INVALID: 400,
   CODE_LIMIT_REACHED: 429,
   CREDENTIALS_INVALID: 400,

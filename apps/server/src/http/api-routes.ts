@@ -2,8 +2,8 @@ import { SmartCoercionHandlerPlugin } from '@orpc/json-schema';
 import { OpenAPIGenerator } from '@orpc/openapi';
 import { OpenAPIHandler } from '@orpc/openapi/fastify';
 import { API_PREFIX, contract, errorStatuses } from '@rental/contract';
-import type { FastifyInstance } from 'fastify';
-import type { AppContext } from '../infrastructure/context.ts';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
+import type { AppContext, RequestContext } from '../infrastructure/context.ts';
 import { router } from '../router.ts';
 import { reportError } from './report-error.ts';
 
@@ -20,9 +20,15 @@ function generateOpenApiDocument(): Promise<object> {
 }
 
 export async function registerApiRoutes(server: FastifyInstance, context: AppContext): Promise<void> {
-  const handler = new OpenAPIHandler(router, {
+  const handler = new OpenAPIHandler<RequestContext & { request: FastifyRequest }>(router, {
     errorStatuses,
     plugins: [new SmartCoercionHandlerPlugin()],
+    clientInterceptors: [
+      ({ next, path, context: { request } }) => {
+        request.procedureName = path.join('.');
+        return next();
+      },
+    ],
     interceptors: [
       ({ next, context: { logger } }) => next().catch((error: unknown) => Promise.reject(reportError(error, logger))),
     ],
@@ -34,6 +40,7 @@ export async function registerApiRoutes(server: FastifyInstance, context: AppCon
       prefix: API_PREFIX,
       context: {
         ...context,
+        request,
         logger: request.log,
         ipAddress: request.ip,
         accessToken: request.headers.authorization?.replace(/^Bearer /i, ''),

@@ -3,6 +3,7 @@ import { InvalidTransitionError } from '@rental/domain/values';
 import type { FastifyBaseLogger } from 'fastify';
 import { ApiError } from '../infrastructure/api-error.ts';
 import { hasErrorCode } from '../infrastructure/error-code.ts';
+import { isOutage } from '../infrastructure/outage.ts';
 
 const UNIQUE_VIOLATION = '23505';
 
@@ -25,6 +26,9 @@ function convertError(error: unknown): ApiError {
   }
   if (isClientError(error)) {
     return new ApiError('BAD_REQUEST', error.message);
+  }
+  if (isOutage(error)) {
+    return new ApiError('SERVICE_UNAVAILABLE', 'The database or the file store is unavailable', { cause: error });
   }
   return new ApiError('INTERNAL_SERVER_ERROR', 'Internal server error', { cause: error });
 }

@@ -2,6 +2,7 @@ import type { Role, SignInMethod } from '@rental/domain/accounts';
 import type pg from 'pg';
 import type { Clock } from './clock.ts';
 import type { Database } from './database/connection.ts';
+import type { EncryptedFileStore } from './files/encrypted-file-store.ts';
 import type { FileStore } from './files/file-store.ts';
 import type { Logger } from './logger.ts';
 import type { Mailer } from './mailer.ts';
@@ -18,7 +19,7 @@ export interface Dependencies {
   pushSender: PushSender;
   media: MediaPool;
   publicFiles: FileStore;
-  privateFiles: FileStore;
+  privateFiles: EncryptedFileStore;
   /** The HMAC key for signed URLs and email codes. */
   signingSecret: string;
   getSealCertificate(): SealCertificate;

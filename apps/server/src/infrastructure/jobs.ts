@@ -1,10 +1,14 @@
-import { parseCronItems, run, type Runner, type TaskList } from 'graphile-worker';
+import { EventEmitter } from 'node:events';
+import { parseCronItems, run, type Runner, type TaskList, type WorkerEvents } from 'graphile-worker';
 import { sql } from 'kysely';
 import type { AppContext } from './context.ts';
 import type { Database } from './database/connection.ts';
 import { createJobLogger } from './logger.ts';
+import { recoverOrphanedJobs } from './orphaned-jobs.ts';
 
 const JOB_CONCURRENCY = 4;
+/** One connection for each running job, one for LISTEN, and two for the queue's own statements. */
+export const JOB_POOL_SIZE = JOB_CONCURRENCY + 3;
 
 /** Background work. A job can run more than once, so `run` must be idempotent. */
 export interface Job<Payload = unknown> {
@@ -38,13 +42,28 @@ export async function enqueueJob<Payload>(
   `.execute(database);
 }
 
+/** Enqueues `job` once for each payload, in one statement. */
+export async function enqueueJobs<Payload>(database: Database, job: Job<Payload>, payloads: Payload[]): Promise<void> {
+  const specs = JSON.stringify(payloads.map((payload) => ({ identifier: job.name, payload })));
+  await sql`
+    SELECT FROM graphile_worker.add_jobs(
+      ARRAY(SELECT json_populate_recordset(NULL::graphile_worker.job_spec, ${specs}))
+    )
+  `.execute(database);
+}
+
 export function createTaskList(context: AppContext, jobs: Job[]): TaskList {
   return Object.fromEntries(jobs.map((job) => [job.name, (payload: unknown) => job.run(context, payload)]));
 }
 
 export function startJobRunner(context: AppContext, jobs: Job[]): Promise<Runner> {
   const cronItems = jobs.flatMap(({ name, schedule }) => (schedule ? [{ task: name, match: schedule }] : []));
+  const events: WorkerEvents = new EventEmitter();
+  recoverOrphanedJobs(context, events);
   return run({
+    events,
+    // Only with batching does the runner retry storing a job's result after a lost connection.
+    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
     pgPool: context.pool,
     concurrency: JOB_CONCURRENCY,
     noHandleSignals: true,

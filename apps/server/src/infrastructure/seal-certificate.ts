@@ -56,6 +56,6 @@ export function readSealCertificate(path: string, password: string): SealCertifi
     createSecureContext({ pfx: content, passphrase: password });
     return { content, password };
   } catch (error) {
-    throw new Error(`Opening the seal certificate ${path} failed: ${error}`, { cause: error });
+    throw new Error(`Opening the seal certificate ${path} failed`, { cause: error });
   }
 }

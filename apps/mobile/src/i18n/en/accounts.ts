@@ -58,6 +58,7 @@ export const texts = {
 } as const;
 
 export const errors = {
+  ACCOUNT_SUSPENDED: 'This account has been suspended. Contact support if you think that is a mistake.',
   CODE_INVALID: 'That code is wrong or has expired. After 5 wrong tries you need a new one.',
   CODE_LIMIT_REACHED: 'You can ask for 5 codes in 15 minutes. Try again a little later.',
   CREDENTIALS_INVALID: "That email and password don't match.",

@@ -92,5 +92,6 @@ export const errors = {
   PDF_TOO_LONG: 'This PDF has more than 500 pages.',
   STORAGE_FULL: 'Your Vault has reached its 2 GB limit. Delete a document to make room.',
   UPLOAD_ALREADY_RECEIVED: 'This file has already been uploaded.',
+  UPLOAD_LIMIT_REACHED: 'You have 50 uploads that did not finish. Try again tomorrow.',
   URL_EXPIRED: 'That took too long. Try again.',
 } as const;

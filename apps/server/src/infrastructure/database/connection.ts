@@ -7,6 +7,7 @@ export type Database = Kysely<Schema>;
 export type Transaction = KyselyTransaction<Schema>;
 
 const CONNECTION_TIMEOUT_MS = 10_000;
+const KEEP_ALIVE_DELAY_MS = 10_000;
 
 /** Reads values in the form that the API uses, so that a row needs no conversion to become a record. */
 function createTypeParsers(): pg.CustomTypesConfig {
@@ -19,10 +20,13 @@ function createTypeParsers(): pg.CustomTypesConfig {
   return parsers;
 }
 
-export function createPool(databaseUrl: string, logger: Logger): pg.Pool {
+export function createPool(databaseUrl: string, logger: Logger, maxConnectionCount = 10): pg.Pool {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    max: maxConnectionCount,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
     types: createTypeParsers(),
   });
   // Without these listeners, a connection that PostgreSQL closes would end the process.

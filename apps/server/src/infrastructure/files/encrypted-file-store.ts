@@ -1,5 +1,5 @@
 import { createCipheriv, createDecipheriv, createHash, randomBytes } from 'node:crypto';
-import type { FileStore } from './file-store.ts';
+import type { FileStore, RewritableFileStore } from './file-store.ts';
 
 // A stored file is: format version (1 byte), key id (8), nonce (12), ciphertext, authentication tag (16).
 const FORMAT_VERSION = 1;
@@ -11,6 +11,11 @@ const CIPHERTEXT_OFFSET = NONCE_OFFSET + NONCE_BYTES;
 
 /** 256-bit keys. The first encrypts; any of them decrypts. */
 export type EncryptionKeys = [Buffer, ...Buffer[]];
+
+export interface EncryptedFileStore extends FileStore {
+  /** Encrypts the file with the first key, unless it already has that key. Returns whether it was rewritten. */
+  reencrypt(key: string): Promise<boolean>;
+}
 
 function createHeader(encryptionKey: Buffer): Buffer {
   const keyId = createHash('sha256').update(encryptionKey).digest().subarray(0, KEY_ID_BYTES);
@@ -37,7 +42,10 @@ function decryptFile(encryptionKeys: EncryptionKeys, fileKey: string, file: Buff
   return Buffer.concat([decipher.update(file.subarray(CIPHERTEXT_OFFSET, -TAG_BYTES)), decipher.final()]);
 }
 
-export function createEncryptedFileStore(store: FileStore, encryptionKeys: EncryptionKeys): FileStore {
+export function createEncryptedFileStore(
+  store: RewritableFileStore,
+  encryptionKeys: EncryptionKeys,
+): EncryptedFileStore {
   return {
     create: (key, content) => store.create(key, encryptFile(encryptionKeys, key, content)),
     async read(key) {
@@ -46,5 +54,11 @@ export function createEncryptedFileStore(store: FileStore, encryptionKeys: Encry
     },
     delete: (key) => store.delete(key),
     deleteDirectory: (directory) => store.deleteDirectory(directory),
+    listKeys: () => store.listKeys(),
+    reencrypt: (key) =>
+      store.rewrite(key, async (file) => {
+        const isCurrent = createHeader(encryptionKeys[0]).equals(file.subarray(0, NONCE_OFFSET));
+        return isCurrent ? undefined : encryptFile(encryptionKeys, key, decryptFile(encryptionKeys, key, file));
+      }),
   };
 }

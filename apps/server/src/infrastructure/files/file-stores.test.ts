@@ -1,10 +1,12 @@
-import { randomBytes } from 'node:crypto';
+import { randomBytes, randomUUID } from 'node:crypto';
 import { mkdtemp, readdir, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { createDiskFileStore } from './disk-file-store.ts';
 import { createEncryptedFileStore } from './encrypted-file-store.ts';
+import { createS3Client, createS3FileStore } from './s3-file-store.ts';
 
+const otherContent = Buffer.from('Payslip');
 const content = Buffer.from('Passport C01X00T47');
 const [oldKey, newKey] = [randomBytes(32), randomBytes(32)];
 let rootDirectory;
@@ -17,34 +19,100 @@ beforeEach(async () => {
 
 afterEach(() => rm(rootDirectory, { recursive: true }));
 
-describe.each([
-  ['disk', () => diskStore],
-  ['encrypted', () => createEncryptedFileStore(diskStore, [oldKey])],
-])('the %s store', (_storeName, getStore) => {
-  test('keeps the first content of a key', async () => {
-    await getStore().create('user/file', content);
+function createTestS3Client() {
+  const credentials = {
+    accessKeyId: process.env.TEST_S3_ACCESS_KEY_ID,
+    secretAccessKey: process.env.TEST_S3_SECRET_ACCESS_KEY,
+  };
+  return createS3Client({ endpoint: process.env.TEST_S3_ENDPOINT, region: 'us-east-1', credentials });
+}
 
-    expect(await getStore().create('user/file', Buffer.from('other'))).toBe(false);
-    expect(await getStore().read('user/file')).toEqual(content);
+function defineStoreTests(createStore) {
+  let store;
+
+  beforeEach(async () => {
+    store = await createStore();
+    await store.create('user/file', content);
   });
 
-  test('concurrent writes to a key leave one file', async () => {
-    const results = await Promise.all([1, 2, 3, 4].map(() => getStore().create('user/file', content)));
+  test('keeps the first content of a key', async () => {
+    expect(await store.create('user/file', otherContent)).toBe(false);
+    expect(await store.read('user/file')).toEqual(content);
+  });
+
+  test('accepts one of several concurrent writes to a key', async () => {
+    const results = await Promise.all([1, 2, 3, 4].map(() => store.create('user/new-file', content)));
 
     expect(results.filter(Boolean)).toHaveLength(1);
-    expect(await readdir(join(rootDirectory, 'user'))).toEqual(['file']);
   });
 
   test('reads a deleted key as undefined', async () => {
-    await getStore().create('user/file', content);
+    await store.delete('user/file');
 
-    await getStore().delete('user/file');
-
-    expect(await getStore().read('user/file')).toBeUndefined();
+    expect(await store.read('user/file')).toBeUndefined();
   });
 
   test('deletes a missing key without an error', async () => {
-    await expect(getStore().delete('user/missing')).resolves.toBeUndefined();
+    await expect(store.delete('other-user/missing')).resolves.toBeUndefined();
+  });
+
+  test('deletes exactly the keys of a directory that fills several pages', async () => {
+    await Promise.all(Array.from({ length: 110 }, (_, index) => store.create(`user/file-${index}`, content)));
+    await store.create('user-2/file', content);
+
+    await store.deleteDirectory('user');
+
+    expect(await Array.fromAsync(store.listKeys())).toEqual(['user-2/file']);
+  });
+
+  test('rewrites a file', async () => {
+    await store.rewrite('user/file', async (file) => file.subarray(0, 8));
+
+    expect(await store.read('user/file')).toEqual(Buffer.from('Passport'));
+  });
+
+  test('a rewrite does not restore a file that was deleted meanwhile', async () => {
+    await store.rewrite('user/file', async (file) => {
+      await store.delete('user/file');
+      return file;
+    });
+
+    expect(await store.read('user/file')).toBeUndefined();
+  });
+
+  test('a rewrite does not overwrite a file that was replaced meanwhile', async () => {
+    await store.rewrite('user/file', async (file) => {
+      await store.delete('user/file');
+      await store.create('user/file', otherContent);
+      return file;
+    });
+
+    expect(await store.read('user/file')).toEqual(otherContent);
+  });
+}
+
+describe('the disk store', () => {
+  defineStoreTests(() => diskStore);
+
+  test('leaves no temporary file', async () => {
+    await diskStore.create('user/file', otherContent);
+    await diskStore.rewrite('user/file', async () => undefined);
+
+    expect(await readdir(join(rootDirectory, 'user'))).toEqual(['file']);
+  });
+});
+
+(process.env.TEST_S3_ENDPOINT ? describe : describe.skip)('the S3 store', () => {
+  defineStoreTests(async () => {
+    const [client, bucket] = [createTestS3Client(), randomUUID()];
+    await client.createBucket({ Bucket: bucket });
+    return createS3FileStore(client, bucket, 'private/');
+  });
+
+  test('reports a missing bucket as an outage, not as a missing file', async () => {
+    const store = createS3FileStore(createTestS3Client(), 'missing-bucket', 'private/');
+
+    await expect(store.read('user/file')).rejects.toMatchObject({ code: 'SERVICE_UNAVAILABLE' });
   });
 });
 

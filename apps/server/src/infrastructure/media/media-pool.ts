@@ -6,6 +6,8 @@ import type { TaskRequest, TaskResponse } from './worker.ts';
 
 const IDLE_TIMEOUT_MS = 30_000;
 const TASK_TIMEOUT_MS = 120_000;
+// A waiting task holds its file in memory.
+const MAX_WAITING_TASK_COUNT = 64;
 
 type Tasks = typeof tasks;
 
@@ -25,6 +27,9 @@ export function createMediaPool(): MediaPool {
   });
 
   async function runTask(name: keyof Tasks, input: unknown): Promise<unknown> {
+    if (pool.queueSize >= MAX_WAITING_TASK_COUNT) {
+      throw new ApiError('SERVICE_UNAVAILABLE', 'Too many files are waiting to be processed');
+    }
     const response = await pool.run({ name, input }, { signal: AbortSignal.timeout(TASK_TIMEOUT_MS) });
     if ('errorCode' in response) {
       throw new ApiError(response.errorCode, response.message);

@@ -53,7 +53,7 @@ export async function insertUser(
 export async function updateUser(
   transaction: Transaction,
   userId: string,
-  fields: { displayName?: string; language?: Language; passwordHash?: string },
+  fields: { displayName?: string; language?: Language; passwordHash?: string; suspendedAt?: string | null },
 ): Promise<void> {
   await transaction.updateTable('user').set(fields).where('id', '=', userId).execute();
 }

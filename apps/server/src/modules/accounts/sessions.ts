@@ -4,9 +4,10 @@ import { DAY_MS, MINUTE_MS } from '@rental/domain/values';
 import { ApiError, requireFound } from '../../infrastructure/api-error.ts';
 import { getInstant, type Clock } from '../../infrastructure/clock.ts';
 import type { AppContext, Authentication } from '../../infrastructure/context.ts';
-import type { Database } from '../../infrastructure/database/connection.ts';
+import type { Database, Transaction } from '../../infrastructure/database/connection.ts';
 import type { Schema } from '../../infrastructure/database/schema.ts';
 import { calculateSha256 } from '../../infrastructure/hashing.ts';
+import { assertNotSuspended } from './suspension.ts';
 
 export const ACCESS_TOKEN_LIFETIME_MS = 30 * MINUTE_MS;
 const REFRESH_TOKEN_LIFETIME_MS = 90 * DAY_MS;
@@ -39,12 +40,13 @@ function getTokenColumns(clock: Clock, tokens: SessionTokens): TokenColumns {
 }
 
 export async function createSession(
-  database: Database,
+  transaction: Transaction,
   clock: Clock,
   fields: { userId: string; signInMethod: SignInMethod; deviceName: string },
 ): Promise<SessionTokens> {
+  await assertNotSuspended(transaction, fields.userId);
   const tokens = generateTokens();
-  await database
+  await transaction
     .insertInto('session')
     .values({ id: randomUUID(), ...fields, ...getTokenColumns(clock, tokens), createdAt: getInstant(clock) })
     .execute();

@@ -9,10 +9,12 @@ export async function signInWithPassword(
   input: ApiInputs['accounts']['signInWithPassword'],
 ): Promise<SignInResult> {
   const user = await verifyCredentials(context, input.email, input.password);
-  const tokens = await createSession(context.database, context.clock, {
-    userId: user.id,
-    signInMethod: 'password',
-    deviceName: input.deviceName,
-  });
+  const tokens = await context.database.transaction().execute((transaction) =>
+    createSession(transaction, context.clock, {
+      userId: user.id,
+      signInMethod: 'password',
+      deviceName: input.deviceName,
+    }),
+  );
   return { tokens, user };
 }

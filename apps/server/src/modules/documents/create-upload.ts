@@ -4,7 +4,10 @@ import type { UserContext } from '../../infrastructure/context.ts';
 import { createSignedUrl } from '../../infrastructure/files/signed-url.ts';
 import { lockUser } from '../accounts/queries.ts';
 import { findOwnerDocument } from './queries.ts';
-import { getPrivateFileKey } from './upload-queries.ts';
+import { countUploads, getPrivateFileKey } from './upload-queries.ts';
+
+// The quota counts only confirmed files, so this bounds the storage of the others.
+const MAX_UNCONFIRMED_UPLOAD_COUNT = 50;
 
 /** Calling it again with the same `uploadId` returns a fresh URL for the same file. */
 export async function createUpload(context: UserContext, uploadId: string): Promise<{ url: string }> {
@@ -20,6 +23,9 @@ export async function createUpload(context: UserContext, uploadId: string): Prom
       .values(upload)
       .onConflict((conflict) => conflict.doNothing())
       .execute();
+    if ((await countUploads(transaction, context.user.id)) > MAX_UNCONFIRMED_UPLOAD_COUNT) {
+      throw new ApiError('UPLOAD_LIMIT_REACHED', `At most ${MAX_UNCONFIRMED_UPLOAD_COUNT} uploads may be unconfirmed`);
+    }
   });
   return { url: createSignedUrl(context, 'PUT', `/files/uploads/${getPrivateFileKey(upload)}`) };
 }

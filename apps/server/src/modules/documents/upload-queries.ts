@@ -16,6 +16,15 @@ export async function hasUpload(database: Database, uploadId: string, ownerId: s
   return upload !== undefined;
 }
 
+export async function countUploads(database: Database, ownerId: string): Promise<number> {
+  const { uploadCount } = await database
+    .selectFrom('upload')
+    .select(({ fn }) => fn.countAll<number>().as('uploadCount'))
+    .where('ownerId', '=', ownerId)
+    .executeTakeFirstOrThrow();
+  return uploadCount;
+}
+
 export function deleteUpload(
   transaction: Transaction,
   uploadId: string,

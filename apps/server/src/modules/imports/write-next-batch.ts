@@ -4,7 +4,7 @@ import { getInstant } from '../../infrastructure/clock.ts';
 import type { AppContext } from '../../infrastructure/context.ts';
 import type { Transaction } from '../../infrastructure/database/connection.ts';
 import type { BatchRow } from '../../infrastructure/database/tables/imports.ts';
-import { enqueueJobs } from '../../infrastructure/enqueue-jobs.ts';
+import { enqueueJobs } from '../../infrastructure/jobs.ts';
 import { lockUser } from '../accounts/queries.ts';
 import { getListingChanges, lockListings } from '../listings/queries.ts';
 import { createAlertsJob } from '../matches/jobs.ts';

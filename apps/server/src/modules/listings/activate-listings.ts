@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import type { SyncChange } from '../../infrastructure/change-log.ts';
 import { getInstant, type Clock } from '../../infrastructure/clock.ts';
 import type { Transaction } from '../../infrastructure/database/connection.ts';
-import { enqueueJobs } from '../../infrastructure/enqueue-jobs.ts';
+import { enqueueJobs } from '../../infrastructure/jobs.ts';
 import { createAlertsJob } from '../matches/jobs.ts';
 import { getListingChanges } from './queries.ts';
 

@@ -6,10 +6,13 @@ import type { SyncChange } from '../../infrastructure/change-log.ts';
 import type { Database, Transaction } from '../../infrastructure/database/connection.ts';
 import type { Schema } from '../../infrastructure/database/schema.ts';
 import { lockUser } from '../accounts/queries.ts';
+import { assertNotSuspended } from '../accounts/suspension.ts';
 
 /** A verifier's decision takes the same lock, so the professional stays verified until the transaction ends. */
 export async function lockVerifiedProfessional(transaction: Transaction, userId: string): Promise<User> {
   const user = await lockUser(transaction, userId);
+  // A request that was authenticated just before a suspension must not publish after it.
+  await assertNotSuspended(transaction, userId);
   if (!user.isVerified) {
     throw new ApiError('VERIFICATION_REQUIRED', `User ${userId} has no approved verification`);
   }

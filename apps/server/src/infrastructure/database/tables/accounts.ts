@@ -9,6 +9,7 @@ export interface Tables {
     language: Language;
     passwordHash: string | null;
     createdAt: string;
+    suspendedAt: string | null;
     deletedAt: string | null;
   };
   emailCode: {

@@ -1,0 +1,59 @@
+import type { FastifyInstance } from 'fastify';
+import { closeApp, createApp, createWorkerApp } from './app.ts';
+import type { Configuration } from './configuration.ts';
+import { createMetricsServer } from './http/metrics-server.ts';
+import { createDatabase, createPool } from './infrastructure/database/connection.ts';
+import { JOB_POOL_SIZE, startJobRunner } from './infrastructure/jobs.ts';
+import type { Logger } from './infrastructure/logger.ts';
+import { jobs } from './jobs.ts';
+import { prepareDatabase } from './prepare-database.ts';
+import { createProductionDependencies } from './production-dependencies.ts';
+
+export interface Services {
+  logger: Logger;
+  /** Rejects if the job runner stops by itself, as it does after a long database outage. */
+  failure: Promise<never>;
+  /** Waits for running requests and jobs. */
+  stop(): Promise<void>;
+}
+
+async function startListening(server: FastifyInstance, host: string, port: number): Promise<void> {
+  try {
+    await server.listen({ host, port });
+  } catch (error) {
+    throw new Error(`Listening on port ${port} failed`, { cause: error });
+  }
+}
+
+/** Starts what `PROCESS_ROLE` names: the API, the job runner, or both. */
+export async function startServices(configuration: Configuration): Promise<Services> {
+  const { PROCESS_ROLE, DATABASE_URL, TRUSTED_PROXIES, HOST, PORT, METRICS_HOST, METRICS_PORT } = configuration;
+  const dependencies = createProductionDependencies(configuration);
+  const app = PROCESS_ROLE === 'worker' ? createWorkerApp(dependencies) : createApp(dependencies, TRUSTED_PROXIES);
+  const { logger } = dependencies;
+  await prepareDatabase(app.context);
+
+  // Jobs have their own connections, so neither jobs nor requests wait for a connection that the other holds.
+  const jobPool = createPool(DATABASE_URL, logger, JOB_POOL_SIZE);
+  const jobContext = { ...app.context, pool: jobPool, database: createDatabase(jobPool) };
+  const jobRunner = PROCESS_ROLE === 'api' ? undefined : await startJobRunner(jobContext, jobs);
+
+  let metricsServer: FastifyInstance | undefined;
+  if (METRICS_PORT) {
+    metricsServer = createMetricsServer(app.server, app.context);
+    await startListening(metricsServer, METRICS_HOST, METRICS_PORT);
+  }
+  await startListening(app.server, HOST, PORT);
+
+  return {
+    logger,
+    failure: new Promise((_resolve, reject) => {
+      jobRunner?.events.once('stop', () => reject(new Error('The job runner stopped')));
+    }),
+    async stop() {
+      await Promise.all([app.server.close(), jobRunner?.stop(), metricsServer?.close()]);
+      await jobPool.end();
+      await closeApp(app);
+    },
+  };
+}
