@@ -26,6 +26,13 @@ export function AccountMenu(): ReactNode {
               onPress={() => router.navigate('/verification')}
             />
           )}
+          {role === 'professional' && (
+            <ListRow
+              icon="document-text-outline"
+              title={t('leases.templates.title')}
+              onPress={() => router.navigate('/lease-templates')}
+            />
+          )}
           <ListRow
             icon="notifications-outline"
             title={t('accounts.menu.notifications')}

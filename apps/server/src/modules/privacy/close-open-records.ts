@@ -5,6 +5,7 @@ import type { UserContext } from '../../infrastructure/context.ts';
 import type { Transaction } from '../../infrastructure/database/connection.ts';
 import { closeApplications } from '../applications/close-applications.ts';
 import { findOpenApplications } from '../applications/queries.ts';
+import { voidPendingRenewals } from '../leases/void-renewals.ts';
 import { closeListing } from '../listings/close-listing.ts';
 import { findOwnerListingIds, getOwnerListing, getReadableListing, lockListings } from '../listings/queries.ts';
 import { closeUserTenancies } from '../tenancies/close-user-tenancies.ts';
@@ -33,5 +34,6 @@ export async function closeOpenRecords(transaction: Transaction, context: UserCo
   for (const viewing of await findUpcomingViewings(transaction, { renterId: user.id }, getInstant(clock))) {
     changes.push(...(await cancelBooking(transaction, clock, viewing, 'owner')));
   }
+  changes.push(...(await voidPendingRenewals(transaction, clock, user.id)));
   return [...changes, ...(await closeUserTenancies(transaction, context))];
 }

@@ -5,7 +5,8 @@ import {
   requestCode,
   signIn,
 } from '@rental/server/testing/factories/accounts';
-import { createLeaseScenario, signLease } from '@rental/server/testing/factories/leases';
+import { addReportPhoto, confirmReport, createReportScenario } from '@rental/server/testing/factories/inspections';
+import { createLeaseScenario, createRenewal, createTemplate, signLease } from '@rental/server/testing/factories/leases';
 import { createDraftListing, createPhoto } from '@rental/server/testing/factories/listings';
 import { createRenterWithPreference } from '@rental/server/testing/factories/matches';
 import { createTenancy } from '@rental/server/testing/factories/tenancies';
@@ -153,4 +154,47 @@ test('a sign-in code does not delete the account', async () => {
   await expect(api.privacy.deleteAccount({ code: await requestCode(email, 'sign_in') })).rejects.toMatchObject({
     code: 'CODE_INVALID',
   });
+});
+
+describe.each([
+  ['renter', 'professional'],
+  ['professional', 'renter'],
+])("deleting a tenancy's %s", (party, otherParty) => {
+  let scenario, photo;
+
+  beforeAll(async () => {
+    scenario = await createReportScenario();
+    photo = await addReportPhoto(scenario[party], scenario.room);
+    await confirmReport(scenario.renter, scenario.reportId);
+    await confirmReport(scenario.professional, scenario.reportId);
+    await createRenewal(scenario.professional, scenario.lease);
+    await deleteAccount(scenario[party]);
+  });
+
+  test('removes the pending renewal', async () => {
+    expect(await pullRecords(scenario[otherParty], 'leases')).toMatchObject([{ status: 'fully_signed' }]);
+  });
+
+  test("keeps the other party's PDFs", async () => {
+    const documents = await pullRecords(scenario[otherParty], 'documents');
+
+    expect(documents.filter(({ category }) => category === 'lease')).toHaveLength(2);
+  });
+
+  test("keeps a report's photos until the other party is deleted too", async () => {
+    expect(findFiles(photo.photoId)).toHaveLength(2);
+
+    await deleteAccount(scenario[otherParty]);
+
+    expect(findFiles(photo.photoId)).toEqual([]);
+  });
+});
+
+test("deletion erases a professional's lease templates", async () => {
+  const professional = await createUnverifiedProfessional();
+  const template = await createTemplate(professional);
+
+  await deleteAccount(professional);
+
+  expect(await findTablesContaining(template.id)).toEqual(new Set());
 });

@@ -7,6 +7,8 @@ import { enqueueJob } from '../../infrastructure/jobs.ts';
 import { redeemEmailCode } from '../accounts/email-codes.ts';
 import { createUserChange, findUser, lockUser } from '../accounts/queries.ts';
 import { getUserConversationChanges } from '../conversations/queries.ts';
+import { releaseUserReports } from '../inspections/release-user-reports.ts';
+import { releaseLeaseDocuments } from '../leases/release-lease-documents.ts';
 import { getPhotoKeys } from '../listings/photo-queries.ts';
 import { findOwnerListingIds, getListingChanges } from '../listings/queries.ts';
 import { closeOpenRecords } from './close-open-records.ts';
@@ -21,6 +23,8 @@ export async function deleteAccount(context: UserContext, code: string): Promise
     const changes = [
       ...(await closeOpenRecords(transaction, context)),
       ...(await eraseSharedRecords(transaction, user.id)),
+      ...(await releaseLeaseDocuments(transaction, user)),
+      ...(await releaseUserReports(transaction, user)),
     ];
 
     const photoKeys = (await findOwnerPhotoIds(transaction, user.id)).flatMap(getPhotoKeys);

@@ -14,6 +14,7 @@ const ownRowColumns: TableColumn[] = [
   ['session', 'userId'],
   ['profile', 'id'],
   ['savedSignature', 'id'],
+  ['leaseTemplate', 'ownerId'],
   ['searchPreference', 'id'],
   ['listingMark', 'userId'],
   ['listingAlert', 'userId'],

@@ -1,5 +1,6 @@
 import type { CollectionName } from '@rental/contract';
 import type { Document } from '@rental/domain/documents';
+import type { ConditionReport } from '@rental/domain/inspections';
 import type { Database } from '../../infrastructure/database/connection.ts';
 
 const BATCH_SIZE = 500;
@@ -55,4 +56,12 @@ export function findOwnerDocuments(database: Database, ownerId: string): Promise
 export async function findOwnerPhotoIds(database: Database, ownerId: string): Promise<string[]> {
   const photos = await database.selectFrom('photo').select('id').where('ownerId', '=', ownerId).execute();
   return photos.map(({ id }) => id);
+}
+
+export function findPartyReports(database: Database, userId: string): Promise<ConditionReport[]> {
+  return database
+    .selectFrom('conditionReport')
+    .selectAll()
+    .where(({ or }) => or({ renterId: userId, ownerId: userId }))
+    .execute();
 }

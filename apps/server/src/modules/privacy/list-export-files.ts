@@ -1,13 +1,17 @@
 import { collections, type CollectionName } from '@rental/contract';
 import { getDocumentFileName } from '@rental/domain/documents';
+import { listReportPhotos } from '@rental/domain/inspections';
 import type { AppContext } from '../../infrastructure/context.ts';
 import type { Database } from '../../infrastructure/database/connection.ts';
+import type { FileStore } from '../../infrastructure/files/file-store.ts';
 import { loaders } from '../../loaders.ts';
 import { getPrivateFileKey } from '../documents/upload-queries.ts';
+import { getReportPhotoKey } from '../inspections/photo-files.ts';
 import { getPhotoKey } from '../listings/photo-queries.ts';
 import {
   findOwnerDocuments,
   findOwnerPhotoIds,
+  findPartyReports,
   findSyncedCollections,
   findSyncedIds,
   findUnsyncedRecords,
@@ -38,7 +42,14 @@ async function* serializeCollection(
   yield '\n]\n';
 }
 
-/** A file that is deleted while the export runs is left out. */
+/** Yields nothing for a file that was deleted while the export ran. */
+async function* readFile(store: FileStore, key: string, name: string): AsyncGenerator<ExportFile> {
+  const input = await store.read(key);
+  if (input) {
+    yield { name, input };
+  }
+}
+
 export async function* listExportFiles(
   { database, privateFiles, publicFiles }: AppContext,
   userId: string,
@@ -50,15 +61,13 @@ export async function* listExportFiles(
     yield { name: `data/${name}.json`, input: JSON.stringify(records, null, 2) };
   }
   for (const document of await findOwnerDocuments(database, userId)) {
-    const input = await privateFiles.read(getPrivateFileKey(document));
-    if (input) {
-      yield { name: `documents/${document.id}/${getDocumentFileName(document)}`, input };
-    }
+    const name = `documents/${document.id}/${getDocumentFileName(document)}`;
+    yield* readFile(privateFiles, getPrivateFileKey(document), name);
   }
   for (const photoId of await findOwnerPhotoIds(database, userId)) {
-    const input = await publicFiles.read(getPhotoKey(photoId, 'full'));
-    if (input) {
-      yield { name: `photos/${photoId}.webp`, input };
-    }
+    yield* readFile(publicFiles, getPhotoKey(photoId, 'full'), `photos/${photoId}.webp`);
+  }
+  for (const { id } of (await findPartyReports(database, userId)).flatMap(listReportPhotos)) {
+    yield* readFile(privateFiles, getReportPhotoKey(id, 'full'), `photos/${id}.jpg`);
   }
 }
