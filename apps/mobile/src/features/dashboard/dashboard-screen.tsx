@@ -11,6 +11,7 @@ import { NotificationsButton } from '../notifications/notifications-button';
 import { ArrearsSection } from '../tenancies/dashboard/arrears-section';
 import { RentSection } from '../tenancies/dashboard/rent-section';
 import { VerificationBanner } from '../verifications/verification-banner';
+import { UpcomingViewingsSection } from '../viewings/upcoming-viewings-section';
 
 export function DashboardScreen(): ReactNode {
   const { t } = useTranslation();
@@ -24,6 +25,7 @@ export function DashboardScreen(): ReactNode {
       <ListingCountsSection />
       <LeasesToSignSection />
       <NewApplicationsSection />
+      <UpcomingViewingsSection />
       <RentSection />
       <ArrearsSection />
       <OpenIssuesSection />

@@ -12,11 +12,9 @@ import { useServices } from '../../data/use-runtime';
 import { Button } from '../../ui/button';
 import { ErrorBanner } from '../../ui/error-banner';
 import { ChoiceField } from '../../ui/form/choice-field';
-import { SubmitButton } from '../../ui/form/submit-button';
+import { FormSheet } from '../../ui/form/form-sheet';
 import { TextField } from '../../ui/form/text-field';
-import { useConfirmDiscard } from '../../ui/form/use-leave-guard';
 import { useSchemaForm } from '../../ui/form/use-schema-form';
-import { Sheet } from '../../ui/sheet';
 import { useConfirm } from '../../ui/use-confirm';
 
 /** Edits `room`, or adds a room if there is none. */
@@ -38,7 +36,6 @@ export function RoomSheet({
     condition: room?.condition ?? null,
     notes: room?.notes ?? '',
   });
-  const confirmDiscard = useConfirmDiscard(form.formState.isDirty);
   const save = useCommand((api, fields: RoomFields) => api.inspections.saveRoom({ ...fields, ...ids }), {
     onSuccess: onClose,
   });
@@ -46,10 +43,13 @@ export function RoomSheet({
   const question = t('inspections.room.remove', { returnObjects: true });
 
   return (
-    <Sheet
+    <FormSheet
       title={room?.name ?? t('inspections.room.add')}
-      footer={<SubmitButton label={t('common.save')} form={form} command={save} />}
-      onClose={() => confirmDiscard(onClose)}
+
+      submitLabel={t('common.save')}
+      form={form}
+      command={save}
+      onClose={onClose}
     >
       <TextField control={form.control} name="name" label={t('inspections.room.name')} />
       <ChoiceField
@@ -75,6 +75,6 @@ export function RoomSheet({
           onPress={() => confirmAction(question, removal.run)}
         />
       )}
-    </Sheet>
+    </FormSheet>
   );
 }

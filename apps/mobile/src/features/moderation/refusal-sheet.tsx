@@ -4,11 +4,9 @@ import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../ui/banner';
-import { SubmitButton } from '../../ui/form/submit-button';
+import { FormSheet } from '../../ui/form/form-sheet';
 import { TextField } from '../../ui/form/text-field';
-import { useConfirmDiscard } from '../../ui/form/use-leave-guard';
 import { useSchemaForm } from '../../ui/form/use-schema-form';
-import { Sheet } from '../../ui/sheet';
 import { ChipGroup } from '../../ui/toggle-chip';
 import { useDecision } from './use-moderation';
 
@@ -25,13 +23,18 @@ export function RefusalSheet({ review, event, onClose }: RefusalSheetProps): Rea
   const { t } = useTranslation();
   const form = useSchemaForm(RefusalFields, { reason: '' });
   const reason = useWatch({ control: form.control, name: 'reason' });
-  const confirmDiscard = useConfirmDiscard(form.formState.isDirty);
   const refusal = useDecision(
     (api, fields: RefusalFields) => api.moderation[`${event}Verification`]({ ...fields, id }),
     onClose,
   );
   return (
-    <Sheet title={t(`moderation.refusal.${event}.title`)} onClose={() => confirmDiscard(onClose)}>
+    <FormSheet
+      title={t(`moderation.refusal.${event}.title`)}
+      submitLabel={t(`moderation.refusal.${event}.confirm`)}
+      form={form}
+      command={refusal}
+      onClose={onClose}
+    >
       {event === 'revoke' ? (
         <Banner
           tone="warning"
@@ -53,7 +56,6 @@ export function RefusalSheet({ review, event, onClose }: RefusalSheetProps): Rea
         hint={t('moderation.refusal.reasonHint')}
         multiline
       />
-      <SubmitButton label={t(`moderation.refusal.${event}.confirm`)} form={form} command={refusal} />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -4,11 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { useCommand } from '../../data/use-command';
 import { useServices } from '../../data/use-runtime';
 import { ChoiceField } from '../../ui/form/choice-field';
-import { SubmitButton } from '../../ui/form/submit-button';
+import { FormSheet } from '../../ui/form/form-sheet';
 import { TextField } from '../../ui/form/text-field';
-import { useConfirmDiscard } from '../../ui/form/use-leave-guard';
 import { useSchemaForm } from '../../ui/form/use-schema-form';
-import { Sheet } from '../../ui/sheet';
 
 interface ReportSheetProps {
   listingId: string;
@@ -20,12 +18,17 @@ export function ReportSheet({ listingId, onSend, onClose }: ReportSheetProps): R
   const { t } = useTranslation();
   const [id] = useState(useServices().createId);
   const form = useSchemaForm(ReportFields, { subject: 'listing', reason: null, details: '' });
-  const confirmDiscard = useConfirmDiscard(Boolean(form.formState.dirtyFields.details));
   const send = useCommand((api, fields: ReportFields) => api.moderation.createReport({ ...fields, id, listingId }), {
     onSuccess: onSend,
   });
   return (
-    <Sheet title={t('moderation.report.title')} onClose={() => confirmDiscard(onClose)}>
+    <FormSheet
+      title={t('moderation.report.title')}
+      submitLabel={t('moderation.report.send')}
+      form={form}
+      command={send}
+      onClose={onClose}
+    >
       <ChoiceField
         control={form.control}
         name="subject"
@@ -46,7 +49,6 @@ export function ReportSheet({ listingId, onSend, onClose }: ReportSheetProps): R
         isOptional
         multiline
       />
-      <SubmitButton label={t('moderation.report.send')} form={form} command={send} />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -7,13 +7,11 @@ import { useCommand } from '../../data/use-command';
 import { useServices } from '../../data/use-runtime';
 import { ChoiceField } from '../../ui/form/choice-field';
 import { DateField } from '../../ui/form/date-field';
+import { FormSheet } from '../../ui/form/form-sheet';
 import { NumberField } from '../../ui/form/number-field';
-import { SubmitButton } from '../../ui/form/submit-button';
 import { TextField } from '../../ui/form/text-field';
 import { TimeField } from '../../ui/form/time-field';
-import { useConfirmDiscard } from '../../ui/form/use-leave-guard';
 import { useSchemaForm } from '../../ui/form/use-schema-form';
-import { Sheet } from '../../ui/sheet';
 
 interface SlotSheetProps {
   listing: Listing;
@@ -37,7 +35,6 @@ export function SlotSheet({ listing, previousSlot, onClose }: SlotSheetProps): R
     videoUrl: previousSlot?.videoUrl ?? '',
   });
   const { control } = form;
-  const confirmDiscard = useConfirmDiscard(form.formState.isDirty);
   const create = useCommand(
     (api, fields: SlotFields) => api.viewings.createSlot({ ...fields, id, listingId: listing.id }),
     {
@@ -50,10 +47,13 @@ export function SlotSheet({ listing, previousSlot, onClose }: SlotSheetProps): R
   }));
 
   return (
-    <Sheet
+    <FormSheet
       title={t('viewings.slots.add')}
-      footer={<SubmitButton label={t('viewings.slots.submit')} form={form} command={create} />}
-      onClose={() => confirmDiscard(onClose)}
+
+      submitLabel={t('viewings.slots.submit')}
+      form={form}
+      command={create}
+      onClose={onClose}
     >
       <DateField control={control} name="date" label={t('viewings.slots.date')} />
       <TimeField
@@ -80,6 +80,6 @@ export function SlotSheet({ listing, previousSlot, onClose }: SlotSheetProps): R
         autoCapitalize="none"
         returnKeyType="done"
       />
-    </Sheet>
+    </FormSheet>
   );
 }

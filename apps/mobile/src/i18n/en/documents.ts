@@ -83,7 +83,7 @@ export const texts = {
 
 export const errors = {
   DOCUMENT_IN_USE:
-    "This document can't be deleted while it's part of an application, a lease or your verification. Withdrawing an application frees its documents.",
+    "This document can't be deleted while it's part of an application, a lease, a condition report or your verification. Withdrawing an application frees its documents.",
   FILE_DAMAGED: "This file is damaged or incomplete and can't be opened.",
   FILE_NOT_ALLOWED: 'File type or size not allowed',
   IMAGE_TOO_LARGE: 'This image is larger than 110 megapixels.',

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { useFormState, type FieldValues } from 'react-hook-form';
 import type { Command } from '../../data/use-command';
-import { SubmitButton } from '../../ui/form/submit-button';
-import { useConfirmDiscard } from '../../ui/form/use-leave-guard';
-import type { Form } from '../../ui/form/use-schema-form';
-import { Sheet } from '../../ui/sheet';
+import { Sheet } from '../sheet';
+import { SubmitButton } from './submit-button';
+import { useConfirmDiscard } from './use-leave-guard';
+import type { Form } from './use-schema-form';
 
 interface FormSheetProps<Output extends FieldValues> {
   title: string;

@@ -3,20 +3,23 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCommand } from '../../../data/use-command';
 import { useRecord } from '../../../data/use-records';
-import { SubmitButton } from '../../../ui/form/submit-button';
+import { FormSheet } from '../../../ui/form/form-sheet';
 import { TextField } from '../../../ui/form/text-field';
-import { useConfirmDiscard } from '../../../ui/form/use-leave-guard';
 import { useSchemaForm } from '../../../ui/form/use-schema-form';
 import { ListRow } from '../../../ui/list-row';
-import { Sheet } from '../../../ui/sheet';
 
 function NoteSheet({ initialNote, onClose }: { initialNote: ApplicationNote; onClose(): void }): ReactNode {
   const { t } = useTranslation();
   const form = useSchemaForm(ApplicationNote, initialNote);
-  const confirmDiscard = useConfirmDiscard(form.formState.isDirty);
   const save = useCommand((api, note: ApplicationNote) => api.applications.saveNote(note), { onSuccess: onClose });
   return (
-    <Sheet title={t('applications.note.title')} onClose={() => confirmDiscard(onClose)}>
+    <FormSheet
+      title={t('applications.note.title')}
+      submitLabel={t('common.save')}
+      form={form}
+      command={save}
+      onClose={onClose}
+    >
       <TextField
         control={form.control}
         name="text"
@@ -25,8 +28,7 @@ function NoteSheet({ initialNote, onClose }: { initialNote: ApplicationNote; onC
         multiline
         autoFocus
       />
-      <SubmitButton label={t('common.save')} form={form} command={save} />
-    </Sheet>
+    </FormSheet>
   );
 }
 

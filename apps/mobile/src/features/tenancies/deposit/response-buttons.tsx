@@ -5,11 +5,11 @@ import { useCommand } from '../../../data/use-command';
 import { useFormat } from '../../../i18n/use-format';
 import { Button } from '../../../ui/button';
 import { ErrorBanner } from '../../../ui/error-banner';
+import { FormSheet } from '../../../ui/form/form-sheet';
 import { TextField } from '../../../ui/form/text-field';
 import { useSchemaForm } from '../../../ui/form/use-schema-form';
 import { Row } from '../../../ui/layout';
 import { useConfirm } from '../../../ui/use-confirm';
-import { FormSheet } from '../form-sheet';
 import type { DepositProps } from './deposit-props';
 
 function DisputeSheet({ deposit, onClose }: { deposit: Deposit; onClose(): void }): ReactNode {

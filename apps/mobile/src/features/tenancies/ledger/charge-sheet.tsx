@@ -6,9 +6,9 @@ import { useCommand } from '../../../data/use-command';
 import { useServices } from '../../../data/use-runtime';
 import { AmountField } from '../../../ui/form/amount-field';
 import { DateField } from '../../../ui/form/date-field';
+import { FormSheet } from '../../../ui/form/form-sheet';
 import { TextField } from '../../../ui/form/text-field';
 import { useSchemaForm } from '../../../ui/form/use-schema-form';
-import { FormSheet } from '../form-sheet';
 import { usePropertyDate } from '../use-property-date';
 
 const SUGGESTED_DAYS_TO_PAY = 14;

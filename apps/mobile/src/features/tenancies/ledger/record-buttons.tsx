@@ -7,10 +7,10 @@ import { useServices } from '../../../data/use-runtime';
 import { Button } from '../../../ui/button';
 import { AmountField } from '../../../ui/form/amount-field';
 import { DateField } from '../../../ui/form/date-field';
+import { FormSheet } from '../../../ui/form/form-sheet';
 import { TextField } from '../../../ui/form/text-field';
 import { useSchemaForm } from '../../../ui/form/use-schema-form';
 import { Text } from '../../../ui/text';
-import { FormSheet } from '../form-sheet';
 import { usePropertyDate } from '../use-property-date';
 import { usePaymentTitle } from './use-payment-title';
 

@@ -10,10 +10,10 @@ import { Banner } from '../../../ui/banner';
 import { Button } from '../../../ui/button';
 import { ErrorBanner } from '../../../ui/error-banner';
 import { DateField } from '../../../ui/form/date-field';
+import { FormSheet } from '../../../ui/form/form-sheet';
 import { useSchemaForm } from '../../../ui/form/use-schema-form';
 import { Text } from '../../../ui/text';
 import { useConfirm } from '../../../ui/use-confirm';
-import { FormSheet } from '../form-sheet';
 import { usePropertyDate } from '../use-property-date';
 
 interface MoveOutSheetProps {
