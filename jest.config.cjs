@@ -37,7 +37,7 @@ module.exports = {
       ...nodeProject,
       ...databaseHooks,
       displayName: 'server',
-      testMatch: ['<rootDir>/apps/server/**/*.test.ts'],
+      testMatch: ['<rootDir>/apps/server/**/*.test.ts', '<rootDir>/tests/sync/*.test.ts'],
       testEnvironment: '<rootDir>/tests/jest/server-environment.cjs',
     },
     createPhoneProject('ios'),
