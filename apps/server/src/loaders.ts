@@ -4,15 +4,12 @@ import * as accounts from './modules/accounts/sync.ts';
 import * as applications from './modules/applications/sync.ts';
 import * as conversations from './modules/conversations/sync.ts';
 import * as documents from './modules/documents/sync.ts';
-import * as imports from './modules/imports/sync.ts';
 import * as inspections from './modules/inspections/sync.ts';
 import * as invitations from './modules/invitations/sync.ts';
 import * as leases from './modules/leases/sync.ts';
 import * as listings from './modules/listings/sync.ts';
 import * as matches from './modules/matches/sync.ts';
-import * as moderation from './modules/moderation/sync.ts';
 import * as notifications from './modules/notifications/sync.ts';
-import * as privacy from './modules/privacy/sync.ts';
 import * as profiles from './modules/profiles/sync.ts';
 import * as tenancies from './modules/tenancies/sync.ts';
 import * as verifications from './modules/verifications/sync.ts';
@@ -28,15 +25,12 @@ export const loaders: Loaders = {
   ...applications.loaders,
   ...conversations.loaders,
   ...documents.loaders,
-  ...imports.loaders,
   ...inspections.loaders,
   ...invitations.loaders,
   ...leases.loaders,
   ...listings.loaders,
   ...matches.loaders,
-  ...moderation.loaders,
   ...notifications.loaders,
-  ...privacy.loaders,
   ...profiles.loaders,
   ...tenancies.loaders,
   ...verifications.loaders,

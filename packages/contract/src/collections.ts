@@ -2,15 +2,12 @@ import * as accounts from './accounts.ts';
 import * as applications from './applications.ts';
 import * as conversations from './conversations.ts';
 import * as documents from './documents.ts';
-import * as imports from './imports.ts';
 import * as inspections from './inspections.ts';
 import * as invitations from './invitations.ts';
 import * as leases from './leases.ts';
 import * as listings from './listings.ts';
 import * as matches from './matches.ts';
-import * as moderation from './moderation.ts';
 import * as notifications from './notifications.ts';
-import * as privacy from './privacy.ts';
 import * as profiles from './profiles.ts';
 import * as tenancies from './tenancies.ts';
 import * as verifications from './verifications.ts';
@@ -22,15 +19,12 @@ export const collections = {
   ...applications.collections,
   ...conversations.collections,
   ...documents.collections,
-  ...imports.collections,
   ...inspections.collections,
   ...invitations.collections,
   ...leases.collections,
   ...listings.collections,
   ...matches.collections,
-  ...moderation.collections,
   ...notifications.collections,
-  ...privacy.collections,
   ...profiles.collections,
   ...tenancies.collections,
   ...verifications.collections,

@@ -5,12 +5,8 @@ import * as conversations from './conversations.ts';
 import * as documents from './documents.ts';
 import * as imports from './imports.ts';
 import * as inspections from './inspections.ts';
-import * as invitations from './invitations.ts';
 import * as leases from './leases.ts';
-import * as matches from './matches.ts';
 import * as moderation from './moderation.ts';
-import * as notifications from './notifications.ts';
-import * as privacy from './privacy.ts';
 import * as profiles from './profiles.ts';
 import * as tenancies from './tenancies.ts';
 import * as verifications from './verifications.ts';
@@ -32,12 +28,8 @@ export const errorStatuses = {
   ...documents.errorStatuses,
   ...imports.errorStatuses,
   ...inspections.errorStatuses,
-  ...invitations.errorStatuses,
   ...leases.errorStatuses,
-  ...matches.errorStatuses,
   ...moderation.errorStatuses,
-  ...notifications.errorStatuses,
-  ...privacy.errorStatuses,
   ...profiles.errorStatuses,
   ...tenancies.errorStatuses,
   ...verifications.errorStatuses,

@@ -22,8 +22,6 @@ export const routes = {
   getExportUrl: defineRoute('GET', '/listing-export').output(type({ url: 'string' })),
 };
 
-export const collections = {};
-
 export const errorStatuses = {
   IMPORT_EMPTY: 422,
   IMPORT_TOO_LARGE: 422,

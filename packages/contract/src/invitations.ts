@@ -13,5 +13,3 @@ export const routes = {
 };
 
 export const collections = { invitations: Invitation };
-
-export const errorStatuses = {};

@@ -24,5 +24,3 @@ export const routes = {
 };
 
 export const collections = { preferences: SearchPreference, listingMarks: ListingMark };
-
-export const errorStatuses = {};

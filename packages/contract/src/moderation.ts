@@ -25,6 +25,4 @@ export const routes = {
   dismissReport: defineRoute('POST', '/reports/{id}/dismiss').input(ById).output(Report),
 };
 
-export const collections = {};
-
 export const errorStatuses = { ALREADY_REPORTED: 409 };

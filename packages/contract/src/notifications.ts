@@ -15,5 +15,3 @@ export const routes = {
 };
 
 export const collections = { notifications: Notification, notificationSettings: NotificationSettings };
-
-export const errorStatuses = {};

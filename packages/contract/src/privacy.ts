@@ -8,7 +8,3 @@ export const routes = {
     .input(type({ code: EmailCode }))
     .output(NoContent),
 };
-
-export const collections = {};
-
-export const errorStatuses = {};

@@ -19,5 +19,3 @@ export const texts = {
     emptyMessage: 'Renters appear here when this listing fits their search and they have chosen to be invited.',
   },
 } as const;
-
-export const errors = {} as const;

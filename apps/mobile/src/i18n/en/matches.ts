@@ -57,5 +57,3 @@ export const texts = {
     },
   },
 } as const;
-
-export const errors = {} as const;

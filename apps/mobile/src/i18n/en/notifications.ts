@@ -77,5 +77,3 @@ export const texts = {
     blocked: { message: "Notifications are turned off in this phone's settings.", action: 'Open settings' },
   },
 } as const;
-
-export const errors = {} as const;

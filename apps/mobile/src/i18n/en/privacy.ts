@@ -29,5 +29,3 @@ export const texts = {
     },
   },
 } as const;
-
-export const errors = {} as const;

@@ -11,7 +11,6 @@ import type * as listings from './tables/listings.ts';
 import type * as matches from './tables/matches.ts';
 import type * as moderation from './tables/moderation.ts';
 import type * as notifications from './tables/notifications.ts';
-import type * as privacy from './tables/privacy.ts';
 import type * as profiles from './tables/profiles.ts';
 import type * as sync from './tables/sync.ts';
 import type * as tenancies from './tables/tenancies.ts';
@@ -32,7 +31,6 @@ export type Schema = accounts.Tables &
   matches.Tables &
   moderation.Tables &
   notifications.Tables &
-  privacy.Tables &
   profiles.Tables &
   sync.Tables &
   tenancies.Tables &

@@ -8,7 +8,7 @@ import { lockListings } from '../listings/queries.ts';
 
 const MAX_OPEN_SLOT_COUNT = 100;
 
-export async function getSlot(database: Database, slotId: string): Promise<Schema['viewingSlot']> {
+async function getSlot(database: Database, slotId: string): Promise<Schema['viewingSlot']> {
   const slot = await database.selectFrom('viewingSlot').selectAll().where('id', '=', slotId).executeTakeFirst();
   return requireFound(slot, 'Viewing slot', slotId);
 }

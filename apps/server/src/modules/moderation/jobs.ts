@@ -1,3 +1,0 @@
-import type { Job } from '../../infrastructure/jobs.ts';
-
-export const jobs: Job[] = [];
