@@ -9,6 +9,8 @@ export function startMonitoring(dsn: string | undefined): void {
     Sentry.initWithoutDefaultIntegrations({
       dsn,
       integrations: [Sentry.linkedErrorsIntegration(), Sentry.dedupeIntegration()],
+      skipOpenTelemetrySetup: true,
+      registerEsmLoaderHooks: false,
       sendClientReports: false,
       beforeSend: scrubEvent,
     });
