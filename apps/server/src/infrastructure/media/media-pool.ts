@@ -1,8 +1,8 @@
 import { availableParallelism } from 'node:os';
 import { Piscina } from 'piscina';
+import type * as tasks from '../../media-tasks.ts';
+import type { TaskRequest, TaskResponse } from '../../media-worker.ts';
 import { ApiError } from '../api-error.ts';
-import type * as tasks from './tasks.ts';
-import type { TaskRequest, TaskResponse } from './worker.ts';
 
 const IDLE_TIMEOUT_MS = 30_000;
 const TASK_TIMEOUT_MS = 120_000;
@@ -19,7 +19,7 @@ export interface MediaPool {
 
 export function createMediaPool(): MediaPool {
   const pool = new Piscina<TaskRequest, TaskResponse>({
-    filename: new URL('worker.ts', import.meta.url).href,
+    filename: new URL('../../media-worker.ts', import.meta.url).href,
     minThreads: 0,
     // Decoding a HEIC photo takes about 320 MB, and requests need the other cores.
     maxThreads: Math.min(2, Math.ceil(availableParallelism() / 2)),

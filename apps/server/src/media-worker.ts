@@ -1,7 +1,7 @@
 import type { ErrorCode } from '@rental/contract';
 import sharp from 'sharp';
-import { MediaError } from './media-error.ts';
-import * as tasks from './tasks.ts';
+import { MediaError } from './infrastructure/media/media-error.ts';
+import * as tasks from './media-tasks.ts';
 
 export interface TaskRequest {
   name: keyof typeof tasks;
