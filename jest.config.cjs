@@ -1,6 +1,6 @@
 // These packages ship only ES modules, which Jest must transform.
 const ESM_PACKAGES =
-  'arktype|arkregex|expo-server-sdk|fast-check|pure-rand|@libpdf|@noble|@scure|@orpc|@openapi-spec|@standard|rou3';
+  'arktype|arkregex|expo-server-sdk|fast-check|pure-rand|@libpdf|@noble|@scure|@sentry|@orpc|@openapi-spec|@standard|rou3';
 
 const nodeProject = {
   transform: { '\\.(ts|m?js)$': '@swc/jest' },

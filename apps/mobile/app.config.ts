@@ -59,6 +59,8 @@ const config: ExpoConfig = {
     // Its Android backup rules also keep the database out of device-to-device transfers.
     'expo-secure-store',
     './plugins/with-ios-backup-exclusion.cjs',
+    // It uploads source maps during a release build, and fails the build if it has no token.
+    ...(process.env.SENTRY_AUTH_TOKEN ? ['@sentry/react-native/expo'] : []),
   ],
 };
 

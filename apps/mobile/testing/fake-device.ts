@@ -57,7 +57,7 @@ export function createFakeDevice(): FakeDevice {
       openUrl: jest.fn(),
       shareUrl: jest.fn(),
     },
-    monitoring: { captureError: console.error },
+    monitoring: { captureError: console.error, addBreadcrumb() {} },
     network,
     push: createFakePush(),
     screenProtection: {

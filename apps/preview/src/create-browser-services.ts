@@ -25,7 +25,7 @@ export function createBrowserServices(): DeviceServices {
       openUrl: async (url) => open(url),
       shareUrl: async (url) => prompt('Link', url),
     },
-    monitoring: { captureError: console.error },
+    monitoring: { captureError: console.error, addBreadcrumb() {} },
     network: browserNetwork,
     push: browserPush,
     screenProtection: { enable: async () => undefined, disable: async () => undefined },

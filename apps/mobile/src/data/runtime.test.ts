@@ -211,3 +211,14 @@ describe('sync', () => {
     expect(observer.getCurrentResult().data).toBe('after');
   });
 });
+
+test('a pull leaves a breadcrumb with its number of changes', async () => {
+  await runtime.sync.pull();
+  const addBreadcrumb = jest.spyOn(device.monitoring, 'addBreadcrumb');
+
+  await createDraftListing(user);
+  await runtime.sync.pull();
+
+  const data = { changeCount: 1, isReset: false };
+  expect(addBreadcrumb).toHaveBeenCalledWith({ category: 'sync', message: 'completed', data });
+});

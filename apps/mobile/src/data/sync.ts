@@ -1,4 +1,4 @@
-import type { ApiClient } from '@rental/contract';
+import { getErrorCode, type ApiClient } from '@rental/contract';
 import type { QueryClient } from '@tanstack/react-query';
 import type { Monitoring } from '../device/monitoring';
 import { isRequestError } from './connection';
@@ -44,6 +44,11 @@ export function createSync({ api, localDatabase, queryClient, monitoring }: Sync
       await applyChanges(transaction, changes);
       await writeStoredValue(transaction, SYNC_STATE_KEY, { cursor, isComplete } satisfies SyncState);
     });
+    monitoring.addBreadcrumb({
+      category: 'sync',
+      message: 'completed',
+      data: { changeCount: changes.length, isReset },
+    });
 
     const changedCollections = [...new Set(changes.map((change) => change.collection))];
     const queryKeys = isIncremental ? changedCollections.map(getRecordsQueryKey) : [getRecordsQueryKey()];
@@ -62,6 +67,7 @@ export function createSync({ api, localDatabase, queryClient, monitoring }: Sync
       const { hasMore } = await pullPage();
       return hasMore ? await pullAllPages() : true;
     } catch (error) {
+      monitoring.addBreadcrumb({ category: 'sync', message: 'failed', data: { errorCode: getErrorCode(error) } });
       if (!isRequestError(error)) {
         monitoring.captureError(error);
       }

@@ -9,7 +9,7 @@ import type { DeviceServices } from './device-services';
 import { dialogs } from './dialogs';
 import { deleteTemporaryFiles, files } from './files';
 import { links } from './links';
-import { monitoring } from './monitoring';
+import { startMonitoring } from './monitoring';
 import { network } from './network';
 import { push } from './push';
 import { screenProtection } from './screen-protection';
@@ -17,6 +17,7 @@ import { secureStorage } from './secure-storage';
 import { openEncryptedDatabase } from './sqlite';
 
 export function createDeviceServices(): DeviceServices {
+  const monitoring = startMonitoring({ dsn: process.env.EXPO_PUBLIC_SENTRY_DSN });
   const apiUrl = process.env.EXPO_PUBLIC_API_URL;
   if (!apiUrl) {
     throw new Error("EXPO_PUBLIC_API_URL must be set to the server's origin when the app is bundled");

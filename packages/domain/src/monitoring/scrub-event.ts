@@ -2,7 +2,7 @@
 export interface Breadcrumb {
   category: 'upload' | 'sync';
   message: 'started' | 'completed' | 'failed';
-  data: { sizeBytes?: number; changeCount?: number; isReset?: boolean; errorCode?: string };
+  data?: { sizeBytes?: number; changeCount?: number; isReset?: boolean; errorCode?: string };
 }
 
 /** `true` keeps a primitive value. A nested list applies to an object, or to each item of an array. */

@@ -28,6 +28,8 @@ export async function uploadFile(runtime: Runtime, upload: Upload): Promise<void
   if (upload.file.sizeBytes > MAX_FILE_BYTES) {
     throw new ORPCError('FILE_NOT_ALLOWED');
   }
+  const { monitoring } = runtime.services;
+  monitoring.addBreadcrumb({ category: 'upload', message: 'started', data: { sizeBytes: upload.file.sizeBytes } });
   try {
     await sendContent(runtime, upload).catch((error: unknown) =>
       getErrorCode(error) === 'URL_EXPIRED' ? sendContent(runtime, upload) : Promise.reject(error),
@@ -35,7 +37,9 @@ export async function uploadFile(runtime: Runtime, upload: Upload): Promise<void
   } catch (error) {
     // That code means that an earlier attempt arrived and only its response was lost.
     if (getErrorCode(error) !== 'UPLOAD_ALREADY_RECEIVED') {
+      monitoring.addBreadcrumb({ category: 'upload', message: 'failed', data: { errorCode: getErrorCode(error) } });
       throw error;
     }
   }
+  monitoring.addBreadcrumb({ category: 'upload', message: 'completed' });
 }
