@@ -1,4 +1,5 @@
 import { once } from 'node:events';
+import { globSync } from 'node:fs';
 import { appendFile, rm } from 'node:fs/promises';
 import { text } from 'node:stream/consumers';
 import { parseEnv } from 'node:util';
@@ -9,7 +10,6 @@ import { runEntry } from '@rental/server/testing/factories/processes';
 import { createVerifiedProfessional } from '@rental/server/testing/factories/verifications';
 import { getTestServer } from '@rental/server/testing/test-server';
 import { SMTPServer } from 'smtp-server';
-import { getPhotoKey } from './modules/listings/photo-queries.ts';
 
 const runCli = (commandArguments, variables) => runEntry('cli.ts', commandArguments, variables);
 
@@ -137,7 +137,7 @@ describe('after rotate-file-key', () => {
   beforeAll(async () => {
     const owner = await createVerifiedProfessional();
     documentKey = `private/${owner.id}/${(await createDocument(owner)).id}`;
-    photoKey = `public/${getPhotoKey(await createPhoto(owner), 'full')}`;
+    photoKey = globSync(`public/*/${await createPhoto(owner)}*`, { cwd: getTestServer().fileDirectory })[0];
     // The test server encrypts files with its signing secret.
     const oldKey = Buffer.from(getTestServer().context.signingSecret).toString('hex');
     await runCli(['rotate-file-key'], { FILE_ENCRYPTION_KEYS: `${newKey},${oldKey}` });
