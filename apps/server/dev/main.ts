@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import { join } from 'node:path';
 import qrCode from 'qrcode-terminal';
 import { systemClock } from '../src/infrastructure/clock.ts';
-import { startJobRunner } from '../src/infrastructure/jobs.ts';
+import { startJobRunner } from '../src/infrastructure/job-runner.ts';
 import { jobs } from '../src/jobs.ts';
 import { prepareDatabase } from '../src/prepare-database.ts';
 import { createConsoleMailer } from './console-mailer.ts';
@@ -36,7 +36,7 @@ console.log('Preparing the database. The first start also loads cities and demo 
 await prepareDatabase(context);
 await loadDemoData(context);
 await server.listen({ host: '0.0.0.0', port: apiPort });
-const jobRunner = await startJobRunner(context, jobs);
+const jobRunner = startJobRunner(context, jobs, localDatabaseUrl);
 
 const lanAddress = getLanAddress();
 const bundlers = [

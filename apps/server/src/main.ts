@@ -29,10 +29,10 @@ function waitForStopSignal(): Promise<unknown> {
   return new Promise((resolve) => process.on('SIGTERM', resolve).on('SIGINT', resolve));
 }
 
-const { logger, failure, stop } = await startOrExit();
+const { logger, stop } = await startOrExit();
 process.on('uncaughtException', (error) => exitWithFailure(logger, 'Uncaught exception', error));
 
-await Promise.race([waitForStopSignal(), failure]);
+await waitForStopSignal();
 logger.info('Draining');
 void setTimeout(DRAIN_TIMEOUT_MS).then(() => exitWithFailure(logger, 'Draining timed out'));
 await stop();

@@ -2,8 +2,7 @@ import type { FastifyInstance } from 'fastify';
 import { closeApp, createApp, createWorkerApp } from './app.ts';
 import type { Configuration } from './configuration.ts';
 import { createMetricsServer } from './http/metrics-server.ts';
-import { createDatabase, createPool } from './infrastructure/database/connection.ts';
-import { JOB_POOL_SIZE, startJobRunner } from './infrastructure/jobs.ts';
+import { startJobRunner } from './infrastructure/job-runner.ts';
 import type { Logger } from './infrastructure/logger.ts';
 import { jobs } from './jobs.ts';
 import { prepareDatabase } from './prepare-database.ts';
@@ -11,8 +10,6 @@ import { createProductionDependencies } from './production-dependencies.ts';
 
 export interface Services {
   logger: Logger;
-  /** Rejects if the job runner stops by itself, as it does after a long database outage. */
-  failure: Promise<never>;
   /** Waits for running requests and jobs. */
   stop(): Promise<void>;
 }
@@ -33,10 +30,7 @@ export async function startServices(configuration: Configuration): Promise<Servi
   const { logger } = dependencies;
   await prepareDatabase(app.context);
 
-  // Jobs have their own connections, so neither jobs nor requests wait for a connection that the other holds.
-  const jobPool = createPool(DATABASE_URL, logger, JOB_POOL_SIZE);
-  const jobContext = { ...app.context, pool: jobPool, database: createDatabase(jobPool) };
-  const jobRunner = PROCESS_ROLE === 'api' ? undefined : await startJobRunner(jobContext, jobs);
+  const jobRunner = PROCESS_ROLE === 'api' ? undefined : startJobRunner(app.context, jobs, DATABASE_URL);
 
   let metricsServer: FastifyInstance | undefined;
   if (METRICS_PORT) {
@@ -47,12 +41,8 @@ export async function startServices(configuration: Configuration): Promise<Servi
 
   return {
     logger,
-    failure: new Promise((_resolve, reject) => {
-      jobRunner?.events.once('stop', () => reject(new Error('The job runner stopped')));
-    }),
     async stop() {
       await Promise.all([app.server.close(), jobRunner?.stop(), metricsServer?.close()]);
-      await jobPool.end();
       await closeApp(app);
     },
   };

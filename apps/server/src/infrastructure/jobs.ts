@@ -1,14 +1,7 @@
-import { EventEmitter } from 'node:events';
-import { parseCronItems, run, type Runner, type TaskList, type WorkerEvents } from 'graphile-worker';
+import type { TaskList } from 'graphile-worker';
 import { sql } from 'kysely';
 import type { AppContext } from './context.ts';
 import type { Database } from './database/connection.ts';
-import { createJobLogger } from './logger.ts';
-import { recoverOrphanedJobs } from './orphaned-jobs.ts';
-
-const JOB_CONCURRENCY = 4;
-/** One connection for each running job, one for LISTEN, and two for the queue's own statements. */
-export const JOB_POOL_SIZE = JOB_CONCURRENCY + 3;
 
 /** Background work. A job can run more than once, so `run` must be idempotent. */
 export interface Job<Payload = unknown> {
@@ -54,21 +47,4 @@ export async function enqueueJobs<Payload>(database: Database, job: Job<Payload>
 
 export function createTaskList(context: AppContext, jobs: Job[]): TaskList {
   return Object.fromEntries(jobs.map((job) => [job.name, (payload: unknown) => job.run(context, payload)]));
-}
-
-export function startJobRunner(context: AppContext, jobs: Job[]): Promise<Runner> {
-  const cronItems = jobs.flatMap(({ name, schedule }) => (schedule ? [{ task: name, match: schedule }] : []));
-  const events: WorkerEvents = new EventEmitter();
-  recoverOrphanedJobs(context, events);
-  return run({
-    events,
-    // Only with batching does the runner retry storing a job's result after a lost connection.
-    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
-    pgPool: context.pool,
-    concurrency: JOB_CONCURRENCY,
-    noHandleSignals: true,
-    logger: createJobLogger(context.logger),
-    taskList: createTaskList(context, jobs),
-    parsedCronItems: parseCronItems(cronItems),
-  });
 }

@@ -3,7 +3,7 @@ import type { AppContext } from './context.ts';
 
 const CHECK_INTERVAL_MS = 5000;
 
-// The second condition covers a live runner that never received the job which it locked.
+// The second condition covers a machine that vanished while PostgreSQL still lists its connections.
 const UNLOCK_STATEMENT = `
   SELECT graphile_worker.force_unlock_workers(ARRAY(
     SELECT DISTINCT locked_by FROM graphile_worker.jobs
@@ -23,6 +23,8 @@ export function recoverOrphanedJobs({ pool, logger }: AppContext, events: Worker
       client.query("SELECT set_config('application_name', $1, false)", [workerPool.id]).catch(logFailure);
     });
   });
-  const timer = setInterval(() => pool.query(UNLOCK_STATEMENT).catch(logFailure), CHECK_INTERVAL_MS);
-  events.once('stop', () => clearInterval(timer));
+  events.once('pool:create', () => {
+    const timer = setInterval(() => pool.query(UNLOCK_STATEMENT).catch(logFailure), CHECK_INTERVAL_MS);
+    events.once('stop', () => clearInterval(timer));
+  });
 }

@@ -1,0 +1,77 @@
+import { EventEmitter } from 'node:events';
+import { setTimeout } from 'node:timers/promises';
+import { parseCronItems, run, type Runner, type WorkerEvents } from 'graphile-worker';
+import type { AppContext } from './context.ts';
+import { createDatabase, createPool } from './database/connection.ts';
+import { createTaskList, type Job } from './jobs.ts';
+import { createJobLogger } from './logger.ts';
+import { recoverOrphanedJobs } from './orphaned-jobs.ts';
+
+const JOB_CONCURRENCY = 4;
+/** One connection for each running job, one for LISTEN, and two for the queue's own statements. */
+const POOL_SIZE = JOB_CONCURRENCY + 3;
+const RESTART_DELAY_MS = 1000;
+
+export interface JobRunner {
+  /** Waits for running jobs. */
+  stop(): Promise<void>;
+}
+
+function startGraphileRunner(context: AppContext, jobs: Job[], events: WorkerEvents): Promise<Runner> {
+  const cronItems = jobs.flatMap(({ name, schedule }) => (schedule ? [{ task: name, match: schedule }] : []));
+  recoverOrphanedJobs(context, events);
+  return run({
+    events,
+    // Without batching, a failure to store a job's result is an unhandled rejection. With it, the runner stops.
+    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
+    pgPool: context.pool,
+    concurrency: JOB_CONCURRENCY,
+    noHandleSignals: true,
+    logger: createJobLogger(context.logger),
+    taskList: createTaskList(context, jobs),
+    parsedCronItems: parseCronItems(cronItems),
+  });
+}
+
+/**
+ * Runs jobs until `stop` is called. A runner that loses a connection while it locks or releases a job can keep that
+ * job locked, so it is replaced. Its successor then unlocks the job as an orphan.
+ */
+export function startJobRunner(context: AppContext, jobs: Job[], databaseUrl: string): JobRunner {
+  const abortController = new AbortController();
+  const { signal } = abortController;
+
+  async function runUntilInterrupted(): Promise<void> {
+    // Jobs have their own connections, so neither jobs nor requests wait for a connection that the other holds.
+    const pool = createPool(databaseUrl, context.logger, POOL_SIZE);
+    const events: WorkerEvents = new EventEmitter();
+    const interruption = Promise.withResolvers<unknown>();
+    events.once('worker:getJob:error', interruption.resolve);
+    signal.addEventListener('abort', interruption.resolve);
+    try {
+      const runner = await startGraphileRunner({ ...context, pool, database: createDatabase(pool) }, jobs, events);
+      await Promise.race([runner.promise, interruption.promise]);
+      // `stop` rejects if the runner has already stopped.
+      await Promise.allSettled([runner.stop(), runner.promise]);
+    } catch (error) {
+      context.logger.warn({ err: error }, 'The job runner failed');
+    } finally {
+      signal.removeEventListener('abort', interruption.resolve);
+      await pool.end();
+    }
+  }
+
+  async function runUntilStopped(): Promise<void> {
+    while (!signal.aborted) {
+      await Promise.allSettled([runUntilInterrupted(), setTimeout(RESTART_DELAY_MS, undefined, { signal })]);
+    }
+  }
+
+  const completion = runUntilStopped();
+  return {
+    async stop() {
+      abortController.abort();
+      await completion;
+    },
+  };
+}
