@@ -24,14 +24,15 @@ function createMail({ email, language, type, subject, path }: Delivery): Mail {
 
 /** Sends nothing if the user has had an email about the thread since last reading it. */
 async function sendThreadEmail({ database, mailer }: AppContext, delivery: Delivery): Promise<void> {
-  if (!(await insertEmailedThread(database, delivery.userId, delivery.path))) {
-    return;
-  }
-  try {
-    await mailer.send(createMail(delivery));
-  } catch (error) {
+  // The row commits only once the mail is sent, so that neither a failure nor a crash suppresses the retry.
+  await database.transaction().execute(async (transaction) => {
+    if (await insertEmailedThread(transaction, delivery.userId, delivery.path)) {
+      await mailer.send(createMail(delivery));
+    }
+  });
+  // A user who read the thread meanwhile could not delete the uncommitted row.
+  if ((await findDeliveries(database, [delivery.id])).length === 0) {
     await deleteEmailedThread(database, delivery.userId, delivery.path);
-    throw error;
   }
 }
 
