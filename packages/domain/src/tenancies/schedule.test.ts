@@ -121,3 +121,9 @@ describe('fees', () => {
     expect(charge).toMatchObject({ kind: 'charge', note: 'Keys', amount: 500, dueDate: '2027-04-16' });
   });
 });
+
+test.each([1, 28])('an open-ended schedule with dueDay %i stops at the last valid calendar date', (dueDay) => {
+  const items = createRentSchedule({ startDate: '2199-11-28', endDate: null, rent: 150_000, dueDay });
+
+  expect(items.at(-1).periodEnd).toBe('2199-12-31');
+});

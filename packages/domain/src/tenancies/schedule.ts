@@ -6,6 +6,7 @@ import {
   getDayOfMonth,
   getEarliestDate,
   getLatestDate,
+  MAX_CALENDAR_DATE,
   setDayOfMonth,
 } from '../values/index.ts';
 import type { Payment } from './schemas.ts';
@@ -45,11 +46,11 @@ export function createRentSchedule(terms: RentTerms): RentScheduleItem[] {
   const { startDate, endDate, horizonDate = getHorizonDate(startDate), rent, dueDay } = terms;
   const items: RentScheduleItem[] = [];
   let monthStart = getDayOfMonth(startDate) === dueDay ? startDate : setDayOfMonth(startDate, 1);
-  while (monthStart <= (endDate ?? horizonDate)) {
+  while (monthStart <= (endDate ?? getEarliestDate(horizonDate, MAX_CALENDAR_DATE))) {
     const nextMonthStart = addMonths(monthStart, 1);
     const periodStart = getLatestDate(monthStart, startDate);
     const monthEnd = addDays(nextMonthStart, -1);
-    const periodEnd = getEarliestDate(monthEnd, endDate ?? monthEnd);
+    const periodEnd = getEarliestDate(monthEnd, endDate ?? MAX_CALENDAR_DATE);
     const coveredDayCount = countDaysBetween(periodStart, periodEnd) + 1;
     items.push({
       dueDate: getEarliestDate(getLatestDate(setDayOfMonth(monthStart, dueDay), periodStart), periodEnd),

@@ -9,6 +9,8 @@ export const CalendarDate = type(/^(?:19|20|21)\d\d-\d\d-\d\d$/).narrow(
   (text, context) => isExistingDate(text) || context.mustBe('an existing date'),
 );
 
+export const MAX_CALENDAR_DATE = '2199-12-31';
+
 // `Date` parses a date-only string as UTC, so nothing in this file depends on the machine's time zone.
 function isExistingDate(date: string): boolean {
   return !Number.isNaN(Date.parse(date)) && addDays(date, 0) === date;
