@@ -61,3 +61,11 @@ test('a right-to-left name is isolated from the text around it', () => {
 
   expect(text).toBe('\u2068דוד\u2069, 12');
 });
+
+test('filling in stops once the values exceed the limit of 100,000 characters', () => {
+  const template = { text: '{{additionalTerms}}'.repeat(100), locale: 'en' };
+
+  const text = renderLeaseText(template, { ...source, additionalTerms: 'x'.repeat(20_000) });
+
+  expect(text.indexOf('{{additionalTerms}}')).toBe(120_000);
+});

@@ -1,7 +1,7 @@
 import type { Fee } from '../listings/index.ts';
 import { formatMoney } from '../values/index.ts';
 import type { LeaseFacts } from './lease-facts.ts';
-import type { OfferFields } from './schemas.ts';
+import { MAX_LEASE_TEXT_LENGTH, type OfferFields } from './schemas.ts';
 import {
   findPlaceholderName,
   formatPlaceholder,
@@ -50,15 +50,21 @@ function getPlaceholderValues(source: LeaseSource, { text, locale }: TemplateTex
 
 /**
  * Replaces placeholders in one pass, so that a name or term that looks like a placeholder stays as typed. Additional
- * terms go at the end if the template has no placeholder for them.
+ * terms go at the end if the template has no placeholder for them. Once the values alone exceed `MAX_LEASE_TEXT_LENGTH`,
+ * the text cannot be sent, and the remaining placeholders stay unfilled to bound its size.
  */
 export function renderLeaseText(template: TemplateText, source: LeaseSource): string {
   const values = getPlaceholderValues(source, template);
+  let insertedLength = 0;
   const text = template.text.replace(PLACEHOLDER_PATTERN, (placeholder) => {
     const name = findPlaceholderName(placeholder);
     if (!name) {
       throw new RangeError(`template.text holds the unknown placeholder ${placeholder}`);
     }
+    if (insertedLength > MAX_LEASE_TEXT_LENGTH) {
+      return placeholder;
+    }
+    insertedLength += values[name].length;
     return values[name] || EMPTY_VALUE;
   });
   const shouldAppendTerms =
