@@ -12,12 +12,12 @@ import { ListRow } from '../../ui/list-row';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { useConfirm } from '../../ui/use-confirm';
+import { MessageRow } from '../conversations/message-row';
 import { OpenLeaseButton } from '../leases/open-lease-button';
 import { ListingRow } from '../listings/listing-row';
 import { ApplicationContents } from './application-contents';
 import { ApplicationStatusChip } from './application-status-chip';
 import { ApplicationTimeline } from './application-timeline';
-import { MessageRow } from './message-row';
 
 export function RenterApplication({ application, listing }: { application: Application; listing: Listing }): ReactNode {
   const { id, status, declineReason } = application;

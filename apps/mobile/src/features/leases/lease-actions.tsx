@@ -7,7 +7,7 @@ import { RowGroup } from '../../ui/card';
 import { ErrorBanner } from '../../ui/error-banner';
 import { ListRow } from '../../ui/list-row';
 import { useConfirm } from '../../ui/use-confirm';
-import { MessageRow } from '../applications/message-row';
+import { MessageRow } from '../conversations/message-row';
 import { LeasePdfRow } from './pdf-row';
 
 export function LeaseActions({ lease, party }: { lease: Lease; party: LeaseParty }): ReactNode {

@@ -6,10 +6,10 @@ import { useRecord } from '../../data/use-records';
 import { Card, RowGroup } from '../../ui/card';
 import { ListRow } from '../../ui/list-row';
 import { Section } from '../../ui/section';
+import { MessageRow } from '../conversations/message-row';
 import { OpenIssuesSection } from '../conversations/open-issues-section';
 import { TermRows } from '../leases/term-rows';
 import { MoveOutRow } from './move-out/move-out-row';
-import { TenancyLinks } from './tenancy-links';
 import { TenancyOverview } from './tenancy-overview';
 import { VaultRow } from './vault-row';
 
@@ -22,7 +22,7 @@ export function CurrentHome({ tenancy, now }: { tenancy: Tenancy; now: Date }): 
       <OpenIssuesSection listingId={tenancy.listingId} />
       <Section title={t('tenancies.home.details')}>
         <RowGroup>
-          <TenancyLinks tenancy={tenancy} />
+          <MessageRow thread={tenancy} recipientName={tenancy.ownerName} />
           <VaultRow />
           <ListRow
             icon="home-outline"

@@ -4,7 +4,7 @@ import { Column } from '../../ui/layout';
 import { LoadingState } from '../../ui/loading-state';
 import { Text } from '../../ui/text';
 import { ConditionReportsSection } from '../inspections/condition-reports-section';
-import { RenewalSection } from '../leases/renewal-section';
+import { TenancyLeaseSection } from '../leases/tenancy-lease-section';
 import { BalanceCard } from './balance-card';
 import { DepositCard } from './deposit/deposit-card';
 import { PaymentsSection } from './ledger/payments-section';
@@ -29,7 +29,7 @@ export function TenancyOverview({ tenancy, now }: { tenancy: Tenancy; now: Date 
         <DepositCard tenancy={tenancy} />
       </Column>
       <PaymentsSection tenancy={tenancy} payments={payments} now={now} />
-      <RenewalSection tenancy={tenancy} />
+      <TenancyLeaseSection tenancy={tenancy} />
       <ConditionReportsSection tenancy={tenancy} />
     </>
   );

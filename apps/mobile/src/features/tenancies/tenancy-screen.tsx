@@ -8,10 +8,10 @@ import { RowGroup } from '../../ui/card';
 import { FallbackScreen } from '../../ui/fallback-screen';
 import { Screen } from '../../ui/screen';
 import { Section } from '../../ui/section';
+import { MessageRow } from '../conversations/message-row';
 import { RecordPaymentButton, RecordRefundButton } from './ledger/record-buttons';
 import { MoveOutRow } from './move-out/move-out-row';
 import { RelistRow } from './move-out/relist-row';
-import { TenancyLinks } from './tenancy-links';
 import { TenancyOverview } from './tenancy-overview';
 import { useCurrentTime } from './use-current-time';
 import { usePayments } from './use-payments';
@@ -43,7 +43,7 @@ export function TenancyScreen(): ReactNode {
       <TenancyOverview tenancy={tenancy} now={now} />
       <Section title={t('tenancies.details')}>
         <RowGroup>
-          <TenancyLinks tenancy={tenancy} />
+          <MessageRow thread={tenancy} recipientName={tenancy.renterName} />
           <MoveOutRow tenancy={tenancy} />
           {isOwner && <RelistRow tenancy={tenancy} />}
         </RowGroup>

@@ -9,7 +9,7 @@ import { RowGroup } from '../../../ui/card';
 import { FallbackScreen } from '../../../ui/fallback-screen';
 import { ListRow } from '../../../ui/list-row';
 import { Screen } from '../../../ui/screen';
-import { MessageRow } from '../../applications/message-row';
+import { MessageRow } from '../../conversations/message-row';
 import { DeductionsSection } from './deductions-section';
 import type { DepositProps } from './deposit-props';
 import { RecordDepositSheet, ReturnDepositSheet } from './deposit-sheets';

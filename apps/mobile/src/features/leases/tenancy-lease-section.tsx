@@ -32,8 +32,27 @@ function PendingRenewalRow({ renewal }: { renewal: Lease }): ReactNode {
   );
 }
 
-/** Leads from a tenancy to the PDF of its lease and to its renewal. */
-export function RenewalSection({ tenancy }: { tenancy: Tenancy }): ReactNode {
+function SignedLeaseRow({ tenancy, lease }: { tenancy: Tenancy; lease: Lease }): ReactNode {
+  const { t } = useTranslation();
+  const { formatDate, formatMoney } = useFormat();
+  const start = formatDate(tenancy.startDate);
+  const dates = tenancy.endDate
+    ? t('leases.dateRange', { start, end: formatDate(tenancy.endDate) })
+    : t('tenancies.openEnded', { start });
+  const rent = formatMoney(calculateMonthlyTotal(lease), lease.currency);
+  const dueDay = t('leases.dueDayValue', { count: lease.dueDay, ordinal: true });
+  return (
+    <ListRow
+      icon="document-text-outline"
+      title={t('tenancies.lease')}
+      subtitle={`${dates}\n${rent} · ${dueDay}`}
+      onPress={() => router.navigate(`/leases/${lease.id}`)}
+    />
+  );
+}
+
+/** Leads from a tenancy to its lease, that lease's PDF and its renewal. */
+export function TenancyLeaseSection({ tenancy }: { tenancy: Tenancy }): ReactNode {
   const { t } = useTranslation();
   const isOwner = useUser().id === tenancy.ownerId;
   const lease = useRecord('leases', tenancy.leaseId);
@@ -48,6 +67,7 @@ export function RenewalSection({ tenancy }: { tenancy: Tenancy }): ReactNode {
   return (
     <Section title={t('leases.title')}>
       <RowGroup>
+        <SignedLeaseRow tenancy={tenancy} lease={lease} />
         <LeasePdfRow lease={lease} />
         {renewal && <PendingRenewalRow renewal={renewal} />}
         {!renewal && isOwner && canRenewTenancy(tenancy) && (
