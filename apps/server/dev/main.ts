@@ -12,7 +12,7 @@ import { loadDemoData } from './demo/load-demo-data.ts';
 import { createLocalApp } from './local-app.ts';
 import { createDatabaseIfMissing, localDatabaseUrl } from './local-database.ts';
 import { startMetro } from './metro.ts';
-import { getFreePort, getLanAddress } from './network.ts';
+import { getFreePort, getLanAddress, waitUntilListening } from './network.ts';
 
 function exitWithMessage(error: Error): never {
   console.error(error.message);
@@ -50,6 +50,8 @@ const bundlers = [
     REACT_NATIVE_PACKAGER_HOSTNAME: 'localhost',
   }),
 ];
+const bundlerExit = Promise.race(bundlers.map((metro) => once(metro, 'exit')));
+await Promise.race([Promise.all([metroPort, previewPort].map(waitUntilListening)), bundlerExit]);
 
 const metroUrl = `http://${lanAddress}:${metroPort}`;
 qrCode.generate(`rentalcompanion://expo-development-client/?url=${encodeURIComponent(metroUrl)}`, { small: true });
@@ -61,10 +63,6 @@ ${describeDemoAccounts()}
 
 Sign-in codes appear here. Ctrl-C stops everything.`);
 
-await Promise.race([
-  once(process, 'SIGINT'),
-  once(process, 'SIGTERM'),
-  ...bundlers.map((metro) => once(metro, 'exit')),
-]);
+await Promise.race([once(process, 'SIGINT'), once(process, 'SIGTERM'), bundlerExit]);
 await jobRunner.stop();
 process.exit(bundlers.some((metro) => metro.exitCode) ? 1 : 0);

@@ -1,6 +1,9 @@
 import { once } from 'node:events';
-import { createServer } from 'node:net';
+import { connect, createServer } from 'node:net';
 import { networkInterfaces } from 'node:os';
+import { setTimeout } from 'node:timers/promises';
+
+const POLL_INTERVAL_MS = 250;
 
 /** Returns the port that the environment variable names, after checking that nothing listens on it. */
 export async function getFreePort(variableName: string, defaultPort: number): Promise<number> {
@@ -13,6 +16,15 @@ export async function getFreePort(variableName: string, defaultPort: number): Pr
   }
   await once(server.close(), 'close');
   return port;
+}
+
+export async function waitUntilListening(port: number): Promise<void> {
+  try {
+    await once(connect(port).end(), 'connect');
+  } catch {
+    await setTimeout(POLL_INTERVAL_MS);
+    await waitUntilListening(port);
+  }
 }
 
 /** The address at which a phone on the same network reaches this machine. */

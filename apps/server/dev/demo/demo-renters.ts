@@ -24,6 +24,7 @@ export async function createDemoRenter(context: AppContext, identity: Identity, 
     minBeds: 1,
     pets: false,
     furnished: 'any',
+    isDiscoverable: true,
   });
 
   const facts = {

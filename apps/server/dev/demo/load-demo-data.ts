@@ -7,6 +7,7 @@ import { jobs } from '../../src/jobs.ts';
 import { createVerifier } from '../../src/modules/accounts/create-verifier.ts';
 import { findUserByEmail } from '../../src/modules/accounts/queries.ts';
 import { demoAccounts } from './demo-accounts.ts';
+import { exchangeDemoMessages, offerDemoViewings } from './demo-activity.ts';
 import { sendDemoLease, startDemoTenancy } from './demo-leases.ts';
 import { createDemoAgent, publishDemoListings, submitDemoVerification } from './demo-professionals.ts';
 import { createDemoRenter } from './demo-renters.ts';
@@ -38,12 +39,8 @@ export async function loadDemoData(context: AppContext): Promise<void> {
   );
 
   const agent = await createDemoAgent(context, berlinMarket, verifier);
-  const [appliedListing, offeredListing, letListing] = await publishDemoListings(
-    agent,
-    berlinMarket,
-    BERLIN_LISTING_COUNT,
-    today,
-  );
+  const listings = await publishDemoListings(agent, berlinMarket, BERLIN_LISTING_COUNT, today);
+  const [appliedListing, offeredListing, letListing] = listings;
   if (!appliedListing || !offeredListing || !letListing) {
     throw new Error(`BERLIN_LISTING_COUNT must be at least 3, received ${BERLIN_LISTING_COUNT}`);
   }
@@ -54,6 +51,8 @@ export async function loadDemoData(context: AppContext): Promise<void> {
   const signer = await createDemoRenter(context, demoAccounts.signer, today);
   const tenant = await createDemoRenter(context, demoAccounts.tenant, today);
 
+  await offerDemoViewings(agent, listings, today);
+  await exchangeDemoMessages(agent, applicant, appliedListing);
   await applicant.applyTo(appliedListing);
   await sendDemoLease({ agent, renter: signer, listing: offeredListing }, addDays(today, 45));
   await startDemoTenancy({ agent, renter: tenant, listing: letListing }, today);
