@@ -39,3 +39,4 @@ CREATE TABLE document_grant (
   CHECK ((grantee_id IS NULL) = (reason = 'verification'))
 );
 CREATE INDEX ON document_grant (source_id);
+CREATE INDEX ON document_grant (grantee_id);

@@ -33,3 +33,4 @@ CREATE TABLE application_note (
   owner_id uuid NOT NULL REFERENCES "user",
   text text NOT NULL
 );
+CREATE INDEX ON application_note (owner_id);

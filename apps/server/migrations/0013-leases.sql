@@ -60,6 +60,7 @@ CREATE TABLE lease_signature (
   PRIMARY KEY (lease_id, party),
   FOREIGN KEY (lease_id, text_hash) REFERENCES lease (id, text_hash)
 );
+CREATE INDEX ON lease_signature (signer_id);
 
 CREATE TABLE saved_signature (
   id uuid PRIMARY KEY REFERENCES "user",

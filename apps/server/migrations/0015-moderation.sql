@@ -17,6 +17,7 @@ CREATE TABLE report (
   CHECK ((reviewed_at IS NULL) = (status = 'open'))
 );
 CREATE INDEX ON report (created_at, id) WHERE status = 'open';
+CREATE INDEX ON report (reporter_id);
 CREATE INDEX ON report (professional_id);
 CREATE INDEX ON report (listing_id);
 CREATE UNIQUE INDEX report_open_key ON report (reporter_id, listing_id, subject) WHERE status = 'open';

@@ -47,11 +47,13 @@ export async function findInvolvedListingIds(database: Database, userId: string)
 }
 
 async function revokeAllGrants(transaction: Transaction, userId: string): Promise<SyncChange[]> {
+  // An OR across the two tables could use no index.
   const grants = await transaction
     .selectFrom('documentGrant')
     .innerJoin('document', 'document.id', 'documentGrant.documentId')
     .select('sourceId')
-    .where(({ or }) => or({ ownerId: userId, granteeId: userId }))
+    .where('ownerId', '=', userId)
+    .union(transaction.selectFrom('documentGrant').select('sourceId').where('granteeId', '=', userId))
     .execute();
   return revokeDocumentAccess(
     transaction,
