@@ -15,6 +15,8 @@ interface EnqueueOptions {
   delayMs?: number;
   /** Replaces a waiting job with the same key and keeps that job's start time. */
   key?: string;
+  /** Runs the job only when no other job is due, so that thousands of them delay nothing else. */
+  isLowPriority?: boolean;
 }
 
 /** Pass the use case's transaction, so that the job exists exactly when the write commits. */
@@ -22,13 +24,14 @@ export async function enqueueJob<Payload>(
   database: Database,
   job: Job<Payload>,
   payload: Payload,
-  { delayMs = 0, key }: EnqueueOptions = {},
+  { delayMs = 0, key, isLowPriority }: EnqueueOptions = {},
 ): Promise<void> {
   await sql`
     SELECT FROM graphile_worker.add_job(
       ${job.name},
       ${JSON.stringify(payload)}::json,
       run_at => now() + ${delayMs} * interval '1 millisecond',
+      priority => ${isLowPriority ? 1 : 0},
       job_key => ${key ?? null},
       job_key_mode => 'preserve_run_at'
     )

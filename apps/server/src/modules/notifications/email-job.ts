@@ -48,7 +48,11 @@ export const sendNotificationEmailJob: Job<{ notificationId: string }> = {
 
 export async function enqueueEmails(database: Database, deliveries: Delivery[]): Promise<void> {
   for (const delivery of deliveries) {
-    const options = { delayMs: isAboutThread(delivery) ? THREAD_EMAIL_DELAY_MS : 0, key: `email:${delivery.id}` };
+    const options = {
+      delayMs: isAboutThread(delivery) ? THREAD_EMAIL_DELAY_MS : 0,
+      key: `email:${delivery.id}`,
+      isLowPriority: delivery.type === 'new_matches',
+    };
     await enqueueJob(database, sendNotificationEmailJob, { notificationId: delivery.id }, options);
   }
 }
