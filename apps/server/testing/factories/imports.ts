@@ -17,13 +17,12 @@ export function uploadTable(owner: TestUser, content: TableContent): Promise<str
   return uploadContent(owner, Array.isArray(content) ? Buffer.from(content.join('\n')) : content);
 }
 
-/** Uploads a table and accepts what the server suggests for it. */
-export async function createImportInput(
-  owner: TestUser,
-  content: TableContent = ['address,rent', 'Weserstraße 5,900'],
+/** Accepts what the server suggests for the uploaded table `id`. */
+export async function inspectUpload(
+  owner: Pick<TestUser, 'api'>,
+  id: string,
   { defaults, answers = {} }: ImportOptions = {},
 ): Promise<ApiInputs['imports']['start']> {
-  const id = await uploadTable(owner, content);
   const { hasHeader, mapping, rentPeriod, areaUnit } = await owner.api.imports.inspect({ id });
   return {
     id,
@@ -45,6 +44,14 @@ export async function createImportInput(
       ...defaults,
     },
   };
+}
+
+export async function createImportInput(
+  owner: TestUser,
+  content: TableContent = ['address,rent', 'Weserstraße 5,900'],
+  options?: ImportOptions,
+): Promise<ApiInputs['imports']['start']> {
+  return inspectUpload(owner, await uploadTable(owner, content), options);
 }
 
 export async function previewTable(
