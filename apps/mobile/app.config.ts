@@ -1,3 +1,4 @@
+import type { Language } from '@rental/domain/accounts';
 import type { ExpoConfig } from 'expo/config';
 
 const APP_IDENTIFIER = 'app.rentalcompanion.mobile';
@@ -10,6 +11,30 @@ if (!isDevelopment && apiUrl && !apiUrl.startsWith('https://')) {
   throw new Error(`EXPO_PUBLIC_API_URL must use HTTPS unless APP_VARIANT is development, received ${apiUrl}`);
 }
 
+// iOS shows these in the phone's language, outside the app's own translations.
+const englishPermissionReasons = {
+  NSCameraUsageDescription: 'The camera takes photos of your documents and your home.',
+  NSFaceIDUsageDescription: 'Face ID unlocks your Vault.',
+  NSPhotoLibraryUsageDescription: 'You can choose photos of your documents and your home.',
+};
+const locales: Record<Language, { ios: typeof englishPermissionReasons }> = {
+  en: { ios: englishPermissionReasons },
+  de: {
+    ios: {
+      NSCameraUsageDescription: 'Mit der Kamera fotografieren Sie Ihre Dokumente und Ihre Wohnung.',
+      NSFaceIDUsageDescription: 'Face ID entsperrt Ihren Tresor.',
+      NSPhotoLibraryUsageDescription: 'Sie können Fotos Ihrer Dokumente und Ihrer Wohnung auswählen.',
+    },
+  },
+  es: {
+    ios: {
+      NSCameraUsageDescription: 'La cámara toma fotos de tus documentos y tu vivienda.',
+      NSFaceIDUsageDescription: 'Face ID desbloquea tu Bóveda.',
+      NSPhotoLibraryUsageDescription: 'Puedes elegir fotos de tus documentos y tu vivienda.',
+    },
+  },
+};
+
 const config: ExpoConfig = {
   name: 'Rental Companion',
   slug: 'rental-companion',
@@ -19,6 +44,7 @@ const config: ExpoConfig = {
   platforms: ['ios', 'android'],
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
+  locales,
   extra: { eas: { projectId: process.env.EAS_PROJECT_ID } },
   ios: {
     bundleIdentifier: APP_IDENTIFIER,
@@ -46,16 +72,16 @@ const config: ExpoConfig = {
     ['expo-splash-screen', { image: './assets/logo.png', imageWidth: 240, backgroundColor: BRAND_COLOR }],
     ['expo-notifications', { icon: './assets/logo.png', color: BRAND_COLOR }],
     ['expo-sqlite', { useSQLCipher: true }],
-    ['expo-local-authentication', { faceIDPermission: 'Face ID unlocks your Vault.' }],
+    ['expo-local-authentication', { faceIDPermission: englishPermissionReasons.NSFaceIDUsageDescription }],
     [
       'expo-image-picker',
       {
-        cameraPermission: 'The camera takes photos of your documents and your home.',
-        photosPermission: 'You can choose photos of your documents and your home.',
+        cameraPermission: englishPermissionReasons.NSCameraUsageDescription,
+        photosPermission: englishPermissionReasons.NSPhotoLibraryUsageDescription,
         microphonePermission: false,
       },
     ],
-    'expo-localization',
+    ['expo-localization', { supportedLocales: Object.keys(locales) }],
     // Its Android backup rules also keep the database out of device-to-device transfers.
     'expo-secure-store',
     './plugins/with-ios-backup-exclusion.cjs',

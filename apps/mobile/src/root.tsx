@@ -16,7 +16,7 @@ export function Root({ services, routes }: RootProps): ReactNode {
   const [runtime, setRuntime] = useState<Runtime | 'starting' | 'failed'>('starting');
 
   useEffect(() => {
-    const startup = initializeTranslations(services.locale.languageTag).then(() => startRuntime(services));
+    const startup = initializeTranslations(services).then(() => startRuntime(services));
     startup.then(setRuntime, (error: unknown) => {
       services.monitoring.captureError(error);
       setRuntime('failed');

@@ -32,6 +32,9 @@ export const routes = {
     .input(type({ refreshToken: 'string <= 100' }))
     .output(SessionTokens),
   changePassword: defineRoute('PUT', '/password').input(PasswordChange).output(NoContent),
+  setLanguage: defineRoute('PUT', '/language')
+    .input(type({ language: Language }))
+    .output(NoContent),
   listDevices: defineRoute('GET', '/sessions').output(Device.array()),
   signOutDevice: defineRoute('DELETE', '/sessions/{id}').input(ById).output(NoContent),
   signOut: defineRoute('POST', '/sessions/sign-out').output(NoContent),

@@ -1,5 +1,7 @@
 import { formatMoney } from '@rental/domain/values';
 import { useServices } from '../data/use-runtime';
+import { createDateFormat } from './date-format';
+import { useLanguage } from './use-language';
 
 const DATE_OPTIONS: Intl.DateTimeFormatOptions = { day: 'numeric', month: 'short', year: 'numeric' };
 const DATE_TIME_OPTIONS: Intl.DateTimeFormatOptions = { ...DATE_OPTIONS, hour: 'numeric', minute: '2-digit' };
@@ -15,11 +17,12 @@ interface Formatters {
   formatInstantDate(instant: string): string;
 }
 
-/** Returns formatters for the device's locale. */
+/** Returns formatters for the device's locale. Month and weekday names are in the app's language. */
 export function useFormat(): Formatters {
   const { languageTag, timeZone } = useServices().locale;
+  const language = useLanguage();
   const formatInstant = (instant: string, options = DATE_TIME_OPTIONS): string =>
-    new Intl.DateTimeFormat(languageTag, { timeZone, ...options }).format(new Date(instant));
+    createDateFormat(language, languageTag, { timeZone, ...options }).format(new Date(instant));
   return {
     formatMoney: (amount, currency) => formatMoney(amount, currency, languageTag),
     formatNumber: (value, options) => new Intl.NumberFormat(languageTag, options).format(value),

@@ -5,9 +5,9 @@ import { ListRow } from './list-row';
 import { Touchable } from './touchable';
 
 interface RadioCardProps {
-  icon: IconName;
+  icon?: IconName;
   title: string;
-  subtitle: string;
+  subtitle?: string;
   isSelected: boolean;
   onPress(): void;
 }

@@ -25,6 +25,7 @@ export async function sendDemoLease({ agent, renter, listing }: Parties, date: s
     dueDay: 1,
     additionalTerms: '',
     templateId: null,
+    defaultTemplateLanguage: 'en' as const,
   };
   return agent.api.leases.send({ id: randomUUID(), applicationId: application.id, offer });
 }

@@ -29,6 +29,7 @@ export function buildOffer(overrides?: Partial<OfferFields>): OfferFields {
     deposit: 280_000,
     additionalTerms: '',
     templateId: null,
+    defaultTemplateLanguage: 'en',
     ...overrides,
   };
 }

@@ -1,8 +1,13 @@
 import { createTextSchema, Id, Instant, normalizeDigits, type } from '../values/index.ts';
 
-export const LANGUAGES = ['en'] as const;
+export const LANGUAGES = ['en', 'de', 'es'] as const;
 export const Language = type.enumerated(...LANGUAGES);
 export type Language = typeof Language.infer;
+
+/** Returns the language of a tag such as `de-AT`, or English if it is not one of `LANGUAGES`. */
+export function selectLanguage(languageTag: string): Language {
+  return LANGUAGES.find((language) => language === languageTag.split('-')[0]) ?? 'en';
+}
 
 export const Role = type("'renter' | 'professional' | 'verifier'");
 export type Role = typeof Role.infer;

@@ -28,7 +28,7 @@ test.each([
   'with the rent: Heating (€90)',
   'ADDITIONAL TERMS\n—',
 ])('the default template says %j', (expectedText) => {
-  expect(renderLeaseText(getDefaultTemplate(source), source)).toContain(expectedText);
+  expect(renderLeaseText(getDefaultTemplate(source, 'en'), source)).toContain(expectedText);
 });
 
 test('a value that looks like a placeholder stays as typed', () => {
@@ -47,7 +47,7 @@ test.each([
 ])('with %j the default template says %j', (overrides, expectedText) => {
   const terms = { ...source, ...overrides };
 
-  expect(renderLeaseText(getDefaultTemplate(terms), terms)).toContain(expectedText);
+  expect(renderLeaseText(getDefaultTemplate(terms, 'en'), terms)).toContain(expectedText);
 });
 
 test('additional terms follow a template that has no placeholder for them', () => {

@@ -11,7 +11,10 @@ import {
 } from './templates.ts';
 import { hasRightToLeftText, isolateText } from './text-layout.ts';
 
-export type LeaseSource = Omit<LeaseFacts & OfferFields, 'previousLeaseId' | 'templateId' | 'timeZone'>;
+export type LeaseSource = Omit<
+  LeaseFacts & OfferFields,
+  'defaultTemplateLanguage' | 'previousLeaseId' | 'templateId' | 'timeZone'
+>;
 
 // A dash reads as "none" in a template of any language.
 const EMPTY_VALUE = '—';

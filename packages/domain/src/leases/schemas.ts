@@ -1,3 +1,4 @@
+import { Language } from '../accounts/index.ts';
 import { Fee } from '../listings/index.ts';
 import {
   addMonths,
@@ -32,7 +33,10 @@ const NegotiatedTerms = type({
 });
 
 /** What the owner enters. The currency and the fees come from the listing. */
-export const OfferFields = NegotiatedTerms.narrow(
+export const OfferFields = NegotiatedTerms.merge({
+  /** Applies only if `templateId` is null. */
+  defaultTemplateLanguage: Language,
+}).narrow(
   ({ startDate, endDate }, context) =>
     endDate === null ||
     (endDate > startDate && endDate < addMonths(startDate, 12 * MAX_LEASE_YEAR_COUNT)) ||

@@ -9,7 +9,7 @@ test.each([
 });
 
 test('a suggested lease never starts in the past', () => {
-  const offer = createSuggestedOffer({ availableFrom: '2026-11-01' }, '2026-12-01', '2027-01-08');
+  const offer = createSuggestedOffer({ availableFrom: '2026-11-01' }, { moveIn: '2026-12-01', today: '2027-01-08' });
 
   expect(offer.startDate).toBe('2027-01-08');
 });
@@ -19,5 +19,11 @@ test.each([
   [{ startDate: '2026-03-15', endDate: null, dueDay: 15 }, '2027-02-15', null],
   [{ startDate: '2026-03-15', endDate: null, dueDay: 3 }, '2027-02-01', null],
 ])('a renewal of %j is suggested from %s to %s', (lease, startDate, endDate) => {
-  expect(createSuggestedRenewal(lease, '2027-01-31')).toMatchObject({ startDate, endDate });
+  expect(createSuggestedRenewal({ ...lease, locale: 'en-GB' }, '2027-01-31')).toMatchObject({ startDate, endDate });
+});
+
+test('a renewal is suggested in the language of its lease', () => {
+  const lease = { startDate: '2026-03-15', endDate: '2027-03-14', locale: 'de-CH' };
+
+  expect(createSuggestedRenewal(lease, '2027-01-08').defaultTemplateLanguage).toBe('de');
 });

@@ -1,3 +1,4 @@
+import { selectLanguage, type Language } from '../accounts/index.ts';
 import type { Listing } from '../listings/index.ts';
 import { addDays, addMonths, getDayOfMonth, getLatestDate, setDayOfMonth } from '../values/index.ts';
 import { MAX_DUE_DAY, type Lease, type OfferFields } from './schemas.ts';
@@ -11,11 +12,18 @@ export function getSuggestedTerm(startDate: string): Pick<OfferFields, 'endDate'
 /** Starts on the first day that suits both parties. */
 export function createSuggestedOffer(
   { availableFrom, rent, deposit }: Pick<Listing, 'availableFrom' | 'rent' | 'deposit'>,
-  moveIn: string,
-  today: string,
+  { moveIn, today, language }: { moveIn: string; today: string; language: Language },
 ): OfferFields {
   const startDate = getLatestDate(availableFrom, moveIn, today);
-  return { ...getSuggestedTerm(startDate), startDate, rent, deposit, additionalTerms: '', templateId: null };
+  return {
+    ...getSuggestedTerm(startDate),
+    startDate,
+    rent,
+    deposit,
+    additionalTerms: '',
+    templateId: null,
+    defaultTemplateLanguage: language,
+  };
 }
 
 /** Returns the first day of the rent period that begins in the month after `today`. */
@@ -27,7 +35,8 @@ function getNextPeriodStart({ startDate, dueDay }: Lease, today: string): string
 /** Continues `lease` on the same terms: for a year after its last day, or from next month if it is open-ended. */
 export function createSuggestedRenewal(lease: Lease, today: string): OfferFields {
   const { rent, dueDay, deposit, additionalTerms, templateId } = lease;
-  const terms = { rent, dueDay, deposit, additionalTerms, templateId };
+  const defaultTemplateLanguage = selectLanguage(lease.locale);
+  const terms = { rent, dueDay, deposit, additionalTerms, templateId, defaultTemplateLanguage };
   if (lease.endDate === null) {
     return { ...terms, startDate: getNextPeriodStart(lease, today), endDate: null };
   }

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useUser } from '../../data/use-user';
 import { RowGroup } from '../../ui/card';
 import { ListRow } from '../../ui/list-row';
+import { LanguageRow } from './language-row';
 import { SignOutRow } from './sign-out-row';
 
 /** The settings on the Profile or Account tab. */
@@ -41,6 +42,7 @@ export function AccountMenu(): ReactNode {
         </RowGroup>
       )}
       <RowGroup>
+        <LanguageRow />
         <ListRow
           icon="key-outline"
           title={t('accounts.password')}

@@ -40,7 +40,9 @@ export function OfferPreviewSection({ control, facts }: OfferPreviewSectionProps
       {isTextOpen && (
         <Sheet title={t('leases.sections.text')} onClose={() => setIsTextOpen(false)}>
           {!template && <Banner tone="neutral" message={t('leases.offer.localLaw')} />}
-          <LeaseTextCard body={renderLeaseText(template ?? getDefaultTemplate(terms), terms)} />
+          <LeaseTextCard
+            body={renderLeaseText(template ?? getDefaultTemplate(terms, offer.defaultTemplateLanguage), terms)}
+          />
         </Sheet>
       )}
     </Section>

@@ -4,10 +4,12 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useRecord } from '../../data/use-records';
 import { useServices } from '../../data/use-runtime';
+import { useLanguage } from '../../i18n/use-language';
 import { FallbackScreen } from '../../ui/fallback-screen';
 import { OfferForm } from './offer-form';
 
 export function OfferScreen(): ReactNode {
+  const language = useLanguage();
   const { applicationId } = useLocalSearchParams<{ applicationId: string }>();
   const { clock } = useServices();
   const application = useRecord('applications', applicationId);
@@ -20,7 +22,7 @@ export function OfferScreen(): ReactNode {
     <OfferForm
       listing={listing}
       facts={getApplicationFacts(listing, application)}
-      suggestedOffer={createSuggestedOffer(listing, application.moveIn, today)}
+      suggestedOffer={createSuggestedOffer(listing, { moveIn: application.moveIn, today, language })}
       sendOffer={(api, input) => api.leases.send({ ...input, applicationId })}
     />
   );

@@ -5,6 +5,7 @@ import { useStore } from 'zustand';
 import { useRuntime } from '../../data/use-runtime';
 import { UserContext } from '../../data/use-user';
 import { FallbackScreen } from '../../ui/fallback-screen';
+import { LanguageReporter } from '../accounts/language-reporter';
 import { VaultLockProvider } from '../documents/vault-lock-provider';
 import { PushListener } from '../notifications/push-listener';
 import { stackOptions } from './stack-options';
@@ -23,6 +24,7 @@ export function SignedInLayout(): ReactNode {
   }
   return (
     <UserContext value={user}>
+      <LanguageReporter />
       <PushListener />
       <VaultLockProvider>
         <Stack

@@ -18,10 +18,11 @@ function usePushRegistration(): void {
   const { permission } = usePushPermission();
   const isOnline = useIsOnline();
   const isInForeground = useIsInForeground();
+  const channelName = t('notifications.title');
   const { error } = useQuery({
-    queryKey: ['push-registration', permission],
+    queryKey: ['push-registration', permission, channelName],
     async queryFn() {
-      await services.push.createChannel(t('notifications.title'));
+      await services.push.createChannel(channelName);
       const token = permission === 'granted' ? await services.push.getToken() : null;
       await api.notifications.setPushToken({ token });
       return token;

@@ -32,6 +32,7 @@ export const texts = {
     submit: 'Create account',
   },
   menu: { vault: 'Vault', verification: 'Verification', notifications: 'Notification settings' },
+  language: { title: 'Language', device: 'Same as phone', hint: 'Emails and notifications use the same language.' },
   changePassword: {
     title: 'Set a new password',
     message: "To make sure it's you, we'll email you a code first.",

@@ -25,6 +25,7 @@ describeRouteAccess('accounts', {
     allowed: ['renter'],
     createInput: async ({ renter }) => ({ code: await requestCode(renter.email, 'set_password'), password }),
   },
+  setLanguage: { allowed: ALL_USERS, createInput: () => ({ language: 'de' }) },
   listDevices: { allowed: ALL_USERS },
   signOutDevice: {
     allowed: ['renter'],

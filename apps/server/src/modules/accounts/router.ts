@@ -4,6 +4,7 @@ import { listDevices } from './list-devices.ts';
 import { requestCode } from './request-code.ts';
 import { resetPassword } from './reset-password.ts';
 import { refreshSession } from './sessions.ts';
+import { setLanguage } from './set-language.ts';
 import { signInWithCode } from './sign-in-with-code.ts';
 import { signInWithPassword } from './sign-in-with-password.ts';
 import { signOutDevice } from './sign-out-device.ts';
@@ -20,6 +21,7 @@ export const router = {
   ),
   signOut: userApi.accounts.signOut.handler(({ context }) => signOutDevice(context, context.session.id)),
   changePassword: userApi.accounts.changePassword.handler(({ context, input }) => changePassword(context, input)),
+  setLanguage: userApi.accounts.setLanguage.handler(({ context, input }) => setLanguage(context, input.language)),
   listDevices: userApi.accounts.listDevices.handler(({ context }) => listDevices(context)),
   signOutDevice: userApi.accounts.signOutDevice.handler(({ context, input }) => signOutDevice(context, input.id)),
 };

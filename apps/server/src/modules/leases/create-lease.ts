@@ -28,14 +28,14 @@ interface NewLease {
 export async function createLease(
   transaction: Transaction,
   clock: Clock,
-  { id, listing, application, terms }: NewLease,
+  { id, listing, application, terms: { defaultTemplateLanguage, ...terms } }: NewLease,
 ): Promise<{ lease: Lease; changes: SyncChange[] }> {
   if (await hasPendingLease(transaction, listing.id)) {
     throw new ApiError('LEASE_ALREADY_PENDING', `Listing ${listing.id} has a pending lease`);
   }
   const template = terms.templateId
     ? await getOwnerTemplate(transaction, terms.templateId, listing.ownerId)
-    : getDefaultTemplate(terms);
+    : getDefaultTemplate(terms, defaultTemplateLanguage);
   const body = renderLeaseText(template, terms);
   if (body.length > MAX_LEASE_TEXT_LENGTH) {
     const message = `A lease text may have at most ${MAX_LEASE_TEXT_LENGTH} characters, received ${body.length}`;

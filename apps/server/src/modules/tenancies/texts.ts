@@ -1,6 +1,6 @@
 import type { Language } from '@rental/domain/accounts';
 
-const en = {
+const english = {
   title: 'Rent statement',
   address: 'Home',
   renter: 'Renter',
@@ -42,4 +42,90 @@ const en = {
   },
 };
 
-export const statementTexts: Record<Language, typeof en> = { en };
+type StatementTexts = typeof english;
+
+const german: StatementTexts = {
+  title: 'Mietkontoauszug',
+  address: 'Wohnung',
+  renter: 'Mietpartei',
+  owner: 'Vermieter',
+  statementDate: 'Stichtag',
+  owed: 'Saldo am Stichtag',
+  credit: 'Guthaben am Stichtag',
+  posted: 'Gebucht',
+  upcoming: 'Noch nicht fällig',
+  columns: {
+    date: 'Datum',
+    status: 'Status',
+    description: 'Beschreibung',
+    periodStart: 'Zeitraum von',
+    periodEnd: 'Zeitraum bis',
+    note: 'Notiz',
+    charged: 'Berechnet',
+    received: 'Erhalten',
+    balance: 'Saldo',
+    currency: 'Währung',
+  },
+  kinds: {
+    rent: 'Miete',
+    charge: 'Forderung',
+    received: 'Zahlung erhalten',
+    refund: 'Erstattung',
+    deposit: 'Von der Kaution einbehalten',
+    reversal: 'Storno',
+  },
+  deposit: {
+    title: 'Kaution',
+    amount: 'Im Vertrag vereinbart',
+    held: 'Erhalten',
+    arrears: 'Offene Mieten und Forderungen',
+    response: 'Abzüge',
+    responses: { pending: 'Antwort der Mietpartei steht aus', accepted: 'Akzeptiert', disputed: 'Widersprochen' },
+    returned: 'Zurückgezahlt',
+    returnedDate: 'Zurückgezahlt am',
+  },
+};
+
+const spanish: StatementTexts = {
+  title: 'Extracto del alquiler',
+  address: 'Vivienda',
+  renter: 'Inquilino',
+  owner: 'Arrendador',
+  statementDate: 'Fecha del extracto',
+  owed: 'Saldo a esta fecha',
+  credit: 'Saldo a favor a esta fecha',
+  posted: 'Registrado',
+  upcoming: 'Aún no vence',
+  columns: {
+    date: 'Fecha',
+    status: 'Estado',
+    description: 'Descripción',
+    periodStart: 'Inicio del periodo',
+    periodEnd: 'Fin del periodo',
+    note: 'Nota',
+    charged: 'Cargado',
+    received: 'Recibido',
+    balance: 'Saldo',
+    currency: 'Moneda',
+  },
+  kinds: {
+    rent: 'Renta',
+    charge: 'Cargo',
+    received: 'Pago recibido',
+    refund: 'Reembolso',
+    deposit: 'Retenido del depósito',
+    reversal: 'Anulación',
+  },
+  deposit: {
+    title: 'Depósito',
+    amount: 'Acordado en el contrato',
+    held: 'Recibido',
+    arrears: 'Rentas y cargos sin pagar',
+    response: 'Deducciones',
+    responses: { pending: 'Pendientes del inquilino', accepted: 'Aceptadas', disputed: 'Objetadas' },
+    returned: 'Devuelto',
+    returnedDate: 'Fecha de devolución',
+  },
+};
+
+export const statementTexts: Record<Language, StatementTexts> = { en: english, de: german, es: spanish };

@@ -1,9 +1,13 @@
 import type { Language } from '@rental/domain/accounts';
 import { TemplateLocale } from '@rental/domain/leases';
+import germanLanguages from 'cldr-localenames-full/main/de/languages.json';
 import englishLanguages from 'cldr-localenames-full/main/en/languages.json';
+import spanishLanguages from 'cldr-localenames-full/main/es/languages.json';
 
 const localeNames: Record<Language, Record<string, string>> = {
   en: englishLanguages.main.en.localeDisplayNames.languages,
+  de: germanLanguages.main.de.localeDisplayNames.languages,
+  es: spanishLanguages.main.es.localeDisplayNames.languages,
 };
 
 export function getLocaleName(locale: string, language: Language): string {

@@ -4,8 +4,10 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useRecords } from '../../../data/use-records';
+import { languageOptions } from '../../../i18n/display-names';
 import { Banner } from '../../../ui/banner';
 import { Button } from '../../../ui/button';
+import { ChoiceField } from '../../../ui/form/choice-field';
 import { SearchPicker } from '../../../ui/form/search-picker';
 import type { FormControl } from '../../../ui/form/use-schema-form';
 import { Column } from '../../../ui/layout';
@@ -43,6 +45,14 @@ export function TemplateField({
         options={options.filter(({ title }) => matchesSearch(title, query))}
         onSelect={({ id }) => onChange(id === defaultOption.id ? null : id)}
       />
+      {templateId === null && (
+        <ChoiceField
+          control={control}
+          name="defaultTemplateLanguage"
+          label={t('leases.templates.language')}
+          options={languageOptions}
+        />
+      )}
       {isOpenEnded && template?.text.includes(formatPlaceholder('endDate')) && (
         <Banner tone="neutral" message={t('leases.templates.hasEndDate')} />
       )}

@@ -1,10 +1,11 @@
-import { DEFAULT_LEASE_TEMPLATE, TemplateFields, type LeaseTemplate } from '@rental/domain/leases';
+import { getStarterTemplate, TemplateFields, type LeaseTemplate } from '@rental/domain/leases';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCommand } from '../../../data/use-command';
 import { useRecord } from '../../../data/use-records';
 import { useServices } from '../../../data/use-runtime';
+import { useLanguage } from '../../../i18n/use-language';
 import { IconButton } from '../../../ui/button';
 import { ErrorBanner } from '../../../ui/error-banner';
 import { FallbackScreen } from '../../../ui/fallback-screen';
@@ -67,7 +68,7 @@ function TemplateEditor({
 /** Starts from the default template's text. */
 export function NewTemplateScreen(): ReactNode {
   const [id] = useState(useServices().createId);
-  const template = { ...DEFAULT_LEASE_TEMPLATE, id, name: '' };
+  const template = { ...getStarterTemplate(useLanguage()), id, name: '' };
   return <TemplateEditor isNew template={template} />;
 }
 

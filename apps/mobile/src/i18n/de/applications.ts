@@ -1,0 +1,106 @@
+import type * as english from '../en/applications';
+import type { GermanTexts } from '../translated-texts';
+
+export const texts: GermanTexts<typeof english.texts> = {
+  apply: 'Bewerben',
+  view: 'Zur Bewerbung',
+  moveIn: 'Einzugsdatum',
+  message: '{{name}} schreiben',
+  snapshot: 'Eingereichtes Profil',
+  listingClosed: 'Diese Wohnung ist nicht mehr verfügbar.',
+  documents: { title: 'Dokumente', id: 'Ausweis', income: 'Einkommensnachweis' },
+  status: {
+    draft: 'Entwurf',
+    submitted: 'Eingereicht',
+    shortlisted: 'Vorgemerkt',
+    offered: 'Angebot',
+    leased: 'Unterschrieben',
+    declined: 'Abgelehnt',
+    withdrawn: 'Zurückgezogen',
+  },
+  explanation: {
+    draft: 'Bis zum Einreichen sehen nur Sie diese Bewerbung.',
+    submitted: 'Ihre Bewerbung ist angekommen. Wir melden uns, sobald es Neues gibt.',
+    shortlisted: 'Sie sind für die engere Wahl vorgemerkt.',
+    offered: 'Diese Wohnung wurde Ihnen angeboten.',
+    leased: 'Der Vertrag ist unterschrieben. Das ist Ihr neues Zuhause.',
+    declined: 'Diesmal hat es leider nicht geklappt.',
+    withdrawn: 'Sie haben diese Bewerbung zurückgezogen.',
+  },
+  timeline: {
+    title: 'Verlauf',
+    sent: 'Gesendet',
+    viewed: 'Angesehen',
+    shortlisted: 'Vorgemerkt',
+    decided: 'Entscheidung',
+    offered: 'Vertrag angeboten',
+    leased: 'Vertrag unterschrieben',
+    declined: 'Bewerbung abgelehnt',
+    withdrawn: 'Bewerbung zurückgezogen',
+    pending: 'Noch nicht',
+  },
+  empty: {
+    title: 'Noch keine Bewerbungen',
+    message: 'Bewerben Sie sich auf eine Wohnung und verfolgen Sie hier den Stand.',
+    action: 'Treffer ansehen',
+  },
+  readiness: {
+    title: 'Vor der Bewerbung',
+    message:
+      'Sie brauchen {{percentage}} % Ihres Profils, einen Ausweis und einen Einkommensnachweis. Das ist nur einmal nötig.',
+    fields: 'Fehlt in Ihrem Profil',
+    documents: 'Fehlende Dokumente',
+  },
+  form: {
+    title: 'Ihre Bewerbung',
+    sharing: '{{name}} sieht diese Angaben und Dokumente, bis Ihre Bewerbung zurückgezogen oder abgelehnt wird.',
+    attach: { id: 'Ausweis anhängen', income: 'Einkommensnachweis anhängen', other: 'Weiteres Dokument anhängen' },
+    detach: '{{name}} entfernen',
+    missing: 'Es fehlt noch: {{list}}',
+    unlockFirst: 'Entsperren Sie Ihren Tresor, um Dokumente anzuhängen.',
+    saveDraft: 'Für später speichern',
+    submit: 'Einreichen',
+  },
+  withdraw: {
+    title: 'Bewerbung zurückziehen?',
+    message: 'Ihre Angaben und Dokumente sind dann nicht mehr einsehbar, und ein angebotener Vertrag wird storniert.',
+    confirmLabel: 'Bewerbung zurückziehen',
+  },
+  review: {
+    title: 'Bewerbung',
+    income: 'Einkommen',
+    incomeMultiple: '{{multiple}}× die Miete',
+    moveInFrom: 'Ab {{date}}',
+    shortlist: 'Vormerken',
+    offer: 'Anbieten',
+    accessEnded: 'Diese Bewerbung ist beendet. Die Angaben und Dokumente werden nicht mehr mit Ihnen geteilt.',
+  },
+  decline: {
+    action: 'Ablehnen',
+    several: 'Mehrere ablehnen',
+    selected: 'Ablehnen ({{count}})',
+    title_one: 'Diese Bewerbung ablehnen?',
+    title_other: '{{count}} Bewerbungen ablehnen?',
+    message:
+      'Wir teilen die Absage mit. Gesendete Verträge werden storniert, und Sie verlieren den Zugriff auf Angaben und Dokumente.',
+  },
+  note: { title: 'Private Notiz', add: 'Private Notiz hinzufügen', label: 'Notiz', hint: 'Das sehen nur Sie.' },
+  list: {
+    title: 'Bewerbungen',
+    closedTitle: 'Beendete Bewerbungen',
+    newTitle: 'Neue Bewerbungen',
+    open: 'Bewerbungen vergleichen ({{count}})',
+    closed: 'Beendete Bewerbungen ({{count}})',
+    allNew: 'Alle neuen Bewerbungen ({{count}})',
+    sortLabel: 'Sortieren nach',
+    sort: { submittedAt: 'Neueste', comparableIncome: 'Einkommen', moveIn: 'Einzug' },
+    emptyTitle: 'Niemand wartet',
+    emptyMessage: 'Wir melden uns, sobald sich jemand bewirbt.',
+  },
+};
+
+export const errors: GermanTexts<typeof english.errors> = {
+  DOCUMENTS_MISSING: 'Hängen Sie einen Ausweis und einen Einkommensnachweis an.',
+  LISTING_UNAVAILABLE: 'Für diese Wohnung sind keine Bewerbungen mehr möglich.',
+  PROFILE_INCOMPLETE: 'Vervollständigen Sie vor der Bewerbung Ihr Profil.',
+};

@@ -1,0 +1,62 @@
+import type * as english from '../en/common';
+import type { GermanTexts } from '../translated-texts';
+
+export const texts: GermanTexts<typeof english.texts> = {
+  appName: 'Rental Companion',
+  cancel: 'Abbrechen',
+  choose: 'Auswählen',
+  close: 'Schließen',
+  continue: 'Weiter',
+  delete: 'Löschen',
+  edit: 'Bearbeiten',
+  loading: 'Wird geladen',
+  no: 'Nein',
+  optional: 'Optional',
+  picker: 'Auswahl für {{label}}',
+  remove: 'Entfernen',
+  retry: 'Wiederholen',
+  save: 'Speichern',
+  search: 'Suchen',
+  yes: 'Ja',
+  noResults: 'Nichts gefunden. Prüfen Sie die Schreibweise.',
+  offlineBanner: 'Sie sind offline und sehen gespeicherte Daten.',
+  offlineError: 'Sie sind offline – versuchen Sie es mit Verbindung erneut',
+  sessionExpired: 'Sitzung abgelaufen',
+  loadFailed: 'Das konnte nicht geladen werden',
+  unavailable: {
+    title: 'Nicht mehr verfügbar',
+    message: 'Der Inhalt wurde entfernt oder gehört zu einem anderen Konto.',
+    action: 'Zurück',
+  },
+  discard: {
+    title: 'Änderungen verwerfen?',
+    message: 'Ihre Eingaben wurden nicht gespeichert.',
+    confirmLabel: 'Verwerfen',
+  },
+  validation: {
+    summary: 'Prüfen Sie die markierten Felder.',
+    required: 'Diese Angabe fehlt',
+    invalid: 'Das scheint nicht zu stimmen',
+    minLength: 'Mindestens {{limit}} Zeichen',
+    maxLength: 'Höchstens {{limit}} Zeichen',
+    min: 'Geben Sie mindestens {{limit}} ein',
+    max: 'Geben Sie höchstens {{limit}} ein',
+    positive: 'Geben Sie mehr als null ein',
+    number: 'Geben Sie eine Zahl ein',
+    tooLarge: 'Diese Zahl ist zu groß',
+    wholeNumber: 'Geben Sie eine ganze Zahl ein',
+    decimals_one: 'Höchstens {{count}} Nachkommastelle',
+    decimals_other: 'Höchstens {{count}} Nachkommastellen',
+  },
+};
+
+export const errors: GermanTexts<typeof english.errors> = {
+  BAD_REQUEST: 'Einige Angaben sind ungültig. Prüfen Sie sie und versuchen Sie es erneut.',
+  UNAUTHORIZED: 'Sitzung abgelaufen',
+  FORBIDDEN: 'Das ist mit Ihrem Konto nicht möglich.',
+  NOT_FOUND: 'Das ist nicht mehr verfügbar.',
+  INVALID_STATE: 'Das hat sich inzwischen geändert. Prüfen Sie den aktuellen Stand.',
+  PAYLOAD_TOO_LARGE: 'Das ist mehr als 1 MB Text. Kürzen Sie ihn und versuchen Sie es erneut.',
+  INTERNAL_SERVER_ERROR: 'Etwas ist schiefgelaufen. Versuchen Sie es erneut.',
+  SERVICE_UNAVAILABLE: 'Das funktioniert gerade nicht. Versuchen Sie es in ein paar Minuten erneut.',
+};

@@ -1,0 +1,170 @@
+import { MAX_TEMPLATE_COUNT } from '@rental/domain/leases';
+import type * as english from '../en/leases';
+import type { GermanTexts } from '../translated-texts';
+
+export const texts: GermanTexts<typeof english.texts> = {
+  title: 'Mietvertrag',
+  review: 'Vertrag prüfen',
+  openTenancy: 'Zahlungen ansehen',
+  toSign: 'Wartet auf Ihre Unterschrift',
+  dateRange: '{{start}} – {{end}}',
+  rentPayments_one: 'Miete',
+  rentPayments_other: '{{count}} monatliche Zahlungen',
+  dueDayValue_ordinal_other: '{{count}}. des Monats',
+  noEndDate: 'Unbefristet',
+  laterPayments: 'Danach jeden Monat',
+  pdf: {
+    title: 'Unterschriebenes PDF',
+    filed: 'Versiegelt und in Ihrem Tresor abgelegt',
+    pending: 'Wird erstellt und erscheint dann in Ihrem Tresor.',
+  },
+  signedAt: 'Unterschrieben: {{time}}',
+  notSigned: 'Nicht unterschrieben',
+  parties: { renter: 'Mietpartei', owner: 'Vermieter' },
+  sections: { terms: 'Konditionen', schedule: 'Zahlungsplan', text: 'Vertragstext', signatures: 'Unterschriften' },
+  fields: {
+    startDate: 'Mietbeginn',
+    endDate: 'Letzter Tag',
+    dueDay: 'Fälligkeitstag',
+    additionalTerms: 'Zusatzvereinbarungen',
+  },
+  status: {
+    renter: {
+      sent: 'Lesen Sie den Vertrag in Ruhe und unterschreiben Sie dann. {{ownerName}} unterschreibt nach Ihnen.',
+      signed_by_renter: 'Sie haben unterschrieben. Es fehlt noch die Unterschrift von {{ownerName}}.',
+      fully_signed: 'Von beiden unterschrieben.',
+      void: 'Dieser Vertrag wurde storniert, bevor beide unterschrieben hatten. Er ist daher nicht wirksam.',
+    },
+    owner: {
+      sent: 'Gesendet. Es fehlt noch die Unterschrift von {{renterName}}.',
+      signed_by_renter:
+        '{{renterName}} hat unterschrieben. Mit Ihrer Unterschrift entsteht das Mietverhältnis, und andere Bewerbungen werden abgelehnt.',
+      fully_signed: 'Von beiden unterschrieben.',
+      void: 'Dieser Vertrag wurde storniert, bevor beide unterschrieben hatten. Er ist daher nicht wirksam.',
+    },
+  },
+  offer: {
+    title: 'Vertrag anbieten',
+    recipient: 'Für {{name}}',
+    dueDayHint: 'Der Tag im Monat, von 1 bis {{limit}}.',
+    noEndDateHint: 'Der Vertrag läuft, bis eine Seite kündigt.',
+    endDateRule: 'Wählen Sie einen Tag nach dem Mietbeginn, höchstens {{limit}} Jahre später.',
+    alreadyPending:
+      '{{name}} hat bereits einen Vertrag für diese Wohnung. Stornieren Sie ihn, bevor Sie einen weiteren senden.',
+    preview: 'Vertragstext lesen',
+    localLaw:
+      'Dies ist ein allgemeiner Wohnraummietvertrag. Was das örtliche Recht verlangt, gehört in die Zusatzvereinbarungen.',
+    send: 'Vertrag senden',
+  },
+  renewal: {
+    title: 'Verlängerung',
+    offer: 'Verlängerung anbieten',
+    offerHint: 'Vertrag verlängern oder Miete ändern',
+    send: 'Verlängerung senden',
+    review: 'Verlängerung prüfen',
+    summary: '{{rent}} pro Monat ab {{start}}',
+    toSign: 'Bereit zum Unterschreiben',
+    waiting: 'Unterschrift steht aus',
+    previous: 'Vorheriger Vertrag',
+    deposit: 'Kaution, übernommen',
+    toCountersign: '{{renterName}} hat unterschrieben. Ihre Unterschrift verlängert das Mietverhältnis.',
+    decline: {
+      title: 'Verlängerung ablehnen?',
+      message: 'Der Vermieter wird informiert. Ihr aktueller Vertrag bleibt, wie er ist.',
+      confirmLabel: 'Verlängerung ablehnen',
+    },
+    void: {
+      title: 'Verlängerung stornieren?',
+      message: 'Die Mietpartei wird informiert. Der aktuelle Vertrag bleibt, wie er ist.',
+      confirmLabel: 'Verlängerung stornieren',
+    },
+  },
+  templates: {
+    title: 'Vertragsvorlagen',
+    field: 'Vorlage',
+    default: 'Standardmietvertrag',
+    manage: 'Vorlagen verwalten',
+    create: 'Neue Vorlage',
+    edit: 'Vorlage bearbeiten',
+    emptyTitle: 'Ihr eigener Wortlaut',
+    emptyMessage:
+      'Schreiben Sie einen Vertrag einmal, in jeder Sprache. Namen, Daten und Beträge werden jeweils eingesetzt.',
+    name: 'Name der Vorlage',
+    language: 'Sprache',
+    text: 'Vertragstext',
+    textHint: 'Eine Zeile in Großbuchstaben wird zur Überschrift.',
+    insert: 'Platzhalter einfügen',
+    preview: 'Vorschau',
+    previewHint: 'Mit Beispielen für Namen, Daten und Beträge.',
+    unknownPlaceholder:
+      '{{placeholder}} ist kein Platzhalter. Entfernen Sie den Text oder wählen Sie einen aus der Liste.',
+    hasEndDate: 'Diese Vorlage nennt den letzten Tag, der als Strich erscheint. Lesen Sie den Text vor dem Senden.',
+    delete: {
+      title: 'Vorlage löschen?',
+      message: 'Bereits gesendete Verträge behalten ihren Text.',
+      confirmLabel: 'Vorlage löschen',
+    },
+    example: {
+      ownerName: 'Alex Wagner',
+      renterName: 'Kim Becker',
+      address: 'Gartenstraße 12, Leipzig',
+      monthlyFee: 'Heizung',
+      oneTimeFee: 'Schlüssel',
+    },
+    placeholders: {
+      landlordName: 'Name des Vermieters',
+      renterName: 'Name der Mietpartei',
+      address: 'Adresse',
+      occupants: 'Zahl der Personen',
+      startDate: 'Mietbeginn',
+      endDate: 'Letzter Tag',
+      rent: 'Monatsmiete',
+      currency: 'Währung',
+      dueDay: 'Fälligkeitstag',
+      deposit: 'Kaution',
+      monthlyFees: 'Monatliche Nebenkosten',
+      oneTimeFees: 'Einmalige Nebenkosten',
+      additionalTerms: 'Zusatzvereinbarungen',
+    },
+  },
+  signing: {
+    action: 'Unterschreiben',
+    title: 'Ihre Unterschrift',
+    name: 'Vor- und Nachname',
+    method: 'Art der Unterschrift',
+    draw: 'Zeichnen',
+    type: 'Tippen',
+    clear: 'Leeren',
+    pad: 'Unterschriftsfeld',
+    signatureOf: 'Unterschrift von {{name}}',
+    hints: {
+      draw: 'Unterschreiben Sie mit dem Finger im Feld. Wir speichern es fürs nächste Mal.',
+      type: 'Ihr getippter Name ist Ihre Unterschrift. Wir speichern sie fürs nächste Mal.',
+    },
+    consent: 'Ich stimme elektronischen Unterschriften und Dokumenten zu',
+    consentHint: 'Sie unterschreiben und erhalten Mietunterlagen in der App statt auf Papier.',
+    binding: 'Mit Ihrer Unterschrift stimmen Sie diesem Vertrag zu, wie auf Papier.',
+    confirm: 'Jetzt unterschreiben',
+    replace: 'Andere Unterschrift',
+  },
+  decline: {
+    title: 'Vertrag ablehnen?',
+    message:
+      'Damit ziehen Sie auch Ihre Bewerbung zurück. Für andere Konditionen schreiben Sie stattdessen dem Vermieter.',
+    confirmLabel: 'Vertrag ablehnen',
+  },
+  void: {
+    title: 'Vertrag stornieren?',
+    message: 'Die Person wird informiert und ist wieder vorgemerkt. Danach können Sie einen neuen Vertrag senden.',
+    confirmLabel: 'Vertrag stornieren',
+  },
+};
+
+export const errors: GermanTexts<typeof english.errors> = {
+  CONSENT_REQUIRED: 'Stimmen Sie zuerst elektronischen Unterschriften und Dokumenten zu.',
+  LEASE_ALREADY_PENDING: 'Ein anderer Vertrag für diese Wohnung wartet auf Unterschriften. Stornieren Sie ihn zuerst.',
+  LEASE_TEXT_TOO_LONG:
+    'Ein Vertrag kann bis zu 100.000 Zeichen haben. Kürzen Sie die Vorlage oder die Zusatzvereinbarungen.',
+  TOO_MANY_TEMPLATES: `Sie können bis zu ${MAX_TEMPLATE_COUNT} Vorlagen speichern. Löschen Sie zuerst eine.`,
+  TENANCY_OVERLAP: 'Die Wohnung ist in diesem Zeitraum teilweise schon vermietet. Wählen Sie einen anderen.',
+};

@@ -1,0 +1,62 @@
+import type * as english from '../en/matches';
+import type { GermanTexts } from '../translated-texts';
+
+export const texts: GermanTexts<typeof english.texts> = {
+  onboarding: {
+    title: 'Was suchen Sie?',
+    message: 'Sie sehen nur passende Wohnungen. Das können Sie jederzeit ändern.',
+  },
+  fields: {
+    maxRent: 'Höchstmiete',
+    minBeds: 'Schlafzimmer',
+    anyBeds: 'Jede Größe',
+    atLeast: '{{bedCount}}+',
+    moveIn: 'Einzugsdatum',
+    pets: 'Ich habe Haustiere',
+    furnished: 'Möbel',
+  },
+  furnishedOptions: { any: 'Egal', yes: 'Möbliert', no: 'Unmöbliert' },
+  showMatches: 'Treffer anzeigen',
+  filters: 'Filter',
+  upTo: 'Bis {{amount}}',
+  minBeds: '{{bedCount}}+ Schlafz.',
+  availableNow: 'Sofort frei',
+  availableFrom: 'Ab {{date}}',
+  empty: 'Noch keine Treffer – erweitern Sie Budget oder Gebiet',
+  emptyHint: 'Wir melden uns, sobald etwas passt.',
+  editFilters: 'Filter bearbeiten',
+  suggestions: {
+    title: 'Mehr Wohnungen sehen',
+    rent_one: '{{extraRent}} mehr: {{count}} weitere Wohnung',
+    rent_other: '{{extraRent}} mehr: {{count}} weitere Wohnungen',
+    beds_one: 'Ein Schlafzimmer weniger: {{count}} weitere Wohnung',
+    beds_other: 'Ein Schlafzimmer weniger: {{count}} weitere Wohnungen',
+    date_one: 'Einzug am {{date}}: {{count}} weitere Wohnung',
+    date_other: 'Einzug am {{date}}: {{count}} weitere Wohnungen',
+    currency_one: 'In Landeswährung bis {{maxRent}}: {{count}} Wohnung',
+    currency_other: 'In Landeswährung bis {{maxRent}}: {{count}} Wohnungen',
+  },
+  marks: {
+    title: 'Ihre Listen',
+    save: '{{title}} speichern',
+    hide: '{{title}} ausblenden',
+    hiddenNotice: 'Ausgeblendet: {{title}}',
+    unsavedNotice: 'Nicht mehr gespeichert: {{title}}',
+    undo: 'Rückgängig',
+    rentDropped: 'Vorher {{amount}}',
+    let: 'Vermietet',
+    gone: 'Nicht mehr inseriert',
+    saved: {
+      label: 'Gespeichert',
+      remove: '{{title}} entfernen',
+      emptyTitle: 'Noch nichts gespeichert',
+      emptyMessage: 'Tippen Sie bei einer Wohnung auf das Herz, um sie hier zu speichern und die Miete zu verfolgen.',
+    },
+    hidden: {
+      label: 'Ausgeblendet',
+      remove: '{{title}} wieder anzeigen',
+      emptyTitle: 'Nichts ausgeblendet',
+      emptyMessage: 'Ausgeblendete Wohnungen stehen hier statt in Ihren Treffern.',
+    },
+  },
+};

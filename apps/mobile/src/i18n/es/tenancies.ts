@@ -1,0 +1,226 @@
+import type * as english from '../en/tenancies';
+import type { SpanishTexts } from '../translated-texts';
+
+export const texts: SpanishTexts<typeof english.texts> = {
+  title: 'Tu alquiler',
+  lease: 'Contrato firmado',
+  openEnded: 'Desde el {{start}}, sin fecha de fin',
+  details: 'Alquiler',
+  end: {
+    movingOut: 'Salida el {{date}}. La renta se cobra hasta ese día.',
+    ended: 'Este alquiler terminó el {{date}}. Su contrato, pagos y depósito siguen aquí.',
+    closed: 'La otra parte eliminó su cuenta, así que este alquiler terminó en la app. Eso no afecta al contrato.',
+  },
+  balance: {
+    arrears: 'Total vencido',
+    since: 'Desde el {{date}}',
+    next: 'Próximo pago, vence el {{date}}',
+    credit: 'Saldo a favor',
+    creditCaption: '{{ownerName}} debe este importe a {{renterName}}.',
+    settled: 'No queda nada por pagar',
+    progress_one: '{{paidCount}} de {{count}} pago recibido',
+    progress_many: '{{paidCount}} de {{count}} de pagos recibidos',
+    progress_other: '{{paidCount}} de {{count}} pagos recibidos',
+  },
+  payments: {
+    title: 'Pagos',
+    all: 'Todos los pagos y extracto',
+    rent: 'Renta, {{start}} – {{end}}',
+    dueOn: 'Vence el {{date}}',
+    partlyPaid: 'Vence el {{date}}\nPagado: {{paid}} de {{total}}',
+    status: { due: 'Pendiente', paid: 'Pagado', overdue: 'Vencido', cancelled: 'Anulado' },
+    markReceived: 'Marcar como recibido',
+    markReceivedLabel: 'Marcar como recibido: {{title}}, vence el {{date}}',
+  },
+  payment: {
+    title: 'Pago',
+    received: 'Recibido',
+    creditIn: 'Cubierto con saldo a favor',
+    creditOut: 'Aplicado a otros pagos',
+    remaining: 'Falta pagar',
+  },
+  ledger: { view: 'Mostrar', views: { schedule: 'Calendario', history: 'Historial' } },
+  entries: {
+    kinds: { received: 'Pago recibido', refund: 'Reembolso', deposit: 'Retenido del depósito', reversal: 'Anulación' },
+    reversed: 'Anulado',
+    reversal: {
+      title: '¿Anular {{amount}}?',
+      message: 'Dejará de contar. Seguirá visible en el historial para ti y para el inquilino.',
+      confirmLabel: 'Anular',
+    },
+    empty: { title: 'Aún no hay nada registrado', message: 'Aquí aparece cada importe que registra el arrendador.' },
+  },
+  entryForm: {
+    received: {
+      title: 'Registrar pago',
+      amount: 'Importe recibido',
+      hint: 'Puede ser parcial. Lo que sobre se aplica a otros pagos.',
+      date: 'Fecha de recepción',
+      submit: 'Guardar pago',
+    },
+    refund: {
+      title: 'Registrar reembolso',
+      amount: 'Importe reembolsado',
+      hint: 'Puede ser parcial.',
+      date: 'Fecha del reembolso',
+      submit: 'Guardar reembolso',
+    },
+    refundDescription: 'Saldo a favor que devolviste a {{renterName}}',
+    note: 'Nota para el inquilino',
+  },
+  charge: {
+    title: 'Añadir un cargo',
+    note: 'Concepto',
+    amount: 'Importe',
+    dueDate: 'Vencimiento',
+    submit: 'Añadir cargo',
+    cancellation: {
+      title: '¿Anular este cargo?',
+      message: 'Seguirá en la lista como anulado. Lo ya pagado pasa a ser saldo a favor.',
+      confirmLabel: 'Anular cargo',
+    },
+  },
+  receipts: {
+    title: 'Comprobantes',
+    attach: 'Adjuntar comprobante',
+    sent: 'Comprobante enviado',
+    sentOn: 'Enviado el {{date}}',
+    deleted: 'Enviado el {{date}}. Eliminaste tu copia.',
+    explanation: 'Un comprobante sirve como prueba. El pago cuenta cuando el arrendador lo registra.',
+  },
+  statement: { pdf: 'Extracto PDF', csv: 'CSV', fileName: 'Extracto del alquiler {{date}}' },
+  deposit: {
+    title: 'Depósito',
+    stages: { due: 'Depósito pendiente', held: 'Depósito en custodia', returned: 'Depósito devuelto' },
+    responses: {
+      pending: 'Deducciones propuestas',
+      accepted: 'Deducciones aceptadas',
+      disputed: 'Deducciones objetadas',
+    },
+    steps: {
+      agreed: 'Acordado en el contrato',
+      received: 'Recibido por {{ownerName}}',
+      receivedOn: '{{amount}} hasta el {{date}}',
+      notYet: 'Aún sin registrar',
+      returned: 'Devuelto a {{renterName}}',
+      afterMoveOut: 'Tras la salida, menos las deducciones',
+    },
+    record: {
+      title: 'Registrar depósito',
+      correct: 'Corregir el importe',
+      amount: 'Total recibido',
+      hint: 'Si llega en varios pagos, escribe el total hasta ahora.',
+      date: 'Fecha de recepción',
+    },
+    return: {
+      title: 'Registrar devolución',
+      caption: 'Regístrala cuando la hayas pagado. Después no podrás cambiar el depósito.',
+      unaccepted: 'El inquilino aún no aceptó las deducciones y puede objetarlas.',
+      date: 'Fecha de devolución',
+      submit: 'Marcar como devuelto',
+    },
+  },
+  deductions: {
+    title: 'Deducciones',
+    start: 'Hacer deducciones',
+    change: 'Cambiar deducciones',
+    explanation: 'Detalla lo que retienes del depósito. {{renterName}} podrá aceptarlo u objetarlo.',
+    arrears: 'Rentas y cargos sin pagar',
+    arrearsHint: 'Hay {{amount}} sin pagar. Lo que retengas contará como pagado al registrar la devolución.',
+    item: { label: 'Concepto', amount: 'Importe', add: 'Añadir deducción', remove: 'Quitar' },
+    remainder: 'Se devuelve al inquilino',
+    submit: 'Enviar al inquilino',
+    acceptance: {
+      title: '¿Aceptar deducciones de {{amount}}?',
+      message: 'Después no podrás objetarlas en la app.',
+      confirmLabel: 'Aceptar',
+    },
+  },
+  dispute: {
+    open: 'Objetar',
+    title: 'Objetar las deducciones',
+    reason: '¿Con qué no estás de acuerdo?',
+    submit: 'Enviar objeción',
+    quote: '{{renterName}}: “{{reason}}”',
+  },
+  moveOut: {
+    date: 'Último día',
+    correct: 'Cambiar fecha de salida',
+    review: 'Revisar',
+    lastRent: 'La última renta será de {{amount}}, por el periodo {{start}} – {{end}}.',
+    record: {
+      title: 'Registrar salida',
+      explanation:
+        'Se anulan las rentas posteriores y cualquier renovación sin ambas firmas. Podrás cambiar la fecha después.',
+      submit: 'Fijar la fecha',
+    },
+    request: {
+      title: 'Pedir la salida',
+      explanation:
+        'Nada cambia hasta que tu arrendador confirme. Tu contrato o la ley local pueden exigir además un aviso por escrito.',
+      submit: 'Enviar petición',
+    },
+    requested: {
+      owner: '{{renterName}} pide dejar la vivienda el {{date}}.',
+      renter: 'Pediste dejar la vivienda el {{date}}. Falta la respuesta de {{ownerName}}.',
+    },
+    closing: {
+      owner: { title: '¿Rechazar esta petición?', message: 'El alquiler sigue igual.', confirmLabel: 'Rechazar' },
+      renter: { title: '¿Retirar tu petición?', message: 'Tu alquiler sigue igual.', confirmLabel: 'Retirar petición' },
+    },
+    cancellation: {
+      title: '¿Cancelar la salida?',
+      message: 'El alquiler y su renta siguen según el contrato.',
+      confirmLabel: 'Cancelar la salida',
+    },
+  },
+  relist: { title: 'Volver a anunciar', availableFrom: 'Disponible desde el {{date}}' },
+  rent: {
+    title: 'Renta',
+    currency: 'Moneda',
+    month: 'Mes',
+    collected: 'Cobrado de {{month}}',
+    expected: 'de {{amount}} previstos',
+    bar: '{{month}}: cobrado {{collected}} de {{expected}}',
+  },
+  arrears: {
+    title: 'Atrasos',
+    all: 'Todos los atrasos',
+    age_one: '{{count}} día de atraso',
+    age_many: '{{count}} de días de atraso',
+    age_other: '{{count}} días de atraso',
+    empty: 'Nadie tiene pagos atrasados',
+  },
+  home: {
+    details: 'Tu hogar',
+    listing: 'Sobre esta vivienda',
+    others: 'Otras viviendas',
+    emptyTitle: 'Aquí irá tu próximo hogar',
+    emptyMessage: 'Cuando firmes, aquí encontrarás tu renta, tu contrato y a tu arrendador.',
+  },
+  list: {
+    statusFilter: 'Estado',
+    status: { active: 'En curso', ended: 'Terminado' },
+    balance: { due: 'Vence el {{date}}', overdue: 'Vencido: {{date}}', paid: 'Todo pagado', credit: 'Saldo a favor' },
+    emptyTitle: 'No hay alquileres en curso',
+    emptyMessage: 'Un alquiler empieza cuando ambas partes firman un contrato.',
+    emptyAction: 'Ver tus anuncios',
+  },
+};
+
+export const errors: SpanishTexts<typeof english.errors> = {
+  DATE_IN_FUTURE: 'Esa fecha es futura. Elige hoy o un día anterior.',
+  DEDUCTIONS_CHANGED: 'Las deducciones acaban de cambiar. Revísalas de nuevo antes de responder.',
+  DEDUCTIONS_EXCEED_DEPOSIT: 'Las deducciones superan el depósito que tienes. Añade el resto como cargo.',
+  DEDUCTION_EXCEEDS_BALANCE:
+    'La deducción por rentas y cargos sin pagar supera lo que debe el inquilino. Redúcela primero.',
+  DEPOSIT_EXCEEDED: 'Eso supera el depósito del contrato.',
+  MOVE_OUT_DATE_INVALID:
+    'Elige una fecha dentro del contrato. Si no tiene fecha de fin, puede ser hasta dentro de 12 meses.',
+  RECEIPT_LIMIT_REACHED: 'Un pago puede tener hasta 10 comprobantes.',
+  REFUND_EXCEEDS_CREDIT: 'Eso supera el saldo a favor del inquilino.',
+  TENANCY_NOT_RENEWABLE:
+    'Este contrato no se puede renovar porque el alquiler va a terminar o tiene un contrato más reciente.',
+  RENEWAL_START_INVALID:
+    'Una renovación empieza después del inicio del contrato actual y, a más tardar, el día siguiente a su fin.',
+};
