@@ -84,7 +84,7 @@ describe('in German on a British phone', () => {
   });
 
   test.each([
-    ['German month names', /1\. März 2027 –/],
+    ['German month names', '1. März 2027'],
     ['a German due day', '3. des Monats'],
     ['British amounts', '€1,400.50'],
   ])('a lease shows %s', async (_description, expectedText) => {

@@ -65,8 +65,9 @@ export function ListingDetailScreen(): ReactNode {
             title={listing.ownerName}
             subtitle={t(listing.isOwnerVerified ? 'listings.detail.ownerVerified' : 'listings.detail.ownerUnverified')}
             leading={<Avatar name={listing.ownerName} />}
-            trailing={listing.isOwnerVerified && <VerifiedBadge />}
-          />
+          >
+            {listing.isOwnerVerified && <VerifiedBadge />}
+          </ListRow>
           {isRenter && isActive && <ListingViewingRow listingId={id} />}
           <MapRow address={`${formatListingAddress(listing)}, ${listing.city.region}`} />
         </RowGroup>

@@ -4,8 +4,7 @@ import type { GermanTexts } from '../translated-texts';
 export const texts: GermanTexts<typeof english.texts> = {
   welcome: {
     headline: 'Mieten mit Vertrauen',
-    subline:
-      'Wohnung finden, bewerben und unterschreiben, alles an einem Ort. Wer hier vermietet, ist verifiziert und lizenziert.',
+    subline: 'Suchen, bewerben, unterschreiben. Wer hier vermietet, ist verifiziert und lizenziert.',
     sendCode: 'Code per E-Mail senden',
     usePassword: 'Passwort verwenden',
     useCode: 'E-Mail-Code verwenden',

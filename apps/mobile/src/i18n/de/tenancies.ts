@@ -15,7 +15,7 @@ export const texts: GermanTexts<typeof english.texts> = {
   balance: {
     arrears: 'Insgesamt überfällig',
     since: 'Seit {{date}}',
-    next: 'Nächste Zahlung, fällig am {{date}}',
+    next: 'Nächste Zahlung am {{date}}',
     credit: 'Guthaben',
     creditCaption: '{{ownerName}} schuldet {{renterName}} diesen Betrag.',
     settled: 'Nichts mehr zu zahlen',
@@ -93,7 +93,7 @@ export const texts: GermanTexts<typeof english.texts> = {
     deleted: 'Gesendet am {{date}}. Sie haben Ihre Kopie gelöscht.',
     explanation: 'Ein Beleg dient als Nachweis. Eine Zahlung zählt, sobald der Vermieter sie erfasst.',
   },
-  statement: { pdf: 'PDF', csv: 'CSV', fileName: 'Mietkontoauszug {{date}}' },
+  statement: { pdf: 'Kontoauszug', csv: 'CSV', fileName: 'Mietkontoauszug {{date}}' },
   deposit: {
     title: 'Kaution',
     stages: { due: 'Kaution offen', held: 'Kaution hinterlegt', returned: 'Kaution zurückgezahlt' },
