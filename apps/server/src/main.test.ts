@@ -37,6 +37,23 @@ async function isJobDone(jobId) {
   return result.rowCount === 0;
 }
 
+/** Starts a worker process, and returns the id with which its runner locks jobs. */
+async function startRunner() {
+  const { pool } = getTestServer().context;
+  const findRunners = () =>
+    pool.query("SELECT * FROM pg_stat_activity WHERE datname = current_database() AND application_name <> ''");
+  await startProcess({ PROCESS_ROLE: 'worker' });
+  await waitUntil(async () => (await findRunners()).rowCount === 1);
+  return (await findRunners()).rows[0].application_name;
+}
+
+function cutBlockedJobFetches() {
+  return getTestServer().context.pool.query(
+    `SELECT pg_terminate_backend(pid) FROM pg_stat_activity
+     WHERE datname = current_database() AND wait_event_type = 'Lock' AND query LIKE '%skip locked%'`,
+  );
+}
+
 describe('a failed start', () => {
   test.each(['DATABASE_URL', 'FILE_DIRECTORY'])('names the missing variable %s', async (name) => {
     expect(await runEntry('main.ts', [], { [name]: '' })).toMatchObject({
@@ -100,17 +117,23 @@ describe('a worker process', () => {
   });
 
   test('unlocks the job of a killed runner, but not that of a live one', async () => {
-    const { pool } = getTestServer().context;
-    const findRunners = () =>
-      pool.query("SELECT * FROM pg_stat_activity WHERE datname = current_database() AND application_name <> ''");
-    await startProcess({ PROCESS_ROLE: 'worker' });
-    await waitUntil(async () => (await findRunners()).rowCount === 1);
-    const liveJobId = await addLockedJob((await findRunners()).rows[0].application_name);
+    const liveJobId = await addLockedJob(await startRunner());
     const orphanedJobId = await addLockedJob('killed-runner');
 
     await waitUntil(() => isJobDone(orphanedJobId));
 
     expect(await isJobDone(liveJobId)).toBe(false);
+  });
+
+  test('unlocks its own job after it loses the connection that fetches one', async () => {
+    const jobId = await addLockedJob(await startRunner());
+    const client = await getTestServer().context.pool.connect();
+    await client.query('BEGIN; LOCK TABLE graphile_worker._private_jobs');
+
+    await waitUntil(async () => (await cutBlockedJobFetches()).rowCount > 0);
+    client.release(true);
+
+    await expect(waitUntil(() => isJobDone(jobId))).resolves.toBeUndefined();
   });
 });
 

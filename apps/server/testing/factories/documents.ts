@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { readdir, readFile } from 'node:fs/promises';
 import { join } from 'node:path';
+import { errorStatuses } from '@rental/contract';
 import type { Document, DocumentCategory } from '@rental/domain/documents';
 import { getTestServer } from '../test-server.ts';
 import type { TestUser } from './accounts.ts';
@@ -36,7 +37,8 @@ export async function uploadContent(owner: TestUser, content: Uint8Array): Promi
   const id = randomUUID();
   const { url } = await owner.api.documents.createUpload({ id });
   const response = await fetchPath(url, { method: 'PUT', body: Buffer.from(content) });
-  if (!response.ok) {
+  // A retried upload gets this status when its first attempt arrived.
+  if (!response.ok && response.status !== errorStatuses.UPLOAD_ALREADY_RECEIVED) {
     throw new Error(`The upload failed with status ${response.status}: ${await response.text()}`);
   }
   return id;
