@@ -36,7 +36,7 @@ export function TemplateField({
   }, [isDeleted, onChange]);
 
   return (
-    <Column gap="xs">
+    <Column gap="md">
       <SearchPicker
         label={t('leases.templates.field')}
         valueText={template?.name ?? defaultOption.title}
