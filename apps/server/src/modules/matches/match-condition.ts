@@ -16,8 +16,10 @@ export const FEATURE_CONDITION = `
   AND listing.furnished BETWEEN (preference.furnished = 'yes') AND (preference.furnished <> 'no')
 `;
 
+/** `rent > 0` is the predicate of the index `listing_by_rent`. */
 export const MATCH_CONDITION = `
   ${FEATURE_CONDITION}
+  AND listing.rent > 0
   AND listing.rent <= preference.max_rent
   AND listing.available_from <= preference.move_in + ${MAX_DAYS_AFTER_MOVE_IN}
 `;
