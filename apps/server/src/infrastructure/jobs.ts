@@ -19,33 +19,39 @@ interface EnqueueOptions {
   isLowPriority?: boolean;
 }
 
-/** Pass the use case's transaction, so that the job exists exactly when the write commits. */
-export async function enqueueJob<Payload>(
+/** Enqueues `job` once for each payload, in one statement. `options` are in the order of `payloads`. */
+export async function enqueueJobs<Payload>(
   database: Database,
   job: Job<Payload>,
-  payload: Payload,
-  { delayMs = 0, key, isLowPriority }: EnqueueOptions = {},
+  payloads: Payload[],
+  options: EnqueueOptions[] = [],
 ): Promise<void> {
+  const specs = payloads.map((payload, index) => {
+    const { delayMs = 0, key, isLowPriority } = options[index] ?? {};
+    return { identifier: job.name, payload, job_key: key, priority: isLowPriority ? 1 : 0, delay: `${delayMs} ms` };
+  });
   await sql`
-    SELECT FROM graphile_worker.add_job(
-      ${job.name},
-      ${JSON.stringify(payload)}::json,
-      run_at => now() + ${delayMs} * interval '1 millisecond',
-      priority => ${isLowPriority ? 1 : 0},
-      job_key => ${key ?? null},
-      job_key_mode => 'preserve_run_at'
+    SELECT FROM graphile_worker.add_jobs(
+      ARRAY(
+        SELECT jsonb_populate_record(
+          NULL::graphile_worker.job_spec,
+          spec || jsonb_build_object('run_at', now() + (spec ->> 'delay')::interval)
+        )
+        FROM jsonb_array_elements(${JSON.stringify(specs)}) AS spec
+      ),
+      job_key_preserve_run_at => true
     )
   `.execute(database);
 }
 
-/** Enqueues `job` once for each payload, in one statement. */
-export async function enqueueJobs<Payload>(database: Database, job: Job<Payload>, payloads: Payload[]): Promise<void> {
-  const specs = JSON.stringify(payloads.map((payload) => ({ identifier: job.name, payload })));
-  await sql`
-    SELECT FROM graphile_worker.add_jobs(
-      ARRAY(SELECT json_populate_recordset(NULL::graphile_worker.job_spec, ${specs}))
-    )
-  `.execute(database);
+/** Pass the use case's transaction, so that the job exists exactly when the write commits. */
+export function enqueueJob<Payload>(
+  database: Database,
+  job: Job<Payload>,
+  payload: Payload,
+  options: EnqueueOptions = {},
+): Promise<void> {
+  return enqueueJobs(database, job, [payload], [options]);
 }
 
 export function createTaskList(context: AppContext, jobs: Job[]): TaskList {

@@ -1,3 +1,4 @@
+import { createApplicationScenario } from '@rental/server/testing/factories/applications';
 import { findUnusedCity } from '@rental/server/testing/factories/cities';
 import { createActiveListing } from '@rental/server/testing/factories/listings';
 import { createRenterWithPreference } from '@rental/server/testing/factories/matches';
@@ -69,4 +70,17 @@ test('a renter who has signed a lease gets no more alerts', async () => {
   await createActiveListing(owner, { cityId });
 
   expect((await getAlerts()).map(({ type }) => type)).not.toContain('new_matches');
+});
+
+test('a later email is sent before the alert emails that are waiting', async () => {
+  const { mailer, runQueuedJobs } = getTestServer();
+  await runQueuedJobs();
+  await createRenterWithPreference({ cityId });
+  await createActiveListing(owner, { cityId });
+  const sendSpy = jest.spyOn(mailer, 'send');
+  sendSpy.mockImplementationOnce(() => createApplicationScenario({ renter, professional: owner }));
+
+  await runQueuedJobs();
+
+  expect(sendSpy.mock.calls.map(([{ to }]) => to)).toEqual([expect.any(String), owner.email, expect.any(String)]);
 });

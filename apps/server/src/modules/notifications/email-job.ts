@@ -2,7 +2,7 @@ import { getNotificationCategory } from '@rental/domain/notifications';
 import { MINUTE_MS } from '@rental/domain/values';
 import type { AppContext } from '../../infrastructure/context.ts';
 import type { Database } from '../../infrastructure/database/connection.ts';
-import { enqueueJob, type Job } from '../../infrastructure/jobs.ts';
+import { enqueueJobs, type Job } from '../../infrastructure/jobs.ts';
 import type { Mail } from '../../infrastructure/mailer.ts';
 import { deleteEmailedThread, findDeliveries, insertEmailedThread, type Delivery } from './delivery-queries.ts';
 import { notificationTexts } from './texts.ts';
@@ -47,12 +47,11 @@ export const sendNotificationEmailJob: Job<{ notificationId: string }> = {
 };
 
 export async function enqueueEmails(database: Database, deliveries: Delivery[]): Promise<void> {
-  for (const delivery of deliveries) {
-    const options = {
-      delayMs: isAboutThread(delivery) ? THREAD_EMAIL_DELAY_MS : 0,
-      key: `email:${delivery.id}`,
-      isLowPriority: delivery.type === 'new_matches',
-    };
-    await enqueueJob(database, sendNotificationEmailJob, { notificationId: delivery.id }, options);
-  }
+  const payloads = deliveries.map(({ id }) => ({ notificationId: id }));
+  const options = deliveries.map((delivery) => ({
+    delayMs: isAboutThread(delivery) ? THREAD_EMAIL_DELAY_MS : 0,
+    key: `email:${delivery.id}`,
+    isLowPriority: delivery.type === 'new_matches',
+  }));
+  await enqueueJobs(database, sendNotificationEmailJob, payloads, options);
 }
