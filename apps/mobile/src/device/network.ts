@@ -3,7 +3,7 @@ import { addEventListener, configure } from '@react-native-community/netinfo';
 export interface Network {
   fetch(url: string, init: RequestInit): Promise<Response>;
   createWebSocket(url: string): WebSocket;
-  /** Reports whether the device has any network. Returns a function that unsubscribes. */
+  /** Reports whether the device has a network. Returns a function that unsubscribes. */
   subscribe(onChange: (isConnected: boolean) => void): () => void;
 }
 

@@ -31,11 +31,10 @@ describe('a professional', () => {
     return professional;
   }
 
-  test('submits a verification from the dashboard', async () => {
+  test('submits a verification in onboarding', async () => {
     const professional = await createUnverifiedProfessional('Ana Sousa');
     const device = await renderApp({ user: professional });
 
-    await pressControl('Get verified');
     for (const [index, label] of ['ID document', 'Selfie', 'Licence'].entries()) {
       device.files.setNextPick([{ name: 'photo.jpg', content: await createImage() }]);
       await pressControl(label);

@@ -4,7 +4,7 @@ import { cityIds } from '@rental/server/testing/factories/listings';
 
 let owner;
 
-beforeAll(async () => {
+beforeEach(async () => {
   owner = await createUnverifiedProfessional();
 });
 
