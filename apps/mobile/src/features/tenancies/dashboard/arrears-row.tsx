@@ -3,17 +3,17 @@ import { countDaysBetween, getCalendarDate } from '@rental/domain/values';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useRecords } from '../../../data/use-records';
 import { useFormat } from '../../../i18n/use-format';
 import { Column } from '../../../ui/layout';
 import { ListRow } from '../../../ui/list-row';
 import { Text } from '../../../ui/text';
-import { usePayments } from '../use-payments';
 
 export function ArrearsRow({ tenancy, now }: { tenancy: Tenancy; now: Date }): ReactNode {
   const { id, timeZone, currency, nextDueDate } = tenancy;
   const { t } = useTranslation();
   const { formatMoney } = useFormat();
-  const payments = usePayments(id);
+  const payments = useRecords('payments', { where: { tenancyId: id, paidAt: null, isCancelled: false } });
   const amountText = payments ? formatMoney(summarizePayments(payments, { timeZone, now }).arrears, currency) : '';
   const ageText = t('tenancies.arrears.age', { count: countDaysBetween(nextDueDate, getCalendarDate(now, timeZone)) });
   return (
