@@ -17,6 +17,10 @@ test('a file name has no path separator', () => {
   expect(getDocumentFileName({ name: 'Payslip 01/2027', mime: 'application/pdf' })).toBe('Payslip 01-2027.pdf');
 });
 
+test('a file name has no square brackets', () => {
+  expect(getDocumentFileName({ name: 'Payslip[1]', mime: 'application/pdf' })).toBe('Payslip-1-.pdf');
+});
+
 test('a file name has at most 255 bytes', async () => {
   const names = fc.string({ unit: 'binary', minLength: 100, maxLength: 200 });
   const property = fc.property(names, (name) => {

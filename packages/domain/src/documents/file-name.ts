@@ -2,7 +2,8 @@ import type { Document, DocumentMime } from './schemas.ts';
 
 // File systems allow 255 bytes, and a character takes up to 4.
 const MAX_BASE_NAME_CHARACTERS = 60;
-const RESERVED_CHARACTER_PATTERN = /[\p{Cc}"*/:<>?\\|]/gu;
+// expo-file-system leaves square brackets unescaped in a file URI, and Android then rejects that URI.
+const RESERVED_CHARACTER_PATTERN = /[\p{Cc}"*/:<>?[\\\]|]/gu;
 
 const fileExtensions: Record<DocumentMime, string> = {
   'application/pdf': 'pdf',
