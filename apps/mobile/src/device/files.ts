@@ -5,6 +5,7 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { Image } from 'expo-image';
 import * as ImagePicker from 'expo-image-picker';
 import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
 
 const SHARE_DIRECTORY = 'Shared';
 // The pickers put their copies in the other two.
@@ -107,7 +108,8 @@ export const files: Files = {
     directory.create({ intermediates: true });
     try {
       const file = await File.downloadFileAsync(url, new File(directory, name));
-      await shareAsync(file.uri, { mimeType: mime });
+      // Given `image/jpeg`, iOS would share `name.jpg` as `name.jpg.jpeg`, from a copy outside `directory`.
+      await shareAsync(file.uri, Platform.OS === 'android' ? { mimeType: mime } : {});
     } finally {
       setTimeout(() => deleteIfPresent(directory), SHARED_FILE_LIFETIME_MS);
     }
