@@ -2,6 +2,7 @@ import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 import { files } from './files';
 
+jest.mock('expo-image-picker', () => ({ launchImageLibraryAsync: async () => ({ assets: [] }) }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('expo-file-system', () => ({
   Paths: {},
@@ -18,4 +19,13 @@ test("only Android's share sheet is given the MIME type", async () => {
   await files.shareDownload('https://example.com/scan', { name: 'Scan.jpg', mime: 'image/jpeg' });
 
   expect(shareAsync).toHaveBeenCalledWith('file:///Scan.jpg', expectedOptions);
+});
+
+test("only iOS waits for the photo picker's dismissal", async () => {
+  const startTimeMs = Date.now();
+  const durationMs = files.pick('library', { maxCount: 1, mimeTypes: [] }).then(() => Date.now() - startTimeMs);
+
+  await jest.runAllTimersAsync();
+
+  expect(await durationMs).toBe(Platform.select({ ios: 600, default: 0 }));
 });

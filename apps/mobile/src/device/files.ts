@@ -12,6 +12,8 @@ const SHARE_DIRECTORY = 'Shared';
 const TEMPORARY_DIRECTORIES = [SHARE_DIRECTORY, 'DocumentPicker', 'ImagePicker'];
 // On Android the sheet can close before the receiving app has read the file.
 const SHARED_FILE_LIFETIME_MS = 60_000;
+// expo-image-picker resolves while the picker is still closing, and iOS cannot close a sheet below it until then.
+const PICKER_DISMISSAL_MS = Platform.OS === 'ios' ? 600 : 0;
 
 export type FileSource = 'camera' | 'library' | 'files';
 
@@ -53,6 +55,12 @@ function convertImages({ assets }: ImagePicker.ImagePickerResult): LocalFile[] {
   });
 }
 
+async function waitForImages(picker: Promise<ImagePicker.ImagePickerResult>): Promise<LocalFile[]> {
+  const result = await picker;
+  await new Promise<void>((resolve) => setTimeout(resolve, PICKER_DISMISSAL_MS));
+  return convertImages(result);
+}
+
 function deleteIfPresent(entry: File | Directory): void {
   if (entry.exists) {
     entry.delete();
@@ -78,13 +86,13 @@ export const files: Files = {
     if (source === 'library') {
       // The system photo picker needs no permission.
       const options = { allowsMultipleSelection: maxCount > 1, selectionLimit: maxCount, orderedSelection: true };
-      return convertImages(await ImagePicker.launchImageLibraryAsync(options));
+      return waitForImages(ImagePicker.launchImageLibraryAsync(options));
     }
     if (!(await ImagePicker.requestCameraPermissionsAsync()).granted) {
       return 'permission_denied';
     }
     const cameraType = isSelfie ? ImagePicker.CameraType.front : ImagePicker.CameraType.back;
-    return convertImages(await ImagePicker.launchCameraAsync({ cameraType, quality: 0.8 }));
+    return waitForImages(ImagePicker.launchCameraAsync({ cameraType, quality: 0.8 }));
   },
 
   async recoverPickedFiles() {
