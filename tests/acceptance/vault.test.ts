@@ -57,15 +57,29 @@ describe('the lock', () => {
     await pressControl('Unlock');
   }
 
+  function resumeAfterTimeout() {
+    getTestServer().clock.advance(5 * MINUTE_MS);
+    const [, handleAppState] = AppState.addEventListener.mock.lastCall;
+    handleAppState('active');
+  }
+
   test('closes after 5 minutes in the background', async () => {
     await renderApp({ user: renter, path: '/vault' });
     await screen.findByText('No documents here yet');
 
-    getTestServer().clock.advance(5 * MINUTE_MS);
-    const [, handleAppState] = AppState.addEventListener.mock.lastCall;
-    handleAppState('active');
+    resumeAfterTimeout();
 
     expect(await screen.findByText(LOCK_TITLE)).toBeOnTheScreen();
+  });
+
+  test('leaves the add sheet open when it closes', async () => {
+    await renderApp({ user: renter, path: '/vault?add=id' });
+    await screen.findByText('Take a photo');
+
+    resumeAfterTimeout();
+
+    await screen.findByText(LOCK_TITLE, { includeHiddenElements: true });
+    expect(screen.getByText('Take a photo')).toBeOnTheScreen();
   });
 
   test('covers the document picker', async () => {

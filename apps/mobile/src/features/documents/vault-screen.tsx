@@ -15,6 +15,7 @@ import { ChipGroup } from '../../ui/toggle-chip';
 import { spacing } from '../../ui/tokens';
 import { DocumentRow } from './document-row';
 import { DOCUMENT_MIME_TYPES, FileSourceSheet } from './file-source-sheet';
+import { useHasBeenUnlocked } from './lock/use-has-been-unlocked';
 import { VaultGate } from './lock/vault-gate';
 import { UploadList } from './upload-list';
 import { useCategoryOptions } from './use-category-options';
@@ -26,6 +27,7 @@ export function VaultScreen(): ReactNode {
   const { add } = useLocalSearchParams<{ add?: string }>();
   const { t } = useTranslation();
   const categoryOptions = useCategoryOptions();
+  const hasBeenUnlocked = useHasBeenUnlocked();
   const [category, setCategory] = useState<DocumentCategory>();
   // The add sheet is open while this has a value.
   const [uploadCategory, setUploadCategory] = useState(DOCUMENT_CATEGORIES.find((value) => value === add));
@@ -41,66 +43,73 @@ export function VaultScreen(): ReactNode {
   useLeaveGuard(uploads.items.some((upload) => !upload.error));
 
   return (
-    <VaultGate>
-      <Screen
-        title={t('documents.vault.title')}
-        layout="fixed"
-        footer={
-          <Button icon="add" label={t('documents.vault.add')} onPress={() => setUploadCategory(category ?? 'other')} />
-        }
-      >
-        <Column>
-          <ScrollView
-            horizontal
-            showsHorizontalScrollIndicator={false}
-            contentContainerStyle={{ paddingHorizontal: spacing.lg, paddingVertical: spacing.sm }}
-          >
-            <ChipGroup
-              label={t('documents.vault.filter')}
-              options={[{ value: undefined, label: t('documents.vault.all') }, ...categoryOptions]}
-              value={category}
-              onChange={setCategory}
-            />
-          </ScrollView>
-        </Column>
-        <List
-          items={records}
-          onEndReached={loadMore}
-          header={
-            <Column>
-              <UploadList uploads={uploads} />
-            </Column>
-          }
-          emptyState={
-            <EmptyState
-              icon="shield-checkmark-outline"
-              title={t('documents.vault.emptyTitle')}
-              message={t(`documents.vault.emptyMessages.${category ?? 'all'}`)}
+    <>
+      <VaultGate>
+        <Screen
+          title={t('documents.vault.title')}
+          layout="fixed"
+          footer={
+            <Button
+              icon="add"
+              label={t('documents.vault.add')}
+              onPress={() => setUploadCategory(category ?? 'other')}
             />
           }
-          renderItem={(document) => (
-            <DocumentRow document={document} onPress={() => router.navigate(`/vault/${document.id}`)} />
-          )}
-        />
-        {uploadCategory && (
-          <FileSourceSheet
-            title={t('documents.vault.add')}
-            maxCount={MAX_PICK_COUNT}
-            mimeTypes={DOCUMENT_MIME_TYPES}
-            onPick={(files) => addFiles(files, uploadCategory)}
-            onClose={() => setUploadCategory(undefined)}
-          >
-            <Field label={t('documents.category')} hint={t('documents.vault.formats')}>
+        >
+          <Column>
+            <ScrollView
+              horizontal
+              showsHorizontalScrollIndicator={false}
+              contentContainerStyle={{ paddingHorizontal: spacing.lg, paddingVertical: spacing.sm }}
+            >
               <ChipGroup
-                label={t('documents.category')}
-                options={categoryOptions}
-                value={uploadCategory}
-                onChange={setUploadCategory}
+                label={t('documents.vault.filter')}
+                options={[{ value: undefined, label: t('documents.vault.all') }, ...categoryOptions]}
+                value={category}
+                onChange={setCategory}
               />
-            </Field>
-          </FileSourceSheet>
-        )}
-      </Screen>
-    </VaultGate>
+            </ScrollView>
+          </Column>
+          <List
+            items={records}
+            onEndReached={loadMore}
+            header={
+              <Column>
+                <UploadList uploads={uploads} />
+              </Column>
+            }
+            emptyState={
+              <EmptyState
+                icon="shield-checkmark-outline"
+                title={t('documents.vault.emptyTitle')}
+                message={t(`documents.vault.emptyMessages.${category ?? 'all'}`)}
+              />
+            }
+            renderItem={(document) => (
+              <DocumentRow document={document} onPress={() => router.navigate(`/vault/${document.id}`)} />
+            )}
+          />
+        </Screen>
+      </VaultGate>
+      {/* The lock must not unmount this sheet: iOS would dismiss an open camera and leave the sheet frozen. */}
+      {hasBeenUnlocked && uploadCategory && (
+        <FileSourceSheet
+          title={t('documents.vault.add')}
+          maxCount={MAX_PICK_COUNT}
+          mimeTypes={DOCUMENT_MIME_TYPES}
+          onPick={(files) => addFiles(files, uploadCategory)}
+          onClose={() => setUploadCategory(undefined)}
+        >
+          <Field label={t('documents.category')} hint={t('documents.vault.formats')}>
+            <ChipGroup
+              label={t('documents.category')}
+              options={categoryOptions}
+              value={uploadCategory}
+              onChange={setUploadCategory}
+            />
+          </Field>
+        </FileSourceSheet>
+      )}
+    </>
   );
 }
