@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, Pressable, ScrollView } from 'react-native';
+import { Modal, Pressable } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './button';
 import { Column, Row } from './layout';
+import { SheetScrollView } from './sheet-scroll-view';
 import { Text } from './text';
 import { createStylesHook } from './theme';
 import { radii, spacing } from './tokens';
@@ -40,13 +41,7 @@ export function Sheet({ title, layout = 'padded', footer, onClose, children }: S
             </Text>
             <IconButton label={t('common.close')} icon="close" onPress={onClose} />
           </Row>
-          {isFixed ? (
-            children
-          ) : (
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-              {children}
-            </ScrollView>
-          )}
+          {isFixed ? children : <SheetScrollView contentContainerStyle={styles.content}>{children}</SheetScrollView>}
           {Boolean(footer) && (
             <Column gap="sm" padding="lg">
               {footer}
