@@ -198,3 +198,21 @@ test("deletion erases a professional's lease templates", async () => {
 
   expect(await findTablesContaining(template.id)).toEqual(new Set());
 });
+
+test("deletion erases the video link of a professional's unbooked slot", async () => {
+  const { professional, listing } = await createLeaseScenario();
+  const { videoUrl } = await createSlot(professional, listing, { videoUrl: 'https://meet.example.com/ingrid' });
+
+  await deleteAccount(professional);
+
+  expect(await findTablesContaining(videoUrl)).toEqual(new Set());
+});
+
+test('a renter keeps the cancelled viewing of a deleted professional', async () => {
+  const { professional, renter, listing } = await createLeaseScenario();
+  await bookSlot(renter, await createSlot(professional, listing));
+
+  await deleteAccount(professional);
+
+  expect(await pullRecords(renter, 'viewings')).toMatchObject([{ status: 'cancelled' }]);
+});

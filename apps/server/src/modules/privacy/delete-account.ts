@@ -12,7 +12,13 @@ import { releaseLeaseDocuments } from '../leases/release-lease-documents.ts';
 import { getPhotoKeys } from '../listings/photo-queries.ts';
 import { findOwnerListingIds, getListingChanges } from '../listings/queries.ts';
 import { closeOpenRecords } from './close-open-records.ts';
-import { anonymizeUser, deleteOwnRows, eraseSharedRecords, eraseListings } from './erasure-queries.ts';
+import {
+  anonymizeUser,
+  deleteOwnRows,
+  deleteUnbookedSlots,
+  eraseSharedRecords,
+  eraseListings,
+} from './erasure-queries.ts';
 import { findOwnerPhotoIds } from './export-queries.ts';
 import { deleteUserFilesJob } from './jobs.ts';
 
@@ -30,6 +36,7 @@ export async function deleteAccount(context: UserContext, code: string): Promise
     const photoKeys = (await findOwnerPhotoIds(transaction, user.id)).flatMap(getPhotoKeys);
     await enqueueJob(transaction, deleteFilesJob, { store: 'publicFiles', keys: photoKeys });
     await enqueueJob(transaction, deleteUserFilesJob, { userId: user.id });
+    await deleteUnbookedSlots(transaction, user.id);
     await eraseListings(transaction, user.id);
     await deleteOwnRows(transaction, user);
     await anonymizeUser(transaction, user.id, getInstant(context.clock));

@@ -132,6 +132,15 @@ export async function eraseListings(transaction: Transaction, ownerId: string): 
     .execute();
 }
 
+/** A slot can hold the owner's video link. It stays only if a renter's viewing refers to it. */
+export async function deleteUnbookedSlots(transaction: Transaction, ownerId: string): Promise<void> {
+  await sql`
+    DELETE FROM viewing_slot USING listing
+    WHERE listing.id = listing_id AND listing.owner_id = ${ownerId}
+      AND NOT EXISTS (SELECT FROM viewing WHERE slot_id = viewing_slot.id)
+  `.execute(transaction);
+}
+
 export async function deleteOwnRows(transaction: Transaction, { id, email }: User): Promise<void> {
   for (const [table, column] of ownRowColumns) {
     await sql`DELETE FROM ${sql.table(table)} WHERE ${sql.ref(column)} = ${id}`.execute(transaction);
