@@ -4,6 +4,7 @@ import { appendSyncChanges } from '../../infrastructure/change-log.ts';
 import { getInstant } from '../../infrastructure/clock.ts';
 import type { UserContext } from '../../infrastructure/context.ts';
 import { enqueueJob } from '../../infrastructure/jobs.ts';
+import { lockUser } from '../accounts/queries.ts';
 import { createAlertsJob } from '../matches/jobs.ts';
 import { prepareListingColumns } from './prepare-listing-columns.ts';
 import { getListingChanges, lockOwnerListing, updateListingColumns } from './queries.ts';
@@ -11,6 +12,7 @@ import { getListingChanges, lockOwnerListing, updateListingColumns } from './que
 export function updateListing(context: UserContext, input: ApiInputs['listings']['update']): Promise<Listing> {
   const { id, ...fields } = input;
   return context.database.transaction().execute(async (transaction) => {
+    await lockUser(transaction, context.user.id);
     const { rent: previousRent } = await lockOwnerListing(transaction, id, context.user.id);
     const columns = await prepareListingColumns(transaction, fields, context.user.id);
     const listing = await updateListingColumns(transaction, id, { ...columns, updatedAt: getInstant(context.clock) });

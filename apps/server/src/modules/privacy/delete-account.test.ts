@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { readdirSync } from 'node:fs';
 import {
   createRenter,
@@ -215,4 +216,30 @@ test('a renter keeps the cancelled viewing of a deleted professional', async () 
   await deleteAccount(professional);
 
   expect(await pullRecords(renter, 'viewings')).toMatchObject([{ status: 'cancelled' }]);
+});
+
+describe('a request that was authenticated before the deletion', () => {
+  let professional, renter, listing, lease;
+
+  beforeAll(async () => {
+    ({ professional, renter, listing, lease } = await createLeaseScenario());
+    // The sessions stay, so requests pass authentication as if they had already been running.
+    await context.pool.query('UPDATE "user" SET deleted_at = now() WHERE id IN ($1, $2)', [professional.id, renter.id]);
+  });
+
+  test('cannot update a listing', async () => {
+    await expect(professional.api.listings.update(listing)).rejects.toMatchObject({ code: 'NOT_FOUND' });
+  });
+
+  test('cannot save a note', async () => {
+    const note = { id: lease.applicationId, text: 'Pays on time' };
+
+    await expect(professional.api.applications.saveNote(note)).rejects.toMatchObject({ code: 'NOT_FOUND' });
+  });
+
+  test('cannot create a report', async () => {
+    const report = { id: randomUUID(), listingId: listing.id, subject: 'listing', reason: 'other', details: '' };
+
+    await expect(renter.api.moderation.createReport(report)).rejects.toMatchObject({ code: 'NOT_FOUND' });
+  });
 });
