@@ -36,7 +36,7 @@ export async function revokeDocumentAccess(transaction: Transaction, sourceIds: 
   return documents.map(createAccessChange);
 }
 
-/** Finds the newest grant that lets `viewer` open the document. A professional without a verification has none. */
+/** Finds the newest grant that lets `viewer` open the document. A suspended or unverified user has none. */
 export async function findUsableGrant(
   database: Database,
   documentId: string,
@@ -46,6 +46,7 @@ export async function findUsableGrant(
     .selectFrom('documentGrant')
     .selectAll()
     .where('documentId', '=', documentId)
+    .where(sql<boolean>`(SELECT suspended_at IS NULL FROM "user" WHERE id = ${viewer.id})`)
     .orderBy('createdAt', 'desc');
   if (viewer.role === 'verifier') {
     return grants.where('granteeId', 'is', null).executeTakeFirst();

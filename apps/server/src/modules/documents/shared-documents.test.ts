@@ -71,6 +71,15 @@ describe("an applicant's document", () => {
     await expect(renter.api.documents.delete({ id })).rejects.toMatchObject({ code: 'DOCUMENT_IN_USE' });
   });
 
+  test('a suspension ends the URLs that were already issued', async () => {
+    const pageUrl = await openFirstPage();
+    await downloadFile(pageUrl);
+
+    await getTestServer().context.pool.query('UPDATE "user" SET suspended_at = now() WHERE id = $1', [professional.id]);
+
+    expect((await fetchPath(pageUrl)).status).toBe(404);
+  });
+
   describe.each([
     ['withdrawal', () => renter.api.applications.withdraw({ id: application.id })],
     [

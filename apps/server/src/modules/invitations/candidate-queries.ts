@@ -40,6 +40,11 @@ export async function findCandidateRenterId(
   listingId: string,
   summaryId: string,
 ): Promise<string | undefined> {
-  const query = sql<{ renterId: string }>`SELECT renter_id FROM ${selectCandidates(listingId)} WHERE id = ${summaryId}`;
+  const query = sql<{ renterId: string }>`
+    SELECT id AS renter_id FROM search_preference
+    WHERE id = (SELECT renter_id FROM ${selectCandidates(listingId)} WHERE id = ${summaryId})
+    -- Waits for an account deletion, which would otherwise miss the invitation.
+    FOR KEY SHARE
+  `;
   return (await query.execute(database)).rows[0]?.renterId;
 }

@@ -5,6 +5,7 @@ import { getInstant } from '../../infrastructure/clock.ts';
 import type { UserContext } from '../../infrastructure/context.ts';
 import { enqueueJob } from '../../infrastructure/jobs.ts';
 import { lockUser } from '../accounts/queries.ts';
+import { refreshComparableIncomes } from '../applications/refresh-comparable-incomes.ts';
 import { createAlertsJob } from '../matches/jobs.ts';
 import { prepareListingColumns } from './prepare-listing-columns.ts';
 import { getListingChanges, lockOwnerListing, updateListingColumns } from './queries.ts';
@@ -13,13 +14,17 @@ export function updateListing(context: UserContext, input: ApiInputs['listings']
   const { id, ...fields } = input;
   return context.database.transaction().execute(async (transaction) => {
     await lockUser(transaction, context.user.id);
-    const { rent: previousRent } = await lockOwnerListing(transaction, id, context.user.id);
+    const { rent: previousRent, currency: previousCurrency } = await lockOwnerListing(transaction, id, context.user.id);
     const columns = await prepareListingColumns(transaction, fields, context.user.id);
     const listing = await updateListingColumns(transaction, id, { ...columns, updatedAt: getInstant(context.clock) });
     if (listing.rent < previousRent) {
       await enqueueJob(transaction, createAlertsJob, { listingId: id, previousRent });
     }
-    await appendSyncChanges(transaction, await getListingChanges(transaction, [id]));
+    const changes = await getListingChanges(transaction, [id]);
+    if (listing.currency !== previousCurrency) {
+      changes.push(...(await refreshComparableIncomes(transaction, listing)));
+    }
+    await appendSyncChanges(transaction, changes);
     return listing;
   });
 }

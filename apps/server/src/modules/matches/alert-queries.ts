@@ -20,6 +20,8 @@ export async function insertAlerts(transaction: Transaction, listingId: string, 
       AND (max_rent < ${previousRent ?? null}) IS NOT FALSE
       AND NOT EXISTS (SELECT FROM listing_mark WHERE user_id = preference.id AND listing_id = listing.id AND kind = 'hidden')
     ORDER BY preference.id
+    -- Waits for an account deletion, which would otherwise miss the new row.
+    FOR KEY SHARE OF preference
     ON CONFLICT DO NOTHING
   `.execute(transaction);
 }

@@ -73,6 +73,13 @@ test('cancelling twice frees one place', async () => {
   expect(await pullRecords(owner, 'viewingSlots')).toMatchObject([{ bookedCount: 1 }]);
 });
 
+test('a viewing that has taken place cannot be cancelled', async () => {
+  const viewing = await bookSlot(renter, await createSlot(owner, listing));
+  await setCurrentTime(viewing.endsAt);
+
+  await expect(renter.api.viewings.cancel(viewing)).rejects.toMatchObject({ code: 'INVALID_STATE' });
+});
+
 test('both parties get a calendar file', async () => {
   await bookSlot(renter, await createSlot(owner, listing, { date: '2027-01-12', time: '17:30' }));
 
