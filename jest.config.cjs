@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 // These packages ship only ES modules, which Jest must transform.
 const ESM_PACKAGES =
   'arktype|arkregex|expo-server-sdk|fast-check|pure-rand|@libpdf|@noble|@scure|@sentry|@orpc|@openapi-spec|@standard|rou3';
@@ -30,6 +32,8 @@ function createPhoneProject(platform) {
 
 module.exports = {
   testTimeout: 120_000,
+  // Each worker holds up to a dozen of PostgreSQL's 100 default connections.
+  maxWorkers: Math.min(4, availableParallelism()),
   workerIdleMemoryLimit: '1500MB',
   projects: [
     { ...nodeProject, displayName: 'domain', testMatch: ['<rootDir>/packages/**/*.test.ts'] },

@@ -1,4 +1,4 @@
-import { useQuery } from '@tanstack/react-query';
+import { useMutation, useQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,6 +7,7 @@ import { useFormat } from '../../i18n/use-format';
 import { Button } from '../../ui/button';
 import { RowGroup } from '../../ui/card';
 import { EmptyState } from '../../ui/empty-state';
+import { ErrorBanner } from '../../ui/error-banner';
 import { ListRow } from '../../ui/list-row';
 import { Screen } from '../../ui/screen';
 import { Section } from '../../ui/section';
@@ -58,13 +59,15 @@ export function NewImportScreen(): ReactNode {
     }
   });
 
-  async function pickFile(): Promise<void> {
-    const files = await services.files.pick('files', { maxCount: 1, mimeTypes: TABLE_MIME_TYPES });
-    if (files !== 'permission_denied') {
-      uploads.items.forEach(uploads.cancel);
-      uploads.add(files);
-    }
-  }
+  const picker = useMutation({
+    mutationFn: () => services.files.pick('files', { maxCount: 1, mimeTypes: TABLE_MIME_TYPES }),
+    onSuccess(files) {
+      if (files !== 'permission_denied') {
+        uploads.items.forEach(uploads.cancel);
+        uploads.add(files);
+      }
+    },
+  });
 
   if (table) {
     return <ImportWizard table={table} />;
@@ -73,8 +76,9 @@ export function NewImportScreen(): ReactNode {
   return (
     <Screen
       title={t('imports.title')}
-      footer={<Button label={t('imports.file.choose')} isBusy={isUploading} onPress={pickFile} />}
+      footer={<Button label={t('imports.file.choose')} isBusy={isUploading} onPress={picker.mutate} />}
     >
+      <ErrorBanner error={picker.error} />
       <UploadList uploads={uploads} />
       <EmptyState icon="grid-outline" title={t('imports.file.heading')} message={t('imports.file.message')} />
       <RecentImportsSection />

@@ -1,4 +1,4 @@
-import { MAX_DECLINE_COUNT, OPEN_APPLICATION_STATUSES, CLOSED_APPLICATION_STATUSES } from '@rental/domain/applications';
+import { OPEN_APPLICATION_STATUSES, CLOSED_APPLICATION_STATUSES } from '@rental/domain/applications';
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
