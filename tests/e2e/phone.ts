@@ -11,7 +11,7 @@ export function createPhone(page) {
       .last();
   const pressControl = (name) => getControl(name).click();
   const fillField = (label, text) =>
-    page.getByLabel(label, { exact: true }).filter({ visible: true }).last().fill(text);
+    page.getByLabel(label, { exact: true }).and(page.locator('input:visible, textarea:visible')).last().fill(text);
 
   return {
     page,
