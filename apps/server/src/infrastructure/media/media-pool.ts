@@ -23,6 +23,8 @@ export function createMediaPool(): MediaPool {
     minThreads: 0,
     // Decoding a HEIC photo takes about 320 MB, and requests need the other cores.
     maxThreads: Math.min(2, Math.ceil(availableParallelism() / 2)),
+    // Requests get a busy core first.
+    niceIncrement: 10,
     idleTimeout: IDLE_TIMEOUT_MS,
   });
 

@@ -3,19 +3,20 @@ import { sql } from 'kysely';
 import type { SyncChange } from '../../infrastructure/change-log.ts';
 import type { Database, Transaction } from '../../infrastructure/database/connection.ts';
 
-/** Builds a `ListingSummary` from rows named `listing` and `city`. */
-export const LISTING_SUMMARY_JSON = `json_build_object(
-  'id', listing.id, 'title', title, 'rent', rent, 'currency', currency, 'beds', beds, 'baths', baths,
-  'sizeM2', size_m2, 'district', district, 'cityName', city.name, 'country', city.country,
-  'availableFrom', available_from, 'coverPhotoId', photo_ids[1], 'coverThumbhash', cover_thumbhash
-)`;
+/** Selects the fields of a `ListingSummary` from rows named `listing` and `city`. */
+export const LISTING_SUMMARY_COLUMNS = `
+  listing.id, title, rent, currency, beds, baths, size_m2 AS "sizeM2", district, city.name AS "cityName", city.country,
+  available_from AS "availableFrom", photo_ids[1] AS "coverPhotoId", cover_thumbhash AS "coverThumbhash"
+`;
 
 export function loadSyncedListingPreviews(
   database: Database,
   userId: string,
   ids: string[],
 ): Promise<ListingPreview[]> {
-  const summary = sql<ListingSummary | null>`CASE WHEN status = 'active' THEN ${sql.raw(LISTING_SUMMARY_JSON)} END`;
+  const summary = sql<ListingSummary | null>`(
+    SELECT to_json(summary) FROM (SELECT ${sql.raw(LISTING_SUMMARY_COLUMNS)}) AS summary WHERE status = 'active'
+  )`;
   return database
     .selectFrom('listingFollower')
     .innerJoin('listing', 'listing.id', 'listingFollower.listingId')

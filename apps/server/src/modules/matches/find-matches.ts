@@ -1,7 +1,7 @@
 import type { ListingSummary } from '@rental/domain/listings';
 import { MAX_DAYS_AFTER_MOVE_IN, type MatchPage } from '@rental/domain/matches';
 import type { UserContext } from '../../infrastructure/context.ts';
-import { LISTING_SUMMARY_JSON } from '../listings/preview-queries.ts';
+import { LISTING_SUMMARY_COLUMNS } from '../listings/preview-queries.ts';
 import { FEATURE_CONDITION, MARKET_CONDITION, MATCH_CONDITION } from './match-condition.ts';
 
 /*
@@ -19,12 +19,12 @@ const PAGE_SIZE = 20;
 const ROW_LIMIT = PAGE_SIZE + 1;
 const START_CURSOR = '0:00000000-0000-0000-0000-000000000000';
 
-/** Selects the next listings with a key up to `maxKey`, from the dates `firstDay` to `lastDay` days after move-in. */
-function selectCheapestPerDate(firstDay: number, lastDay: number, maxKey: string): string {
+/** Selects the next listings with a key up to `maxKey`, from the dates whose `day` after move-in meets `dayCondition`. */
+function selectCheapestPerDate(dayCondition: string, maxKey: string): string {
   return `
     SELECT candidate.*
     FROM preference,
-      generate_series(${firstDay}, ${lastDay}) AS day,
+      generate_series(-49, ${MAX_DAYS_AFTER_MOVE_IN}) AS day,
       LATERAL (SELECT abs(day) * max_rent AS date_key) AS day_key,
       LATERAL (
         SELECT listing.id, 20 * rent + date_key AS sort_key
@@ -38,7 +38,7 @@ function selectCheapestPerDate(firstDay: number, lastDay: number, maxKey: string
         ORDER BY rent, listing.id
         LIMIT ${ROW_LIMIT}
       ) AS candidate
-    WHERE date_key < ${maxKey}
+    WHERE ${dayCondition} AND 20 * min_rent + date_key <= ${maxKey}
     ORDER BY sort_key, candidate.id
     LIMIT ${ROW_LIMIT}
   `;
@@ -58,14 +58,11 @@ const MATCHES_QUERY = `
     WHERE id = $1
       AND move_in + ${MAX_DAYS_AFTER_MOVE_IN} >= (SELECT min(available_from) FROM listing WHERE ${MARKET_CONDITION})
   ),
-  -- If the dates nearest to move-in fill a page, its last key bounds the dates and rents worth reading.
-  bound AS (
-    SELECT sort_key FROM (${selectCheapestPerDate(-2, 2, 'zero_score_key - 1')}) AS nearest
-    ORDER BY sort_key OFFSET ${PAGE_SIZE}
-  ),
-  positive_score AS (
-    ${selectCheapestPerDate(-49, MAX_DAYS_AFTER_MOVE_IN, 'coalesce((TABLE bound), zero_score_key - 1)')}
-  ),
+  near_dates AS (${selectCheapestPerDate('abs(day) <= 1', 'zero_score_key - 1')}),
+  -- If the dates nearest to move-in fill a page, its last key bounds the other dates and rents worth reading.
+  bound AS (SELECT sort_key FROM near_dates ORDER BY sort_key OFFSET ${PAGE_SIZE}),
+  far_dates AS (${selectCheapestPerDate('abs(day) > 1', 'coalesce((TABLE bound), zero_score_key - 1)')}),
+  positive_score AS (TABLE near_dates UNION ALL TABLE far_dates),
   zero_score AS (
     SELECT candidate.*
     FROM preference, LATERAL (
@@ -82,23 +79,25 @@ const MATCHES_QUERY = `
     ) AS candidate
     WHERE (SELECT count(*) FROM positive_score) < ${ROW_LIMIT}
   )
-  SELECT sort_key AS "sortKey",
-    (SELECT ${LISTING_SUMMARY_JSON} FROM listing WHERE listing.id = page.id) AS listing
-  FROM (TABLE positive_score UNION ALL TABLE zero_score ORDER BY sort_key, id LIMIT ${ROW_LIMIT}) AS page, city
+  SELECT sort_key AS "sortKey", ${LISTING_SUMMARY_COLUMNS}
+  FROM (TABLE positive_score UNION ALL TABLE zero_score ORDER BY sort_key, id LIMIT ${ROW_LIMIT}) AS page,
+    -- LIMIT keeps this a lookup by primary key, whatever the planner estimates.
+    LATERAL (SELECT * FROM listing WHERE listing.id = page.id LIMIT 1) AS listing,
+    city
   WHERE city.id = (SELECT city_id FROM preference)
   ORDER BY sort_key, page.id
 `;
 
 export async function findMatches(context: UserContext, cursor = START_CURSOR): Promise<MatchPage> {
   // Kysely cannot name a statement. With a name, PostgreSQL plans this one once per connection.
-  const { rows } = await context.pool.query<{ sortKey: number; listing: ListingSummary }>({
+  const { rows } = await context.pool.query<ListingSummary & { sortKey: number }>({
     name: 'find-matches',
     text: MATCHES_QUERY,
     values: [context.user.id, ...cursor.split(':')],
   });
   const lastRow = rows.length > PAGE_SIZE ? rows[PAGE_SIZE - 1] : undefined;
   return {
-    listings: rows.slice(0, PAGE_SIZE).map((row) => row.listing),
-    nextCursor: lastRow ? `${lastRow.sortKey}:${lastRow.listing.id}` : null,
+    listings: rows.slice(0, PAGE_SIZE),
+    nextCursor: lastRow ? `${lastRow.sortKey}:${lastRow.id}` : null,
   };
 }
