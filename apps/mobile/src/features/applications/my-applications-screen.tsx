@@ -2,14 +2,16 @@ import type { Application } from '@rental/domain/applications';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { usePagedRecords, useRecord } from '../../data/use-records';
+import { usePagedRecords, useRecord, useRecordCount } from '../../data/use-records';
 import { EmptyState } from '../../ui/empty-state';
 import { Column } from '../../ui/layout';
 import { List } from '../../ui/list';
 import { Screen } from '../../ui/screen';
+import { Text } from '../../ui/text';
 import { InvitationsSection } from '../invitations/invitations-section';
 import { ListingRow } from '../listings/listing-row';
 import { UpcomingViewingsSection } from '../viewings/upcoming-viewings-section';
+import { useUpcomingViewings } from '../viewings/use-upcoming-viewings';
 import { ApplicationStatusChip } from './application-status-chip';
 
 function ApplicationRow({ application: { id, listingId, status } }: { application: Application }): ReactNode {
@@ -29,6 +31,24 @@ function ApplicationRow({ application: { id, listingId, status } }: { applicatio
   );
 }
 
+function ApplicationsHeader(): ReactNode {
+  const { t } = useTranslation();
+  const viewingCount = useUpcomingViewings()?.length;
+  const invitationCount = useRecordCount('invitations');
+  if (!viewingCount && !invitationCount) {
+    return null;
+  }
+  return (
+    <Column gap="xl">
+      <UpcomingViewingsSection />
+      <InvitationsSection />
+      <Text role="heading" variant="heading">
+        {t('navigation.tabs.applications')}
+      </Text>
+    </Column>
+  );
+}
+
 export function MyApplicationsScreen(): ReactNode {
   const { t } = useTranslation();
   const { records, loadMore } = usePagedRecords('applications', { orderBy: 'updatedAt', direction: 'desc' });
@@ -37,12 +57,7 @@ export function MyApplicationsScreen(): ReactNode {
       <List
         items={records}
         estimatedItemSize={96}
-        header={
-          <Column gap="xl">
-            <UpcomingViewingsSection />
-            <InvitationsSection />
-          </Column>
-        }
+        header={<ApplicationsHeader />}
         onEndReached={loadMore}
         renderItem={(application) => <ApplicationRow application={application} />}
         emptyState={
