@@ -21,7 +21,7 @@ beforeEach(async () => {
   renter = await createRenter();
 });
 
-test('11. the Vault stays locked when the biometric check is cancelled', async () => {
+test('check 11: the Vault stays locked when the biometric check is cancelled', async () => {
   await createDocument(renter, { name: 'Passport' });
   const device = createFakeDevice();
   device.biometrics.authenticate.mockResolvedValue(false);
@@ -34,7 +34,7 @@ test('11. the Vault stays locked when the biometric check is cancelled', async (
   expect(screen.queryByText('Passport')).toBeNull();
 });
 
-test('12. deleting a document of a submitted application is refused with an explanation', async () => {
+test('check 12: deleting a document of a submitted application is refused with an explanation', async () => {
   await createApplicationScenario({ renter });
   await renderApp({ user: renter, path: '/vault' });
 
