@@ -19,28 +19,33 @@ const PAGE_SIZE = 20;
 const ROW_LIMIT = PAGE_SIZE + 1;
 const START_CURSOR = '0:00000000-0000-0000-0000-000000000000';
 
-/** Selects the next listings with a key up to `maxKey`, from the dates whose `day` after move-in meets `dayCondition`. */
-function selectCheapestPerDate(dayCondition: string, maxKey: string): string {
+// Days count from move-in. A listing that is available 50 or more days earlier scores 0.
+const SCORED_DAYS = `generate_series(-49, ${MAX_DAYS_AFTER_MOVE_IN})`;
+// The sample's days and sizes affect only speed.
+const SAMPLE_DAYS = 'unnest(ARRAY[0, 1, -1, 2, -2, 3, -3, 4, -4, 5, -5, 6, -6, 7, -7, 8, -8, 9, -9])';
+const SAMPLE_ROW_LIMIT = 2 * ROW_LIMIT;
+const SAMPLE_ROW_LIMIT_PER_DATE = 8;
+
+/** Selects, for each of `days`, up to `rowLimit` listings that follow the cursor and have a key of at most `maxKey`. */
+function selectCheapestPerDate(days: string, rowLimit: number, maxKey: string): string {
   return `
     SELECT candidate.*
     FROM preference,
-      generate_series(-49, ${MAX_DAYS_AFTER_MOVE_IN}) AS day,
+      ${days} AS day,
       LATERAL (SELECT abs(day) * max_rent AS date_key) AS day_key,
       LATERAL (
         SELECT listing.id, 20 * rent + date_key AS sort_key
         FROM listing
         WHERE ${FEATURE_CONDITION}
           AND available_from = move_in + day
-          AND rent >= min_rent
-          AND rent BETWEEN ($2 - date_key) / 20 AND least(max_rent, (${maxKey} - date_key) / 20)
+          AND rent >= greatest(min_rent, ($2 - date_key) / 20)
+          AND rent <= least(max_rent, (${maxKey} - date_key) / 20)
           AND (20 * rent + date_key, listing.id) > ($2, $3)
           AND listing.id <> ALL (hidden_ids)
         ORDER BY rent, listing.id
-        LIMIT ${ROW_LIMIT}
+        LIMIT ${rowLimit}
       ) AS candidate
-    WHERE ${dayCondition} AND 20 * min_rent + date_key <= ${maxKey}
-    ORDER BY sort_key, candidate.id
-    LIMIT ${ROW_LIMIT}
+    WHERE 20 * min_rent + date_key <= ${maxKey}
   `;
 }
 
@@ -56,13 +61,21 @@ const MATCHES_QUERY = `
       ) AS min_rent
     FROM search_preference AS preference
     WHERE id = $1
-      AND move_in + ${MAX_DAYS_AFTER_MOVE_IN} >= (SELECT min(available_from) FROM listing WHERE ${MARKET_CONDITION})
+      AND move_in + ${MAX_DAYS_AFTER_MOVE_IN} >= (
+        SELECT min(available_from) FROM listing WHERE status = 'active' AND listing.city_id = preference.city_id
+      )
   ),
-  near_dates AS (${selectCheapestPerDate('abs(day) <= 1', 'zero_score_key - 1')}),
-  -- If the dates nearest to move-in fill a page, its last key bounds the other dates and rents worth reading.
-  bound AS (SELECT sort_key FROM near_dates ORDER BY sort_key OFFSET ${PAGE_SIZE}),
-  far_dates AS (${selectCheapestPerDate('abs(day) > 1', 'coalesce((TABLE bound), zero_score_key - 1)')}),
-  positive_score AS (TABLE near_dates UNION ALL TABLE far_dates),
+  sample AS (
+    ${selectCheapestPerDate(SAMPLE_DAYS, SAMPLE_ROW_LIMIT_PER_DATE, 'zero_score_key - 1')}
+    LIMIT ${SAMPLE_ROW_LIMIT}
+  ),
+  -- If the sample fills a page, no listing of the real page has a larger key than that page's last.
+  bound AS (SELECT sort_key FROM sample ORDER BY sort_key OFFSET ${PAGE_SIZE} LIMIT 1),
+  positive_score AS (
+    ${selectCheapestPerDate(SCORED_DAYS, ROW_LIMIT, 'coalesce((TABLE bound), zero_score_key - 1)')}
+    ORDER BY sort_key, candidate.id
+    LIMIT ${ROW_LIMIT}
+  ),
   zero_score AS (
     SELECT candidate.*
     FROM preference, LATERAL (
