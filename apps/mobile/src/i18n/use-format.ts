@@ -1,4 +1,4 @@
-import { formatMoney } from '@rental/domain/values';
+import { formatMoney, getPortableTimeZone } from '@rental/domain/values';
 import { useServices } from '../data/use-runtime';
 import { createDateFormat } from './date-format';
 import { useLanguage } from './use-language';
@@ -22,7 +22,10 @@ export function useFormat(): Formatters {
   const { languageTag, timeZone } = useServices().locale;
   const language = useLanguage();
   const formatInstant = (instant: string, options = DATE_TIME_OPTIONS): string =>
-    createDateFormat(language, languageTag, { timeZone, ...options }).format(new Date(instant));
+    createDateFormat(language, languageTag, {
+      ...options,
+      timeZone: getPortableTimeZone(options.timeZone ?? timeZone),
+    }).format(new Date(instant));
   return {
     formatMoney: (amount, currency) => formatMoney(amount, currency, languageTag),
     formatNumber: (value, options) => new Intl.NumberFormat(languageTag, options).format(value),

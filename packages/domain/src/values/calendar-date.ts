@@ -1,4 +1,5 @@
 import { type } from './schemas.ts';
+import { getPortableTimeZone } from './time-zone.ts';
 
 export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
@@ -27,7 +28,12 @@ export function countDaysBetween(startDate: string, endDate: string): number {
 
 /** Returns the date that a calendar in `timeZone` shows at `instant`. */
 export function getCalendarDate(instant: Date, timeZone: string): string {
-  const format = new Intl.DateTimeFormat('en-US', { timeZone, year: 'numeric', month: '2-digit', day: '2-digit' });
+  const format = new Intl.DateTimeFormat('en-US', {
+    timeZone: getPortableTimeZone(timeZone),
+    year: 'numeric',
+    month: '2-digit',
+    day: '2-digit',
+  });
   const [month, day, year] = format.format(instant).split('/');
   return `${year}-${month}-${day}`;
 }
