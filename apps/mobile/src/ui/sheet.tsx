@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, Pressable } from 'react-native';
@@ -25,9 +26,18 @@ export function Sheet({ title, layout = 'padded', footer, onClose, children }: S
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  // A push or a link can open another screen, which a visible modal would cover.
+  const isScreenFocused = useIsFocused();
   const isFixed = layout === 'fixed';
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent animationType="fade" onRequestClose={onClose}>
+    <Modal
+      visible={isScreenFocused}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      onRequestClose={onClose}
+    >
       <KeyboardAvoidingView aria-modal behavior="padding" style={styles.scrim}>
         <Pressable
           accessible={false}

@@ -78,3 +78,16 @@ test('a push that launches the app opens its thread', async () => {
 
   expect(await screen.findByLabelText('Write a message')).toBeOnTheScreen();
 });
+
+test('an open sheet does not cover the screen that a push opens', async () => {
+  await user.api.notifications.setPushToken({ token: device.push.token });
+  await runQueuedJobs();
+  await renderApp({ user, device, path: '/account' });
+  await pressControl('Language');
+  await screen.findByText('Deutsch');
+
+  device.push.open(pushSender.getMessagesTo(device.push.token)[0]);
+
+  await screen.findByLabelText('Write a message');
+  expect(screen.queryByText('Deutsch', { includeHiddenElements: true })).toBeNull();
+});
