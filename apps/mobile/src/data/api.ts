@@ -17,14 +17,11 @@ export function createSessionApi({ services, session, connection }: ApiOptions):
   let runningRefresh: Promise<void> | undefined;
 
   async function sendRequest(send: (signal: AbortSignal) => Promise<unknown>): Promise<unknown> {
-    if (!connection.getState().hasNetwork) {
-      throw new NetworkError('The device has no network');
-    }
     const abortController = new AbortController();
     const timer = setTimeout(() => abortController.abort(), REQUEST_TIMEOUT_MS);
     try {
       const output = await send(abortController.signal);
-      connection.setState({ isServerReachable: true });
+      connection.setState({ hasNetwork: true, isServerReachable: true });
       return output;
     } catch (error) {
       // A proxy's error response is not an ORPCError either.

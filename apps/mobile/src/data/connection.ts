@@ -2,7 +2,7 @@ import { ORPCError } from '@orpc/client';
 import { createStore, type StoreApi } from 'zustand';
 
 interface ConnectionState {
-  /** What the device reports. */
+  /** What the device reports, until a response proves it wrong. iOS misses changes that happen in the background. */
   hasNetwork: boolean;
   /** Whether the last request got a response. A network can be connected and reach no server. */
   isServerReachable: boolean;

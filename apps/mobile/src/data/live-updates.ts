@@ -1,6 +1,6 @@
 import { SOCKET_HEARTBEAT_INTERVAL_MS, SYNC_SOCKET_PATH, type SocketMessage } from '@rental/contract';
 import type { DeviceServices } from '../device/device-services';
-import type { Connection } from './connection';
+import { isOnline, type Connection } from './connection';
 import { isInForeground, subscribeToAppState } from './foreground';
 import { getRetryDelayMs } from './retry-delay';
 import type { Session } from './session';
@@ -25,7 +25,7 @@ function openSyncSocket(
   const reportFailure = (): void => (isClosed ? undefined : onFailure());
   let timer = setTimeout(reportFailure, SOCKET_TIMEOUT_MS);
   // A socket can stay open for minutes on a network that no longer reaches the server.
-  const unsubscribe = connection.subscribe((state) => state.isServerReachable || reportFailure());
+  const unsubscribe = connection.subscribe((state) => isOnline(state) || reportFailure());
 
   socket.onopen = () => socket.send(session.store.getState().credentials?.tokens.accessToken ?? '');
   socket.onerror = reportFailure;
@@ -81,13 +81,13 @@ function maintainConnection(options: LiveUpdateOptions): () => void {
   };
 }
 
-/** Keeps local data current while the app is signed in, in the foreground and on a network. */
+/** Keeps local data current while the app is signed in and in the foreground. */
 export function startLiveUpdates(options: LiveUpdateOptions): () => void {
   const { session, connection } = options;
   let stopConnection: (() => void) | undefined;
 
   function updateConnection(): void {
-    if (session.store.getState().credentials && connection.getState().hasNetwork && isInForeground()) {
+    if (session.store.getState().credentials && isInForeground()) {
       stopConnection ??= maintainConnection(options);
     } else {
       stopConnection?.();
@@ -97,7 +97,13 @@ export function startLiveUpdates(options: LiveUpdateOptions): () => void {
 
   const unsubscribeFromAppState = subscribeToAppState(updateConnection);
   const unsubscribeFromSession = session.store.subscribe(updateConnection);
-  const unsubscribeFromConnection = connection.subscribe(updateConnection);
+  const unsubscribeFromConnection = connection.subscribe((state, previousState) => {
+    // The return of the network ends the backoff.
+    if (stopConnection && state.hasNetwork && !previousState.hasNetwork) {
+      stopConnection();
+      stopConnection = maintainConnection(options);
+    }
+  });
   updateConnection();
 
   return () => {

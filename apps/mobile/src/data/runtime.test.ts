@@ -136,6 +136,12 @@ describe('the connection', () => {
     expect(isOnline(runtime.connection.getState())).toBe(false);
   });
 
+  test('a device that wrongly reports no network goes online again', async () => {
+    runtime.connection.setState({ hasNetwork: false });
+
+    await waitFor(() => expect(isOnline(runtime.connection.getState())).toBe(true));
+  });
+
   test('a network failure leaves the session as it is', async () => {
     device.network.setState('unreachable');
     await runtime.sync.pull();
