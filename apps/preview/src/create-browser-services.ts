@@ -16,7 +16,7 @@ export function createBrowserServices(): DeviceServices {
       timeZone: new Intl.DateTimeFormat().resolvedOptions().timeZone,
     },
     clock: { now: () => new Date() },
-    biometrics: { isEnrolled: async () => true, authenticate: async (promptMessage) => confirm(promptMessage) },
+    biometrics: { isEnrolled: async () => true, authenticate: async ({ promptMessage }) => confirm(promptMessage) },
     dialogs: { confirm: async ({ title, message }) => confirm(`${title}\n\n${message}`) },
     files: browserFiles,
     links: {

@@ -13,7 +13,7 @@ import { startMonitoring } from './monitoring';
 import { network } from './network';
 import { push } from './push';
 import { screenProtection } from './screen-protection';
-import { secureStorage } from './secure-storage';
+import { createSecureStorage } from './secure-storage';
 import { openEncryptedDatabase } from './sqlite';
 
 export function createDeviceServices(): DeviceServices {
@@ -24,6 +24,7 @@ export function createDeviceServices(): DeviceServices {
   }
   // An app that was killed during an upload or a share leaves its copy of the file behind.
   deleteTemporaryFiles();
+  const secureStorage = createSecureStorage();
   const [{ languageTag, regionCode }] = getLocales();
   return {
     apiUrl: new URL(apiUrl).origin,
@@ -41,7 +42,7 @@ export function createDeviceServices(): DeviceServices {
     secureStorage,
     DatePicker,
     createId: randomUUID,
-    openDatabase: openEncryptedDatabase,
+    openDatabase: () => openEncryptedDatabase(secureStorage),
     playSuccessHaptic: () => void notificationAsync(NotificationFeedbackType.Success),
   };
 }

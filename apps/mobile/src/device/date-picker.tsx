@@ -12,6 +12,10 @@ export interface DatePickerProps {
 }
 
 function InlineDatePicker({ label, mode, value, onChange }: DatePickerProps): ReactNode {
+  // iOS reports only changes, so an empty field could never take the value that the picker opens on.
+  const reportInitialValue = useEffectEvent(() => onChange(value));
+  useEffect(() => reportInitialValue(), []);
+
   return (
     <SystemPicker
       aria-label={label}

@@ -7,6 +7,7 @@ import {
   getExpoPushTokenAsync,
   getLastNotificationResponse,
   getPermissionsAsync,
+  PermissionStatus,
   requestPermissionsAsync,
   setAutoServerRegistrationEnabledAsync,
   setNotificationChannelAsync,
@@ -44,11 +45,12 @@ export interface Push {
 export const push: Push = {
   createChannel: (name) => setNotificationChannelAsync('default', { name, importance: AndroidImportance.HIGH }),
   async getPermission() {
-    const { granted, canAskAgain } = await getPermissionsAsync();
-    if (granted) {
+    // From Android 13 on, `granted` is true even while the app's notifications are turned off. `status` is not.
+    const { status, granted, canAskAgain } = await getPermissionsAsync();
+    if (status === PermissionStatus.GRANTED) {
       return 'granted';
     }
-    return canAskAgain ? 'requestable' : 'blocked';
+    return canAskAgain && !granted ? 'requestable' : 'blocked';
   },
   requestPermission: () => requestPermissionsAsync(),
   openSettings: () => Linking.openSettings(),

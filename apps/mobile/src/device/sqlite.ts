@@ -1,6 +1,6 @@
 import { getRandomValues } from 'expo-crypto';
 import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
-import { secureStorage } from './secure-storage';
+import type { SecureStorage } from './secure-storage';
 
 const DATABASE_NAME = 'rental.db';
 const ENCRYPTION_KEY_NAME = 'database-key';
@@ -12,7 +12,7 @@ export interface SqliteConnection {
   query<Row>(statement: string, parameters?: SqliteValue[]): Promise<Row[]>;
 }
 
-async function createEncryptionKey(): Promise<string> {
+async function createEncryptionKey(secureStorage: SecureStorage): Promise<string> {
   // A restored backup can hold the database without its key. Deleting a missing database throws, so open it first.
   await (await openDatabaseAsync(DATABASE_NAME)).closeAsync();
   await deleteDatabaseAsync(DATABASE_NAME);
@@ -22,8 +22,8 @@ async function createEncryptionKey(): Promise<string> {
   return key;
 }
 
-export async function openEncryptedDatabase(): Promise<SqliteConnection> {
-  const key = (await secureStorage.get(ENCRYPTION_KEY_NAME)) ?? (await createEncryptionKey());
+export async function openEncryptedDatabase(secureStorage: SecureStorage): Promise<SqliteConnection> {
+  const key = (await secureStorage.get(ENCRYPTION_KEY_NAME)) ?? (await createEncryptionKey(secureStorage));
   const database = await openDatabaseAsync(DATABASE_NAME);
   // A raw key skips SQLCipher's slow key derivation.
   await database.execAsync(`PRAGMA key = "x'${key}'"`);

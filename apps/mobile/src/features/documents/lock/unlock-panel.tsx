@@ -14,7 +14,8 @@ function BiometricUnlock({ shouldPrompt }: { shouldPrompt: boolean }): ReactNode
   const { biometrics } = useServices();
   const { unlock } = useVaultLock();
   const prompt = useMutation({
-    mutationFn: () => biometrics.authenticate(t('documents.lock.prompt')),
+    mutationFn: () =>
+      biometrics.authenticate({ promptMessage: t('documents.lock.prompt'), cancelLabel: t('common.cancel') }),
     onSuccess: (isAuthenticated) => isAuthenticated && unlock(),
   });
   const showPrompt = prompt.mutate;
