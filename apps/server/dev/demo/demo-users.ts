@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { Readable } from 'node:stream';
 import { createRouterClient, type RouterClient } from '@orpc/server';
 import type { Registration } from '@rental/domain/accounts';
 import type { DocumentCategory } from '@rental/domain/documents';
@@ -51,7 +52,7 @@ export async function signInDemoUser(
   async function uploadIllustration(scene: Scene): Promise<string> {
     const id = randomUUID();
     await api.documents.createUpload({ id });
-    await receiveUpload(context, { id, ownerId: user.id }, await renderIllustration(random, scene));
+    await receiveUpload(context, { id, ownerId: user.id }, Readable.from(await renderIllustration(random, scene)));
     return id;
   }
 

@@ -1,9 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { link, mkdir, open, readdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
 import { dirname, join, posix, resolve } from 'node:path';
+import { DAY_MS } from '@rental/domain/values';
 import { hasErrorCode } from '../error-code.ts';
-import type { RewritableFileStore } from './file-store.ts';
+import type { FileContent, RewritableFileStore } from './file-store.ts';
 
+const TEMPORARY_DIRECTORY = 'tmp';
 const TEMPORARY_SUFFIX = '.tmp';
 const REWRITE_SUFFIX = `.rewrite${TEMPORARY_SUFFIX}`;
 const FILE_MODE = 0o600;
@@ -27,11 +29,18 @@ async function createDirectory(directory: string): Promise<void> {
   }
 }
 
-async function createFile(path: string, content: Uint8Array): Promise<boolean> {
-  const temporaryPath = `${path}.${randomUUID()}${TEMPORARY_SUFFIX}`;
-  await createDirectory(dirname(path));
+/** Returns a new path in `directory`. Deletes the files that killed processes left there more than a day ago. */
+async function createTemporaryPath(directory: string): Promise<string> {
+  await createDirectory(directory);
+  const staleNames = (await readdir(directory)).filter((name) => Number.parseInt(name) < Date.now() - DAY_MS);
+  await Promise.all(staleNames.map((name) => rm(join(directory, name), { force: true })));
+  return join(directory, `${Date.now()}-${randomUUID()}${TEMPORARY_SUFFIX}`);
+}
+
+async function createFile(path: string, temporaryPath: string, content: FileContent): Promise<boolean> {
   try {
     await writeFile(temporaryPath, content, { flush: true, mode: FILE_MODE });
+    await createDirectory(dirname(path));
     // link() is atomic and fails if `path` exists, so a file is never partial and never replaced.
     await link(temporaryPath, path);
     await flushDirectory(dirname(path));
@@ -61,7 +70,8 @@ async function* listDirectoryKeys(rootDirectory: string, directory: string): Asy
 export function createDiskFileStore(rootDirectory: string): RewritableFileStore {
   const getPath = (key: string): string => join(resolve(rootDirectory), key);
   return {
-    create: (key, content) => createFile(getPath(key), content),
+    create: async (key, content) =>
+      createFile(getPath(key), await createTemporaryPath(getPath(TEMPORARY_DIRECTORY)), content),
     read: (key) => readFile(getPath(key)).catch(ignoreMissingPath),
     deleteDirectory: (directory) => rm(getPath(directory), { force: true, recursive: true }),
     listKeys: () => listDirectoryKeys(rootDirectory, ''),

@@ -1,5 +1,7 @@
 import { createCipheriv, createDecipheriv, createHash, randomBytes } from 'node:crypto';
-import type { FileStore, RewritableFileStore } from './file-store.ts';
+import { buffer } from 'node:stream/consumers';
+import { setImmediate } from 'node:timers/promises';
+import type { FileContent, FileStore, RewritableFileStore } from './file-store.ts';
 
 // A stored file is: format version (1 byte), key id (8), nonce (12), ciphertext, authentication tag (16).
 const FORMAT_VERSION = 1;
@@ -8,6 +10,7 @@ const NONCE_BYTES = 12;
 const TAG_BYTES = 16;
 const NONCE_OFFSET = 1 + KEY_ID_BYTES;
 const CIPHERTEXT_OFFSET = NONCE_OFFSET + NONCE_BYTES;
+const CHUNK_BYTES = 64 * 1024;
 
 /** 256-bit keys. The first encrypts; any of them decrypts. */
 export type EncryptionKeys = [Buffer, ...Buffer[]];
@@ -23,14 +26,22 @@ function createHeader(encryptionKey: Buffer): Buffer {
 }
 
 // `fileKey` is authenticated, so a file that is moved to another key does not decrypt.
-function encryptFile([encryptionKey]: EncryptionKeys, fileKey: string, content: Uint8Array): Buffer {
+async function* encryptFile(
+  [encryptionKey]: EncryptionKeys,
+  fileKey: string,
+  content: FileContent,
+): AsyncIterable<Buffer> {
   const nonce = randomBytes(NONCE_BYTES);
   const cipher = createCipheriv('aes-256-gcm', encryptionKey, nonce).setAAD(Buffer.from(fileKey));
-  const ciphertext = [cipher.update(content), cipher.final()];
-  return Buffer.concat([createHeader(encryptionKey), nonce, ...ciphertext, cipher.getAuthTag()]);
+  yield Buffer.concat([createHeader(encryptionKey), nonce]);
+  for await (const chunk of ArrayBuffer.isView(content) ? [content] : content) {
+    yield cipher.update(chunk);
+  }
+  yield Buffer.concat([cipher.final(), cipher.getAuthTag()]);
 }
 
-function decryptFile(encryptionKeys: EncryptionKeys, fileKey: string, file: Buffer): Buffer {
+/** Decrypts in place and in chunks, so that a large file is not copied and does not hold up other requests. */
+async function decryptFile(encryptionKeys: EncryptionKeys, fileKey: string, file: Buffer): Promise<Buffer> {
   const header = file.subarray(0, NONCE_OFFSET);
   const encryptionKey = encryptionKeys.find((candidate) => createHeader(candidate).equals(header));
   if (!encryptionKey) {
@@ -39,7 +50,13 @@ function decryptFile(encryptionKeys: EncryptionKeys, fileKey: string, file: Buff
   const decipher = createDecipheriv('aes-256-gcm', encryptionKey, file.subarray(NONCE_OFFSET, CIPHERTEXT_OFFSET))
     .setAAD(Buffer.from(fileKey))
     .setAuthTag(file.subarray(-TAG_BYTES));
-  return Buffer.concat([decipher.update(file.subarray(CIPHERTEXT_OFFSET, -TAG_BYTES)), decipher.final()]);
+  const content = file.subarray(CIPHERTEXT_OFFSET, -TAG_BYTES);
+  for (let offset = 0; offset < content.length; offset += CHUNK_BYTES) {
+    content.set(decipher.update(content.subarray(offset, offset + CHUNK_BYTES)), offset);
+    await setImmediate();
+  }
+  decipher.final();
+  return content;
 }
 
 export function createEncryptedFileStore(
@@ -58,7 +75,9 @@ export function createEncryptedFileStore(
     reencrypt: (key) =>
       store.rewrite(key, async (file) => {
         const isCurrent = createHeader(encryptionKeys[0]).equals(file.subarray(0, NONCE_OFFSET));
-        return isCurrent ? undefined : encryptFile(encryptionKeys, key, decryptFile(encryptionKeys, key, file));
+        return isCurrent
+          ? undefined
+          : buffer(encryptFile(encryptionKeys, key, await decryptFile(encryptionKeys, key, file)));
       }),
   };
 }

@@ -1,7 +1,9 @@
+export type FileContent = Uint8Array | AsyncIterable<Uint8Array>;
+
 /** Keys are relative paths that the server builds from ids. */
 export interface FileStore {
-  /** Stores `content` unless `key` exists. Returns whether it was stored. */
-  create(key: string, content: Uint8Array): Promise<boolean>;
+  /** Stores `content` unless `key` exists. Returns whether it was stored. A stream that fails stores nothing. */
+  create(key: string, content: FileContent): Promise<boolean>;
   /** Returns undefined if `key` does not exist. */
   read(key: string): Promise<Buffer | undefined>;
   /** Succeeds if `key` does not exist. */

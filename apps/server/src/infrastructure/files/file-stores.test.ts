@@ -1,7 +1,9 @@
 import { randomBytes, randomUUID } from 'node:crypto';
-import { mkdtemp, readdir, rm } from 'node:fs/promises';
+import { mkdtemp, readdir, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { Readable } from 'node:stream';
+import { HOUR_MS } from '@rental/domain/values';
 import { createDiskFileStore } from './disk-file-store.ts';
 import { createEncryptedFileStore } from './encrypted-file-store.ts';
 import { createS3Client, createS3FileStore } from './s3-file-store.ts';
@@ -44,6 +46,22 @@ function defineStoreTests(createStore) {
     const results = await Promise.all([1, 2, 3, 4].map(() => store.create('user/new-file', content)));
 
     expect(results.filter(Boolean)).toHaveLength(1);
+  });
+
+  test('stores a stream', async () => {
+    await store.create('user/new-file', Readable.from([content, otherContent]));
+
+    expect(await store.read('user/new-file')).toEqual(Buffer.concat([content, otherContent]));
+  });
+
+  test('stores nothing of a stream that fails', async () => {
+    async function* readUntilFailure() {
+      yield content;
+      throw new Error('Aborted');
+    }
+
+    await expect(store.create('user/new-file', readUntilFailure())).rejects.toThrow('Aborted');
+    expect(await store.read('user/new-file')).toBeUndefined();
   });
 
   test('reads a deleted key as undefined', async () => {
@@ -98,7 +116,16 @@ describe('the disk store', () => {
     await diskStore.create('user/file', otherContent);
     await diskStore.rewrite('user/file', async () => undefined);
 
-    expect(await readdir(join(rootDirectory, 'user'))).toEqual(['file']);
+    expect((await readdir(rootDirectory, { recursive: true })).sort()).toEqual(['tmp', 'user', 'user/file']);
+  });
+
+  test('deletes only the temporary files that are older than a day', async () => {
+    const [staleName, recentName] = [25, 23].map((hourCount) => `${Date.now() - hourCount * HOUR_MS}-file.tmp`);
+    await Promise.all([staleName, recentName].map((name) => writeFile(join(rootDirectory, 'tmp', name), content)));
+
+    await diskStore.create('user/new-file', content);
+
+    expect(await readdir(join(rootDirectory, 'tmp'))).toEqual([recentName]);
   });
 });
 

@@ -1,3 +1,4 @@
+import { buffer } from 'node:stream/consumers';
 import { paginateListObjectsV2, S3 } from '@aws-sdk/client-s3';
 import { ApiError } from '../api-error.ts';
 import type { RewritableFileStore } from './file-store.ts';
@@ -72,7 +73,9 @@ export function createS3FileStore(client: S3, bucket: string, prefix: string): R
   }
 
   return {
-    create: (key, content) => putObject(key, content, { IfNoneMatch: '*' }),
+    // A request needs its length, and can be retried only with its whole body at hand.
+    create: async (key, content) =>
+      putObject(key, ArrayBuffer.isView(content) ? content : await buffer(content), { IfNoneMatch: '*' }),
     read: async (key) => (await getObject(key))?.content,
     delete: deleteObject,
 

@@ -26,11 +26,13 @@ function assertReadablePages(pdf: PDFiumDocument): void {
 }
 
 /** Opens the whole file, so that a damaged one is refused at upload and not at its first preview. */
-export async function inspectFile(content: Uint8Array): Promise<{ mime: DocumentMime; pageCount: number }> {
+export async function inspectFile(
+  content: Uint8Array,
+): Promise<{ mime: DocumentMime; pageCount: number; sizeBytes: number }> {
   const mime = await detectMime(content);
   if (mime !== 'application/pdf') {
     await decodeImage(content, TRIAL_DECODE_EDGE);
-    return { mime, pageCount: 1 };
+    return { mime, pageCount: 1, sizeBytes: content.length };
   }
 
   if (isPdfTruncated(content)) {
@@ -39,7 +41,7 @@ export async function inspectFile(content: Uint8Array): Promise<{ mime: Document
   const pdf = await openPdf(content);
   try {
     assertReadablePages(pdf);
-    return { mime, pageCount: pdf.getPageCount() };
+    return { mime, pageCount: pdf.getPageCount(), sizeBytes: content.length };
   } finally {
     pdf.destroy();
   }

@@ -1,4 +1,5 @@
 import { availableParallelism } from 'node:os';
+import fastq from 'fastq';
 import { Piscina } from 'piscina';
 import type * as tasks from '../../media-tasks.ts';
 import type { TaskRequest, TaskResponse } from '../../media-worker.ts';
@@ -6,14 +7,17 @@ import { ApiError } from '../api-error.ts';
 
 const IDLE_TIMEOUT_MS = 30_000;
 const TASK_TIMEOUT_MS = 120_000;
-// A waiting task holds its file in memory.
 const MAX_WAITING_TASK_COUNT = 64;
+// Decoding a HEIC photo takes about 320 MB, and requests need the other cores.
+const THREAD_COUNT = Math.min(2, Math.ceil(availableParallelism() / 4));
 
 type Tasks = typeof tasks;
+type Input<Name extends keyof Tasks> = Parameters<Tasks[Name]>[0];
 
 /** Runs image and PDF work off the request thread. A `Buffer` crosses threads as a plain `Uint8Array`. */
 export interface MediaPool {
-  run<Name extends keyof Tasks>(name: Name, input: Parameters<Tasks[Name]>[0]): ReturnType<Tasks[Name]>;
+  /** Pass a function to read a large input only when its turn comes, so that a waiting task holds no memory. */
+  run<Name extends keyof Tasks>(name: Name, input: Input<Name> | (() => Promise<Input<Name>>)): ReturnType<Tasks[Name]>;
   close(): Promise<void>;
 }
 
@@ -21,18 +25,25 @@ export function createMediaPool(): MediaPool {
   const pool = new Piscina<TaskRequest, TaskResponse>({
     filename: new URL('../../media-worker.ts', import.meta.url).href,
     minThreads: 0,
-    // Decoding a HEIC photo takes about 320 MB, and requests need the other cores.
-    maxThreads: Math.min(2, Math.ceil(availableParallelism() / 2)),
+    maxThreads: THREAD_COUNT,
     // Requests get a busy core first.
     niceIncrement: 10,
     idleTimeout: IDLE_TIMEOUT_MS,
   });
 
+  async function sendToWorker({ name, input }: TaskRequest): Promise<TaskResponse> {
+    const request = { name, input: typeof input === 'function' ? await input() : input };
+    return pool.run(request, { signal: AbortSignal.timeout(TASK_TIMEOUT_MS) });
+  }
+
+  // The extra task reads its input while the threads are busy.
+  const queue = fastq.promise(sendToWorker, THREAD_COUNT + 1);
+
   async function runTask(name: keyof Tasks, input: unknown): Promise<unknown> {
-    if (pool.queueSize >= MAX_WAITING_TASK_COUNT) {
+    if (queue.length() >= MAX_WAITING_TASK_COUNT) {
       throw new ApiError('SERVICE_UNAVAILABLE', 'Too many files are waiting to be processed');
     }
-    const response = await pool.run({ name, input }, { signal: AbortSignal.timeout(TASK_TIMEOUT_MS) });
+    const response = await queue.push({ name, input });
     if ('errorCode' in response) {
       throw new ApiError(response.errorCode, response.message);
     }

@@ -23,9 +23,11 @@ const FINAL_REFUSALS: ErrorCode[] = [
 type Input = ApiInputs['documents']['confirm'];
 
 async function createDocument(context: UserContext, { password, ...fields }: Input): Promise<Document> {
-  const upload = await readUpload(context, fields.id);
-  const content = password ? await context.media.run('decryptPdf', { content: upload, password }) : upload;
-  const { mime, pageCount } = await context.media.run('inspectFile', content);
+  const readContent = (): Promise<Buffer> => readUpload(context, fields.id);
+  const decryptedContent = password
+    ? await context.media.run('decryptPdf', async () => ({ content: await readContent(), password }))
+    : undefined;
+  const { mime, pageCount, sizeBytes } = await context.media.run('inspectFile', decryptedContent ?? readContent);
 
   return context.database.transaction().execute(async (transaction) => {
     const owner = await lockUser(transaction, context.user.id);
@@ -33,7 +35,7 @@ async function createDocument(context: UserContext, { password, ...fields }: Inp
     if (existingDocument) {
       return existingDocument;
     }
-    if ((await sumQuotaBytes(transaction, owner.id)) + content.length > MAX_ACCOUNT_BYTES) {
+    if ((await sumQuotaBytes(transaction, owner.id)) + sizeBytes > MAX_ACCOUNT_BYTES) {
       throw new ApiError('STORAGE_FULL', `An account may store at most ${MAX_ACCOUNT_BYTES} bytes`);
     }
     await claimUpload(transaction, fields.id, owner.id);
@@ -42,12 +44,12 @@ async function createDocument(context: UserContext, { password, ...fields }: Inp
       ownerId: owner.id,
       mime,
       pageCount,
-      sizeBytes: content.length,
+      sizeBytes,
       countsTowardQuota: true,
       createdAt: getInstant(context.clock),
     });
-    if (password) {
-      await replaceDocumentFile(context, document, content);
+    if (decryptedContent) {
+      await replaceDocumentFile(context, document, decryptedContent);
     }
     await appendSyncChanges(transaction, [createDocumentChange(document)]);
     return document;

@@ -17,8 +17,10 @@ async function readPreview(
   if (storedPreview) {
     return storedPreview;
   }
-  const content = await readDocumentFile(context, document);
-  const preview = await context.media.run('renderPage', { content, ...options });
+  const preview = await context.media.run('renderPage', async () => ({
+    ...options,
+    content: await readDocumentFile(context, document),
+  }));
   await context.database.transaction().execute(async (transaction) => {
     // Without the lock, a preview could be written after its document's files were deleted.
     await lockOwnerDocument(transaction, document.id, document.ownerId);

@@ -1,8 +1,8 @@
 import { MAX_FILE_BYTES } from '@rental/domain/documents';
 import { ApiError } from '../../infrastructure/api-error.ts';
 
-const MAX_PROCESS_BYTES = 20 * MAX_FILE_BYTES;
-const MAX_ACCOUNT_BYTES = 4 * MAX_FILE_BYTES;
+const MAX_BYTES_PER_PROCESS = 20 * MAX_FILE_BYTES;
+const MAX_BYTES_PER_ACCOUNT = 4 * MAX_FILE_BYTES;
 
 interface Reservation {
   ownerId: string;
@@ -18,14 +18,17 @@ function sumBytes(reservations: Reservation[]): number {
   return reservations.reduce((sum, { sizeBytes }) => sum + sizeBytes, 0);
 }
 
-/** Bounds the memory of the uploads that one process is receiving. */
+/** Bounds the uploads that one process is receiving. The S3 store holds each of them in memory. */
 export function createUploadBudget(): UploadBudget {
   const reservations = new Set<Reservation>();
   return {
     reserve(reservation) {
       const processReservations = [...reservations, reservation];
       const accountReservations = processReservations.filter(({ ownerId }) => ownerId === reservation.ownerId);
-      if (sumBytes(processReservations) > MAX_PROCESS_BYTES || sumBytes(accountReservations) > MAX_ACCOUNT_BYTES) {
+      if (
+        sumBytes(processReservations) > MAX_BYTES_PER_PROCESS ||
+        sumBytes(accountReservations) > MAX_BYTES_PER_ACCOUNT
+      ) {
         throw new ApiError('SERVICE_UNAVAILABLE', 'Too many uploads are in progress');
       }
       reservations.add(reservation);

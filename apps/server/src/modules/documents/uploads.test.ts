@@ -11,6 +11,7 @@ import {
 } from '@rental/server/testing/factories/documents';
 import { pullRecords } from '@rental/server/testing/pull-records';
 import { getTestServer } from '@rental/server/testing/test-server';
+import { receiveUpload } from './receive-upload.ts';
 
 const FILE_LIMIT_BYTES = 15 * 1024 * 1024;
 const fields = { category: 'id', name: 'Passport' };
@@ -104,6 +105,18 @@ test('a refused upload leaves nothing behind', async () => {
 
   expect(await pullRecords(renter, 'documents')).toEqual([]);
   expect(await readStoredFiles(renter)).toEqual([]);
+});
+
+test('an upload that is cancelled while its body arrives leaves no file', async () => {
+  const upload = { id: randomUUID(), ownerId: renter.id };
+  await createUploadUrl(upload.id);
+  async function* cancelAfterFirstChunk() {
+    yield Buffer.from('first chunk');
+    await renter.api.documents.cancelUpload({ id: upload.id });
+  }
+
+  await expect(receiveUpload(getTestServer().context, upload, cancelAfterFirstChunk())).rejects.toThrow('cancelled');
+  expect(await getTestServer().context.privateFiles.read(`${renter.id}/${upload.id}`)).toBeUndefined();
 });
 
 test('cancelling a confirmed upload keeps its file', async () => {

@@ -10,7 +10,10 @@ import { startImport } from './start-import.ts';
 
 export const router = {
   inspect: professionalApi.imports.inspect.handler(async ({ context, input }) =>
-    context.media.run('inspectTable', { content: await readUpload(context, input.id), hasHeader: input.hasHeader }),
+    context.media.run('inspectTable', async () => ({
+      content: await readUpload(context, input.id),
+      hasHeader: input.hasHeader,
+    })),
   ),
   preview: professionalApi.imports.preview.handler(({ context, input }) => previewImport(context, input)),
   start: professionalApi.imports.start.handler(({ context, input }) => startImport(context, input)),

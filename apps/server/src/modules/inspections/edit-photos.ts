@@ -27,7 +27,7 @@ export async function addPhoto(
   if (existingPhotos.some((photo) => photo.uploadId === uploadId)) {
     return;
   }
-  const files = await context.media.run('renderReportPhoto', await readUpload(context, uploadId));
+  const files = await context.media.run('renderReportPhoto', () => readUpload(context, uploadId));
 
   await reviseReport(context, reportId, async (report, transaction) => {
     const room = getRoom(report, roomId);

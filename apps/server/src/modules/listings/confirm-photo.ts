@@ -14,7 +14,7 @@ export async function confirmPhoto(context: UserContext, photoId: string): Promi
   if ((await findPhoto(context.database, photoId))?.ownerId === ownerId) {
     return;
   }
-  const { files, thumbhash } = await context.media.run('renderPhoto', await readUpload(context, photoId));
+  const { files, thumbhash } = await context.media.run('renderPhoto', () => readUpload(context, photoId));
 
   await context.database.transaction().execute(async (transaction) => {
     await lockUser(transaction, ownerId);
