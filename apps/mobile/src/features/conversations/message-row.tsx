@@ -14,7 +14,7 @@ export function MessageRow({ thread: { listingId, renterId }, recipientName }: M
   return (
     <ListRow
       icon="chatbubble-outline"
-      title={t('applications.message', { name: recipientName })}
+      title={t('conversations.messageTo', { name: recipientName })}
       onPress={() => router.navigate(`/listing-conversation/${listingId}?renterId=${renterId}`)}
     />
   );

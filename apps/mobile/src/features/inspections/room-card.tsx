@@ -12,12 +12,11 @@ import { useRuntime } from '../../data/use-runtime';
 import { useUser } from '../../data/use-user';
 import { Card } from '../../ui/card';
 import { Divider } from '../../ui/divider';
-import { Icon, type IconName } from '../../ui/icon';
+import { InlineButton } from '../../ui/inline-button';
 import { Row } from '../../ui/layout';
 import { StatusChip } from '../../ui/status-chip';
 import { Text } from '../../ui/text';
 import { spacing, type Tone } from '../../ui/tokens';
-import { Touchable } from '../../ui/touchable';
 import { FileSourceSheet, IMAGE_MIME_TYPES } from '../documents/file-source-sheet';
 import { UploadList } from '../documents/upload-list';
 import { useUploads } from '../documents/use-uploads';
@@ -33,29 +32,6 @@ const conditionTones: Record<RoomCondition | 'unchecked', Tone> = {
   damaged: 'danger',
   unchecked: 'neutral',
 };
-
-/** `label` also names the room, since every card has the same actions. */
-function RoomAction({
-  icon,
-  text,
-  ...props
-}: {
-  icon: IconName;
-  text: string;
-  label: string;
-  onPress(): void;
-}): ReactNode {
-  return (
-    <Touchable {...props}>
-      <Row gap="xs">
-        <Icon name={icon} color="accent" size={20} />
-        <Text variant="label" color="accent">
-          {text}
-        </Text>
-      </Row>
-    </Touchable>
-  );
-}
 
 interface RoomCardProps {
   tenancy: Tenancy;
@@ -91,13 +67,13 @@ export function RoomCard({ tenancy, report, room, moveInReport }: RoomCardProps)
       <UploadList uploads={uploads} />
       {canEditReport(report, tenancy) && (
         <Row gap="none" shouldWrap style={{ columnGap: spacing.xl, marginVertical: -spacing.sm }}>
-          <RoomAction
+          <InlineButton
             icon="create-outline"
             text={t(`inspections.${textAction}.action`)}
             label={t(`inspections.${textAction}.actionLabel`, { room: room.name })}
             onPress={() => setOpenSheet(textAction)}
           />
-          <RoomAction
+          <InlineButton
             icon="camera-outline"
             text={t('inspections.photos.action')}
             label={addPhotosLabel}

@@ -6,7 +6,7 @@ import {
   type OfferFields,
 } from '@rental/domain/leases';
 import { useEffect, type ReactNode } from 'react';
-import { useFormState, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { AmountField } from '../../ui/form/amount-field';
 import { DateField } from '../../ui/form/date-field';
@@ -15,13 +15,11 @@ import { SwitchRow } from '../../ui/form/switch-field';
 import { TextField } from '../../ui/form/text-field';
 import type { Form } from '../../ui/form/use-schema-form';
 import { Section } from '../../ui/section';
-import { Text } from '../../ui/text';
 import { TemplateField } from './templates/template-field';
 
 export function OfferTermsSection({ form, facts }: { form: Form<OfferFields>; facts: LeaseFacts }): ReactNode {
   const { control, getFieldState, setValue } = form;
   const { t } = useTranslation();
-  const { errors } = useFormState({ control, name: 'endDate' });
   const startDate = useWatch({ control, name: 'startDate' });
   const isOpenEnded = useWatch({ control, name: 'endDate' }) === null;
   const { currency, previousLeaseId } = facts;
@@ -51,11 +49,13 @@ export function OfferTermsSection({ form, facts }: { form: Form<OfferFields>; fa
         isOn={isOpenEnded}
         onChange={toggleOpenEnd}
       />
-      {!isOpenEnded && <DateField control={control} name="endDate" label={t('leases.fields.endDate')} />}
-      {errors.endDate && (
-        <Text variant="caption" color="danger">
-          {t('leases.offer.endDateRule', { limit: MAX_LEASE_YEAR_COUNT })}
-        </Text>
+      {!isOpenEnded && (
+        <DateField
+          control={control}
+          name="endDate"
+          label={t('leases.fields.endDate')}
+          invalidMessage={t('leases.offer.endDateRule', { limit: MAX_LEASE_YEAR_COUNT })}
+        />
       )}
       <AmountField control={control} name="rent" label={t('listings.fields.rent')} currency={currency} />
       <NumberField

@@ -4,9 +4,8 @@ import { createPaymentSchedule, type ScheduledPayment } from '@rental/domain/ten
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../i18n/use-format';
+import { AmountRow } from '../../ui/amount-row';
 import { RowGroup } from '../../ui/card';
-import { ListRow } from '../../ui/list-row';
-import { Text } from '../../ui/text';
 
 type ScheduleTerms = Pick<
   Lease,
@@ -36,37 +35,34 @@ function groupEqualPayments(payments: ScheduledPayment[]): PaymentGroup[] {
 export function ScheduleCard({ terms }: { terms: ScheduleTerms }): ReactNode {
   const { t } = useTranslation();
   const { formatDate, formatMoney } = useFormat();
-  const renderAmount = (amount: number): ReactNode => (
-    <Text variant="strong">{formatMoney(amount, terms.currency)}</Text>
-  );
+  const { currency } = terms;
+  const formatDueDates = ({ paymentCount, dueDate, lastDueDate }: PaymentGroup): string =>
+    paymentCount === 1
+      ? formatDate(dueDate)
+      : t('leases.dateRange', { start: formatDate(dueDate), end: formatDate(lastDueDate) });
+
   return (
     <RowGroup>
       {terms.deposit > 0 && terms.previousLeaseId === null && (
-        <ListRow
+        <AmountRow
           title={t('listings.fields.deposit')}
           subtitle={formatDate(terms.startDate)}
-          trailing={renderAmount(terms.deposit)}
+          amountText={formatMoney(terms.deposit, currency)}
         />
       )}
-      {groupEqualPayments(createPaymentSchedule(terms)).map(
-        ({ note, paymentCount, dueDate, lastDueDate, amount }, index) => (
-          <ListRow
-            key={index}
-            title={note ?? t('leases.rentPayments', { count: paymentCount })}
-            subtitle={
-              paymentCount === 1
-                ? formatDate(dueDate)
-                : t('leases.dateRange', { start: formatDate(dueDate), end: formatDate(lastDueDate) })
-            }
-            trailing={renderAmount(amount)}
-          />
-        ),
-      )}
+      {groupEqualPayments(createPaymentSchedule(terms)).map((group, index) => (
+        <AmountRow
+          key={index}
+          title={group.note ?? t('leases.rentPayments', { count: group.paymentCount })}
+          subtitle={formatDueDates(group)}
+          amountText={formatMoney(group.amount, currency)}
+        />
+      ))}
       {terms.endDate === null && (
-        <ListRow
+        <AmountRow
           title={t('leases.laterPayments')}
           subtitle={t('leases.noEndDate')}
-          trailing={renderAmount(calculateMonthlyTotal(terms))}
+          amountText={formatMoney(calculateMonthlyTotal(terms), currency)}
         />
       )}
     </RowGroup>

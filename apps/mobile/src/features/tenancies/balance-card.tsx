@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../i18n/use-format';
 import { Card } from '../../ui/card';
 import { Divider } from '../../ui/divider';
+import { Figure } from '../../ui/figure';
 import { Column } from '../../ui/layout';
 import { ProgressBar } from '../../ui/progress-bar';
 import { Text } from '../../ui/text';
-import { Figure } from './figure';
 
 interface BalanceCardProps {
   tenancy: Tenancy;

@@ -5,7 +5,6 @@ export const texts: GermanTexts<typeof english.texts> = {
   apply: 'Bewerben',
   view: 'Zur Bewerbung',
   moveIn: 'Einzugsdatum',
-  message: '{{name}} schreiben',
   snapshot: 'Eingereichtes Profil',
   listingClosed: 'Diese Wohnung ist nicht mehr verfügbar.',
   documents: { title: 'Dokumente', id: 'Ausweis', income: 'Einkommensnachweis' },

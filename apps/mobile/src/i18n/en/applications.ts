@@ -2,7 +2,6 @@ export const texts = {
   apply: 'Apply',
   view: 'View application',
   moveIn: 'Move-in date',
-  message: 'Message {{name}}',
   snapshot: 'Profile as submitted',
   listingClosed: 'This home is no longer available.',
   documents: { title: 'Documents', id: 'ID document', income: 'Proof of income' },

@@ -25,6 +25,7 @@ export const texts = {
       self_unverified: 'This thread is read-only until your verification is approved.',
     },
   },
+  messageTo: 'Message {{name}}',
   composer: { label: 'Write a message', send: 'Send', attach: 'Attach a photo or document' },
   attachment: {
     title: 'Attachment',

@@ -5,7 +5,6 @@ export const texts: SpanishTexts<typeof english.texts> = {
   apply: 'Solicitar',
   view: 'Ver solicitud',
   moveIn: 'Fecha de entrada',
-  message: 'Escribir a {{name}}',
   snapshot: 'Perfil enviado',
   listingClosed: 'Esta vivienda ya no está disponible.',
   documents: { title: 'Documentos', id: 'Identificación', income: 'Comprobante de ingresos' },

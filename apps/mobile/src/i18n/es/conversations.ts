@@ -27,6 +27,7 @@ export const texts: SpanishTexts<typeof english.texts> = {
       self_unverified: 'Este chat es de solo lectura hasta que se apruebe tu verificación.',
     },
   },
+  messageTo: 'Escribir a {{name}}',
   composer: { label: 'Mensaje', send: 'Enviar', attach: 'Adjuntar foto o documento' },
   attachment: {
     title: 'Adjunto',

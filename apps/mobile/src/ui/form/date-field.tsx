@@ -9,6 +9,7 @@ import { PickerField } from './picker-field';
 interface DateFieldProps<Values extends FieldValues> extends FieldProps<Values> {
   /** Where the picker opens while the field is empty. Defaults to today. */
   initialDate?: string;
+  invalidMessage?: string;
 }
 
 /** The form holds the date as `YYYY-MM-DD`. */

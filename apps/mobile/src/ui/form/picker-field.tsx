@@ -3,11 +3,14 @@ import { useController, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { useServices } from '../../data/use-runtime';
+import { DatePicker } from '../../device/date-picker';
 import { Field, type FieldProps } from './field';
 import { PickerButton } from './input';
 
 interface PickerFieldProps<Values extends FieldValues> extends FieldProps<Values> {
   mode: 'date' | 'time';
+  /** Says what is expected when the schema refuses the value. */
+  invalidMessage?: string;
   formatValue(value: string): string;
   convertToDate(value: string | null): Date;
   convertFromDate(date: Date): string;
@@ -15,14 +18,14 @@ interface PickerFieldProps<Values extends FieldValues> extends FieldProps<Values
 
 /** A field that opens the system's date or time picker. */
 export function PickerField<Values extends FieldValues>(props: PickerFieldProps<Values>): ReactNode {
-  const { control, name, mode, formatValue, convertToDate, convertFromDate, ...fieldText } = props;
+  const { control, name, mode, invalidMessage, formatValue, convertToDate, convertFromDate, ...fieldText } = props;
   const { t } = useTranslation();
   const { DatePicker } = useServices();
   const { field, fieldState } = useController({ control, name });
   const [isOpen, setIsOpen] = useState(false);
 
   return (
-    <Field {...fieldText} error={fieldState.error?.message}>
+    <Field {...fieldText} error={(fieldState.error?.type === 'invalid' && invalidMessage) || fieldState.error?.message}>
       <PickerButton
         label={fieldText.label}
         valueText={field.value ? formatValue(field.value) : undefined}

@@ -9,11 +9,11 @@ import { useTranslation } from 'react-i18next';
 import { useCommand } from '../../../data/use-command';
 import { useFormat } from '../../../i18n/use-format';
 import { Banner } from '../../../ui/banner';
+import { Figure } from '../../../ui/figure';
 import { AmountField } from '../../../ui/form/amount-field';
 import { DateField } from '../../../ui/form/date-field';
 import { FormSheet } from '../../../ui/form/form-sheet';
 import { useSchemaForm } from '../../../ui/form/use-schema-form';
-import { Figure } from '../figure';
 import { usePropertyDate } from '../use-property-date';
 import type { DepositProps } from './deposit-props';
 

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../../i18n/use-format';
 import { Card } from '../../../ui/card';
 import { Divider } from '../../../ui/divider';
+import { Figure } from '../../../ui/figure';
 import { Timeline, type TimelineStep } from '../../../ui/timeline';
-import { Figure } from '../figure';
 import type { DepositProps } from './deposit-props';
 import { useDepositSummary } from './use-deposit-summary';
 

@@ -5,8 +5,8 @@ import { useFormat } from '../../../i18n/use-format';
 import { Card } from '../../../ui/card';
 import { DetailRow } from '../../../ui/detail-row';
 import { Divider } from '../../../ui/divider';
+import { Figure } from '../../../ui/figure';
 import { StatusChip } from '../../../ui/status-chip';
-import { Figure } from '../figure';
 import { usePaymentStatus, type PaymentStatusProps } from './use-payment-status';
 import { usePaymentTitle } from './use-payment-title';
 

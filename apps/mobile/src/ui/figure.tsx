@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { Column } from '../../ui/layout';
-import { Text } from '../../ui/text';
-import type { Tone } from '../../ui/tokens';
+import { Column } from './layout';
+import { Text } from './text';
+import type { Tone } from './tokens';
 
 /** The most characters of display type that fit in a card on a screen 320 points wide. */
 const MAX_DISPLAY_LENGTH = 14;
