@@ -1,20 +1,14 @@
 import type { City } from '@rental/domain/cities';
-import { COUNTRY_CODES } from '@rental/domain/values';
 import { useState, type ReactNode } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
-import { useServices } from '../../data/use-runtime';
 import type { FieldProps } from '../../ui/form/field';
 import { CityPicker } from './city-picker';
 import { CountryPicker } from './country-picker';
+import { useDeviceCountry } from './use-device-country';
 
 interface CityFieldProps<Values extends FieldValues> extends Pick<FieldProps<Values>, 'control' | 'name'> {
   initialCity: City | undefined;
   onCountryChange(country: string): void;
-}
-
-export function useDeviceCountry(): string {
-  const { regionCode } = useServices().locale;
-  return COUNTRY_CODES.find((country) => country === regionCode) ?? 'US';
 }
 
 /** A country picker and a city type-ahead. The form holds the city's id. */

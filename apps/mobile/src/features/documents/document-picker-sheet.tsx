@@ -11,9 +11,9 @@ import { DOCUMENT_MIME_TYPES, FileSources } from './file-source-sheet';
 import { ProtectedView } from './lock/screen-protection';
 import { UnlockPanel } from './lock/unlock-panel';
 import { useHasBeenUnlocked } from './lock/use-has-been-unlocked';
+import { useVaultLock } from './lock/vault-lock-provider';
 import { UploadList } from './upload-list';
 import { useDocumentUploads } from './use-document-uploads';
-import { useVaultLock } from './vault-lock-provider';
 
 interface DocumentPickerSheetProps {
   title: string;

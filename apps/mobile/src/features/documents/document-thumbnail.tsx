@@ -6,8 +6,8 @@ import { useIsOnline, useRuntime } from '../../data/use-runtime';
 import { Icon } from '../../ui/icon';
 import { createStylesHook } from '../../ui/theme';
 import { radii } from '../../ui/tokens';
+import { useVaultLock } from './lock/vault-lock-provider';
 import { PrivateImage } from './private-image';
-import { useVaultLock } from './vault-lock-provider';
 
 /** Shows the first page of the user's own document while the Vault is unlocked, and an icon in every other case. */
 export function DocumentThumbnail({ documentId, size = 56 }: { documentId: string; size?: number }): ReactNode {

@@ -8,7 +8,7 @@ import { SubmitButton } from '../../ui/form/submit-button';
 import { useSchemaForm } from '../../ui/form/use-schema-form';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
-import { useDeviceCountry } from '../cities/city-field';
+import { useDeviceCountry } from '../cities/use-device-country';
 import { PreferenceForm } from './preference-form';
 
 const DEFAULT_DAYS_UNTIL_MOVE_IN = 30;

@@ -6,7 +6,7 @@ import { useRuntime } from '../../data/use-runtime';
 import { UserContext } from '../../data/use-user';
 import { FallbackScreen } from '../../ui/fallback-screen';
 import { LanguageReporter } from '../accounts/language-reporter';
-import { VaultLockProvider } from '../documents/vault-lock-provider';
+import { VaultLockProvider } from '../documents/lock/vault-lock-provider';
 import { PushListener } from '../notifications/push-listener';
 import { stackOptions } from './stack-options';
 

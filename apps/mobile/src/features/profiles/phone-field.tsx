@@ -4,7 +4,7 @@ import { useController, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Field, type FieldProps } from '../../ui/form/field';
 import { Input } from '../../ui/form/input';
-import { useDeviceCountry } from '../cities/city-field';
+import { useDeviceCountry } from '../cities/use-device-country';
 
 /** The form holds the number with its country code, and the field shows that form once it loses focus. */
 export function PhoneField<Values extends FieldValues>({ control, name, label }: FieldProps<Values>): ReactNode {

@@ -2,7 +2,7 @@ import type { ProfileFacts } from '@rental/domain/profiles';
 import { getCountryCurrency } from '@rental/domain/values';
 import { useRecord } from '../../data/use-records';
 import { useUser } from '../../data/use-user';
-import { useDeviceCountry } from '../cities/city-field';
+import { useDeviceCountry } from '../cities/use-device-country';
 
 /** Returns the saved profile or, before the first save, what the renter has entered elsewhere. */
 export function useProfileFacts(): ProfileFacts | undefined {

@@ -8,10 +8,10 @@ import { ListRow } from '../../ui/list-row';
 import { Section } from '../../ui/section';
 import { MessageRow } from '../conversations/message-row';
 import { OpenIssuesSection } from '../conversations/open-issues-section';
+import { VaultRow } from '../documents/vault-row';
 import { TermRows } from '../leases/term-rows';
 import { MoveOutRow } from './move-out/move-out-row';
 import { TenancyOverview } from './tenancy-overview';
-import { VaultRow } from './vault-row';
 
 export function CurrentHome({ tenancy, now }: { tenancy: Tenancy; now: Date }): ReactNode {
   const { t } = useTranslation();

@@ -9,11 +9,11 @@ import { FallbackScreen } from '../../ui/fallback-screen';
 import { Screen } from '../../ui/screen';
 import { Section } from '../../ui/section';
 import { ReportIssueButton } from '../conversations/report-issue-button';
+import { VaultRow } from '../documents/vault-row';
 import { NotificationsButton } from '../notifications/notifications-button';
 import { CurrentHome } from './current-home';
 import { TenancyRow } from './tenancy-row';
 import { useCurrentTime } from './use-current-time';
-import { VaultRow } from './vault-row';
 
 export function HomeScreen(): ReactNode {
   const { t } = useTranslation();

@@ -7,7 +7,7 @@ import { Text } from '../../../ui/text';
 import { spacing } from '../../../ui/tokens';
 import { Touchable } from '../../../ui/touchable';
 import { DocumentThumbnail } from '../../documents/document-thumbnail';
-import { useVaultLock } from '../../documents/vault-lock-provider';
+import { useVaultLock } from '../../documents/lock/vault-lock-provider';
 
 const PHOTO_SIZE = 176;
 

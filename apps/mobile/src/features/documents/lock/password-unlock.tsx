@@ -12,7 +12,7 @@ import { Button } from '../../../ui/button';
 import { ErrorBanner } from '../../../ui/error-banner';
 import { TextField } from '../../../ui/form/text-field';
 import { useSchemaForm } from '../../../ui/form/use-schema-form';
-import { useVaultLock } from '../vault-lock-provider';
+import { useVaultLock } from './vault-lock-provider';
 import { verifyVaultPassword } from './vault-password';
 
 export function PasswordUnlock({ onNavigate }: { onNavigate?(): void }): ReactNode {

@@ -6,8 +6,8 @@ import { Button } from '../../../ui/button';
 import { EmptyState } from '../../../ui/empty-state';
 import { ErrorBanner } from '../../../ui/error-banner';
 import { Column } from '../../../ui/layout';
-import { useVaultLock } from '../vault-lock-provider';
 import { PasswordUnlock } from './password-unlock';
+import { useVaultLock } from './vault-lock-provider';
 
 function BiometricUnlock({ shouldPrompt }: { shouldPrompt: boolean }): ReactNode {
   const { t } = useTranslation();

@@ -3,10 +3,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Column } from '../../../ui/layout';
 import { Screen } from '../../../ui/screen';
-import { useVaultLock } from '../vault-lock-provider';
 import { ProtectedView } from './screen-protection';
 import { UnlockPanel } from './unlock-panel';
 import { useHasBeenUnlocked } from './use-has-been-unlocked';
+import { useVaultLock } from './vault-lock-provider';
 
 /** Shows the lock screen in place of `children`, which are a whole screen, while the Vault is locked. */
 export function VaultGate({ children }: { children: ReactNode }): ReactNode {

@@ -6,7 +6,7 @@ import { useEffect, useState } from 'react';
 import { useFormState } from 'react-hook-form';
 import { useServices } from '../../../data/use-runtime';
 import { useSchemaForm, type Form } from '../../../ui/form/use-schema-form';
-import { useDeviceCountry } from '../../cities/city-field';
+import { useDeviceCountry } from '../../cities/use-device-country';
 
 export interface DefaultsForm {
   form: Form<ImportDefaults>;

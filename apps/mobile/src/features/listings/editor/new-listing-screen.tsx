@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useRecords } from '../../../data/use-records';
 import { useServices } from '../../../data/use-runtime';
 import { FallbackScreen } from '../../../ui/fallback-screen';
-import { useDeviceCountry } from '../../cities/city-field';
+import { useDeviceCountry } from '../../cities/use-device-country';
 import { ListingEditor, type ListingFormValues } from './listing-editor';
 
 const emptyFields = {

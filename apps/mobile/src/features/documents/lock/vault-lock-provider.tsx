@@ -1,9 +1,9 @@
 import { MINUTE_MS } from '@rental/domain/values';
 import { createContext, use, useEffect, useState, type ReactNode } from 'react';
 import { AppState } from 'react-native';
-import { useRuntime } from '../../data/use-runtime';
-import { ScreenProtectionProvider } from './lock/screen-protection';
-import { erasePasswordHash } from './lock/vault-password';
+import { useRuntime } from '../../../data/use-runtime';
+import { ScreenProtectionProvider } from './screen-protection';
+import { erasePasswordHash } from './vault-password';
 
 const UNLOCK_DURATION_MS = 5 * MINUTE_MS;
 
