@@ -114,6 +114,7 @@ const ImportProblem = type({
     'duplicate',
     'deleted',
     'extra_cells',
+    'missing_cells',
     'unclosed_quote',
   ),
   field: ImportField.or('null'),

@@ -121,7 +121,8 @@ export const texts: GermanTexts<typeof english.texts> = {
     other_currency: '{{field}}: nicht in der Währung des Inserats',
     duplicate: '{{field}}: schon in einer früheren Zeile verwendet',
     deleted: 'Das Inserat wurde während des Imports gelöscht',
-    extra_cells: 'Mehr Zellen als Spalten',
+    extra_cells: 'Zu viele Zellen. Setzen Sie Werte, die das Trennzeichen enthalten, in Anführungszeichen.',
+    missing_cells: 'Weniger Zellen als die anderen Zeilen. Ergänzen Sie die leeren Zellen oder Spaltennamen.',
     unclosed_quote: 'Ein Anführungszeichen fehlt oder steht falsch',
   },
   report: {

@@ -116,7 +116,8 @@ export const texts = {
     other_currency: "{{field}}: not in the listing's currency",
     duplicate: '{{field}}: already used in an earlier row',
     deleted: 'The listing was deleted during the import',
-    extra_cells: 'More cells than there are columns',
+    extra_cells: 'Too many cells. Put a value that contains the separator in quotation marks.',
+    missing_cells: 'Fewer cells than the other rows. Add the empty cells, or a row of column names.',
     unclosed_quote: 'A quotation mark is missing or misplaced',
   },
   report: {

@@ -123,7 +123,8 @@ export const texts: SpanishTexts<typeof english.texts> = {
     other_currency: '{{field}}: no está en la moneda del anuncio',
     duplicate: '{{field}}: ya se usó en una fila anterior',
     deleted: 'El anuncio se eliminó durante la importación',
-    extra_cells: 'Hay más celdas que columnas',
+    extra_cells: 'Sobran celdas. Pon entre comillas los valores que contengan el separador.',
+    missing_cells: 'Hay menos celdas que en las demás filas. Añade las celdas vacías o los nombres de las columnas.',
     unclosed_quote: 'Faltan comillas o están mal colocadas',
   },
   report: {

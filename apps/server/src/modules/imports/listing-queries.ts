@@ -51,15 +51,17 @@ export async function findReferencedListings(
   return new Map(listings.map((listing) => [listing.reference, listing]));
 }
 
+function convertToSnakeCase(name: string): string {
+  return name.replace(/[A-Z]/g, '_$&').toLowerCase();
+}
+
 /** Returns a JSON array of objects whose keys are columns of `listing`. */
 function serializeWrites(writes: ListingWrite[]): string {
-  const convertToColumn = ([name, value]: [string, unknown]): [string, unknown] => [
-    name.replace(/[A-Z]/g, '_$&').toLowerCase(),
-    value,
-  ];
-  return JSON.stringify(
-    writes.map(({ id, fields }) => Object.fromEntries(Object.entries({ id, ...fields }).map(convertToColumn))),
-  );
+  const rows = writes.map(({ id, fields }) => {
+    const entries = Object.entries({ id, ...fields });
+    return Object.fromEntries(entries.map(([name, value]) => [convertToSnakeCase(name), value]));
+  });
+  return JSON.stringify(rows);
 }
 
 export async function insertDrafts(

@@ -6,9 +6,8 @@ const MAX_QUESTION_COUNT = 30;
 /** Groups the skipped rows by field and cause, in the order of the file. */
 export function listProblems(rejections: Rejection[]): ImportProblem[] {
   const problems = new Map<string, ImportProblem>();
-  for (const { rowNumber, field, cause, text } of rejections.toSorted(
-    (left, right) => left.rowNumber - right.rowNumber,
-  )) {
+  const sortedRejections = rejections.toSorted((left, right) => left.rowNumber - right.rowNumber);
+  for (const { rowNumber, field, cause, text } of sortedRejections) {
     const key = `${field}:${cause}`;
     const problem = problems.get(key) ?? { field, cause, text, rowNumbers: [] };
     problem.rowNumbers.push(rowNumber);

@@ -18,13 +18,8 @@ function describeColumns(rows: TableRow[], { mapping, answers }: ImportSettings)
     if (field) {
       const texts = [...new Set(rows.map(({ cells }) => shortenText(cells[index] ?? '')))];
       const decimalSeparator = findConsensus(texts.map(findDecimalSeparator));
-      columns.set(field, {
-        index,
-        field,
-        answers,
-        decimalSeparator,
-        dateOrder: findConsensus(texts.map(findDateOrder)),
-      });
+      const dateOrder = findConsensus(texts.map(findDateOrder));
+      columns.set(field, { index, field, answers, decimalSeparator, dateOrder });
     }
   }
   return columns;
@@ -48,9 +43,9 @@ export async function convertTable(input: ConversionInput): Promise<{ rows: Numb
   const rejections: Rejection[] = [];
 
   for (const row of table.rows) {
-    const { rowNumber, cells, hasUnclosedQuote } = row;
-    if (hasUnclosedQuote || cells.length > table.columnCount) {
-      rejections.push({ rowNumber, cause: hasUnclosedQuote ? 'unclosed_quote' : 'extra_cells', field: null, text: '' });
+    const { rowNumber, fault } = row;
+    if (fault) {
+      rejections.push({ rowNumber, cause: fault, field: null, text: '' });
       continue;
     }
     try {

@@ -63,7 +63,7 @@ export function readCsvRows(content: Uint8Array): TableRow[] {
 
   function addRow(cells: string[], hasUnclosedQuote: boolean): void {
     rowNumber += 1;
-    appendRow(rows, { rowNumber, cells, hasUnclosedQuote });
+    appendRow(rows, { rowNumber, cells, fault: hasUnclosedQuote ? 'unclosed_quote' : undefined });
   }
 
   Papa.parse<string[]>(text, {

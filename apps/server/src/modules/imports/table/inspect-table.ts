@@ -58,8 +58,10 @@ function suggestMapping(columns: Column[]): ColumnMapping {
 }
 
 export async function inspectTable(input: { content: Uint8Array; hasHeader?: boolean }): Promise<TableSummary> {
-  const { header, columnCount, rows } = await readTable(input.content, input.hasHeader);
-  const inspectedRows = rows.slice(0, INSPECTED_ROW_COUNT);
+  const { header, rows } = await readTable(input.content, input.hasHeader);
+  const alignedRows = rows.filter(({ fault }) => !fault);
+  const columnCount = Math.max(header?.length ?? 0, ...alignedRows.map(({ cells }) => cells.length));
+  const inspectedRows = alignedRows.slice(0, INSPECTED_ROW_COUNT);
   const columns = Array.from({ length: columnCount }, (_, index) => ({
     name: header?.[index]?.slice(0, SAMPLE_LENGTH) ?? '',
     values: inspectedRows

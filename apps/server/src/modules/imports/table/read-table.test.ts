@@ -117,6 +117,34 @@ test.each([
   expect(preview).toMatchObject({ createCount: 2, problems: [{ cause, rowNumbers: [4] }] });
 });
 
+test.each([
+  ['Weserstraße 6,1,200,68', 'extra_cells'],
+  ['Weserstraße 6,1,200,', 'extra_cells'],
+  ['Weserstraße 6,68', 'missing_cells'],
+])('skips the misaligned row %s of a file without a header', async (line, cause) => {
+  const preview = await previewTable(owner, ['Weserstraße 5,900,68', line, 'Weserstraße 7,900,']);
+
+  expect(preview).toMatchObject({ createCount: 2, problems: [{ cause, rowNumbers: [2] }] });
+});
+
+test('skips the longer of two rows of a file without a header', async () => {
+  const preview = await previewTable(owner, ['Weserstraße 5,1,200,68', 'Weserstraße 6,900,68']);
+
+  expect(preview).toMatchObject({ samples: [{ rent: 90_000 }], problems: [{ cause: 'extra_cells', rowNumbers: [1] }] });
+});
+
+test('skips a row whose unquoted delimiter moves a value into its empty last cell', async () => {
+  const preview = await previewTable(owner, ['address,rent,size', 'Weserstraße 5,900,68', 'Weserstraße 6,1,200,']);
+
+  expect(preview).toMatchObject({ createCount: 1, problems: [{ cause: 'extra_cells', rowNumbers: [3] }] });
+});
+
+test('accepts a delimiter at the end of every row but the header', async () => {
+  const preview = await previewTable(owner, ['address,rent', 'Weserstraße 5,900,', 'Weserstraße 6,950,']);
+
+  expect(preview).toMatchObject({ createCount: 2, problems: [] });
+});
+
 test('accepts 20,000 rows', async () => {
   const { rowCount } = await inspectTable(['address,rent', ...Array(20_000).fill('A,1')]);
 

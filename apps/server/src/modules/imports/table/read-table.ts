@@ -11,7 +11,6 @@ const REFUSED_FORMATS = ['cfb', 'pdf', 'jpg', 'png', 'heic'];
 
 export interface Table {
   header: string[] | undefined;
-  columnCount: number;
   rows: TableRow[];
 }
 
@@ -28,6 +27,30 @@ function getMedianWidth(rows: TableRow[]): number {
   return widths[Math.floor(widths.length / 2)] ?? 0;
 }
 
+/** In a tie it is the smaller count, because an unquoted delimiter adds a cell. */
+function getMostFrequentCellCount(rows: TableRow[]): number {
+  const groups = [...Map.groupBy(rows, ({ cellCount }) => cellCount)];
+  const maxFrequency = Math.max(...groups.map(([, group]) => group.length));
+  return Math.min(...groups.filter(([, group]) => group.length === maxFrequency).map(([cellCount]) => cellCount));
+}
+
+/** Marks the CSV rows whose values an unquoted or a missing delimiter may have moved into other columns. */
+function markMisalignedRows(rows: TableRow[], headerRow: TableRow | undefined): TableRow[] {
+  const expectedCellCount = Math.max(getMostFrequentCellCount(rows), headerRow?.cellCount ?? 0);
+  // The last columns may have no name, if most rows of a longer table fill them.
+  const maxWidth = headerRow ? Math.max(headerRow.cells.length, rows.length > 2 ? getMedianWidth(rows) : 0) : Infinity;
+
+  function findFault({ cells, cellCount }: TableRow): TableRow['fault'] {
+    if (cellCount > expectedCellCount || cells.length > maxWidth) {
+      return 'extra_cells';
+    }
+    // Without a header, the longer rows can be the ones that have an unquoted delimiter.
+    return !headerRow && cellCount < expectedCellCount ? 'missing_cells' : undefined;
+  }
+
+  return rows.map((row) => ({ ...row, fault: row.fault ?? findFault(row) }));
+}
+
 /** Skips the titles and notes above a table, which are much narrower than its rows. */
 function findFirstRowIndex(rows: TableRow[]): number {
   const minWidth = getMedianWidth(rows.filter(({ cells }) => cells.length > 1)) / 2;
@@ -42,7 +65,8 @@ export async function readTable(content: Uint8Array, hasHeader?: boolean): Promi
   const fileRows = await (isWorkbook ? readXlsxRows(content) : readTextRows(content));
   const firstRowIndex = findFirstRowIndex(fileRows);
   const firstRow = fileRows[firstRowIndex];
-  const header = firstRow && (hasHeader ?? !hasNumber(firstRow.cells)) ? firstRow.cells : undefined;
+  const headerRow = firstRow && (hasHeader ?? !hasNumber(firstRow.cells)) ? firstRow : undefined;
+  const header = headerRow?.cells;
   // Without a header, a narrow first row can be a listing whose last cells are empty.
   const tableRows = fileRows.filter(
     ({ cells }, index) => index >= firstRowIndex || (!header && cells.length > 1 && hasNumber(cells)),
@@ -53,10 +77,5 @@ export async function readTable(content: Uint8Array, hasHeader?: boolean): Promi
     throw new MediaError('IMPORT_EMPTY', 'The table has no rows');
   }
   assertRowCount(rows.length);
-  // In CSV, a row that is wider than the header and most other rows has an unquoted delimiter.
-  const columnCount =
-    header && !isWorkbook
-      ? Math.max(header.length, rows.length > 2 ? getMedianWidth(rows) : 0)
-      : Math.max(...tableRows.map(({ cells }) => cells.length));
-  return { header, columnCount, rows };
+  return { header, rows: isWorkbook ? rows : markMisalignedRows(rows, headerRow) };
 }

@@ -11,7 +11,10 @@ export interface TableRow {
   rowNumber: number;
   /** Trimmed, and without empty cells at the end. */
   cells: string[];
-  hasUnclosedQuote?: boolean;
+  /** Includes the empty cells at the end. */
+  cellCount: number;
+  /** Why the cells cannot be assigned to columns. */
+  fault?: 'unclosed_quote' | 'extra_cells' | 'missing_cells';
 }
 
 export function assertRowCount(rowCount: number, maxRowCount = MAX_IMPORT_ROW_COUNT): void {
@@ -27,12 +30,13 @@ export function assertColumnCount(columnCount: number): void {
 }
 
 /** Adds `row` unless it is empty, and throws as soon as `rows` passes a limit. */
-export function appendRow(rows: TableRow[], row: TableRow): void {
+export function appendRow(rows: TableRow[], row: Omit<TableRow, 'cellCount'>): void {
   const columnCount = row.cells.findLastIndex((cell) => cell.trim() !== '') + 1;
   assertColumnCount(columnCount);
   assertRowCount(row.rowNumber, MAX_ROW_NUMBER);
   assertRowCount(rows.length - MAX_LEADING_ROW_COUNT);
   if (columnCount > 0) {
-    rows.push({ ...row, cells: row.cells.slice(0, columnCount).map((cell) => cell.trim().normalize()) });
+    const cells = row.cells.slice(0, columnCount).map((cell) => cell.trim().normalize());
+    rows.push({ ...row, cells, cellCount: row.cells.length });
   }
 }
