@@ -5,9 +5,12 @@ import { text } from 'node:stream/consumers';
 import { parseEnv } from 'node:util';
 import { createClient, createRenter, setPassword, signIn } from '@rental/server/testing/factories/accounts';
 import { createDocument } from '@rental/server/testing/factories/documents';
+import { createLeaseScenario } from '@rental/server/testing/factories/leases';
 import { createActiveListing, createPhoto } from '@rental/server/testing/factories/listings';
 import { runEntry } from '@rental/server/testing/factories/processes';
 import { createVerifiedProfessional } from '@rental/server/testing/factories/verifications';
+import { bookSlot, createSlot } from '@rental/server/testing/factories/viewings';
+import { pullRecords } from '@rental/server/testing/pull-records';
 import { getTestServer } from '@rental/server/testing/test-server';
 import { SMTPServer } from 'smtp-server';
 
@@ -124,6 +127,26 @@ describe('suspend-user', () => {
     const result = await runCli(['suspend-user', 'nobody@example.com']);
 
     expect(result).toMatchObject({ exitCode: 1, stderr: 'User nobody@example.com was not found\n' });
+  });
+});
+
+describe('suspend-user for a renter', () => {
+  let professional;
+
+  beforeAll(async () => {
+    const scenario = await createLeaseScenario();
+    professional = scenario.professional;
+    await bookSlot(scenario.renter, await createSlot(professional, scenario.listing));
+    await runCli(['suspend-user', scenario.renter.email]);
+  });
+
+  test.each([
+    ['applications', { status: 'withdrawn' }],
+    ['leases', { status: 'void' }],
+    ['viewings', { status: 'cancelled' }],
+    ['viewingSlots', { bookedCount: 0 }],
+  ])("leaves the professional's %s with %j", async (collection, expected) => {
+    expect(await pullRecords(professional, collection)).toMatchObject([expected]);
   });
 });
 

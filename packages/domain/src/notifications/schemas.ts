@@ -22,6 +22,7 @@ const categoriesByType = {
   issue_reopened: 'issues',
   new_matches: 'matches',
   invitation: 'matches',
+  viewing_offered: 'viewings',
   viewing_booked: 'viewings',
   viewing_moved: 'viewings',
   viewing_cancelled: 'viewings',

@@ -16,6 +16,7 @@ export const texts: GermanTexts<typeof english.texts> = {
     issue_reopened: 'Mangel wieder offen',
     new_matches: 'Neue Wohnungen passen zu Ihrer Suche',
     invitation: 'Sie wurden zur Bewerbung eingeladen',
+    viewing_offered: 'Sie können jetzt eine Besichtigung buchen',
     viewing_booked: 'Besichtigung gebucht',
     viewing_moved: 'Besichtigung verschoben',
     viewing_cancelled: 'Besichtigung abgesagt',

@@ -15,6 +15,7 @@ export const texts = {
     issue_reopened: 'Issue reopened',
     new_matches: 'New homes match your search',
     invitation: 'A landlord invited you to apply',
+    viewing_offered: 'You can now book a viewing',
     viewing_booked: 'A viewing was booked',
     viewing_moved: 'A viewing was moved',
     viewing_cancelled: 'A viewing was cancelled',

@@ -16,6 +16,7 @@ export const texts: SpanishTexts<typeof english.texts> = {
     issue_reopened: 'Problema reabierto',
     new_matches: 'Hay viviendas nuevas para ti',
     invitation: 'Te invitaron a enviar una solicitud',
+    viewing_offered: 'Ya puedes reservar una visita',
     viewing_booked: 'Visita reservada',
     viewing_moved: 'Visita reprogramada',
     viewing_cancelled: 'Visita cancelada',

@@ -1,62 +1,75 @@
 import { getNextApplicationStatus, type Application } from '@rental/domain/applications';
-import type { Listing } from '@rental/domain/listings';
 import type { SyncChange } from '../../infrastructure/change-log.ts';
 import { getInstant, type Clock } from '../../infrastructure/clock.ts';
 import type { Transaction } from '../../infrastructure/database/connection.ts';
 import { revokeDocumentAccess } from '../documents/grant-queries.ts';
 import { voidPendingLeases } from '../leases/queries.ts';
 import { createNotifications } from '../notifications/create-notifications.ts';
-import { announceEvent } from './announce-event.ts';
-import { createApplicationChange, updateApplication } from './queries.ts';
+import { announceEvents, buildEventNotification, type Announcement } from './announce-event.ts';
+import { createApplicationChange, markApplicationsClosed, type ClosedApplication } from './queries.ts';
 
-interface Closure {
-  listing: Listing;
-  applications: Application[];
-  reason: 'withdrawn' | NonNullable<Application['declineReason']>;
+type ClosingReason = 'withdrawn' | NonNullable<Application['declineReason']>;
+
+function buildAnnouncement({
+  id,
+  status,
+  listingId,
+  listingTitle,
+  ownerId,
+  renterId,
+}: ClosedApplication): Announcement {
+  const isDeclined = status === 'declined';
+  return {
+    event: isDeclined ? 'application_declined' : 'application_withdrawn',
+    path: `/applications/${id}`,
+    listing: { id: listingId, ownerId, title: listingTitle },
+    renterId,
+    recipient: isDeclined ? 'renter' : 'owner',
+  };
 }
 
-async function announceClosure(
+async function announceClosures(
   transaction: Transaction,
   clock: Clock,
-  listing: Listing,
-  { id, status, renterId, submittedAt }: Application,
+  applications: ClosedApplication[],
 ): Promise<SyncChange[]> {
-  const path = `/applications/${id}`;
-  const isDeclined = status === 'declined';
-  const event = isDeclined ? 'application_declined' : 'application_withdrawn';
-  if (submittedAt) {
-    const recipient = isDeclined ? 'renter' : 'owner';
-    return announceEvent(transaction, clock, { event, path, listing, renterId, recipient });
-  }
-  // A thread event would reveal the draft to the owner.
-  return isDeclined
-    ? createNotifications(transaction, clock, [{ userId: renterId, type: event, subject: listing.title, path }])
-    : [];
+  const announcements = applications.filter(({ submittedAt }) => submittedAt).map(buildAnnouncement);
+  // A draft gets no thread event, which would reveal it to the owner.
+  const draftNotifications = applications
+    .filter(({ submittedAt, status }) => !submittedAt && status === 'declined')
+    .map((draft) => buildEventNotification(buildAnnouncement(draft)));
+  return [
+    ...(await announceEvents(transaction, clock, announcements)),
+    ...(await createNotifications(transaction, clock, draftNotifications)),
+  ];
 }
 
-/** Declines or withdraws applications of a locked listing, which voids their leases and ends their document grants. */
+/** Declines or withdraws applications of locked listings, which voids their leases and ends their document grants. */
 export async function closeApplications(
   transaction: Transaction,
   clock: Clock,
-  { listing, applications, reason }: Closure,
+  applications: Application[],
+  reason: ClosingReason,
 ): Promise<SyncChange[]> {
   if (applications.length === 0) {
     return [];
   }
   const now = getInstant(clock);
-  const applicationIds = applications.map(({ id }) => id);
-  const changes = await voidPendingLeases(transaction, applicationIds, now);
-  for (const { id, status } of applications) {
-    const application = await updateApplication(transaction, id, {
+  let closedApplications: ClosedApplication[] = [];
+  for (const [status, group] of Map.groupBy(applications, ({ status }) => status)) {
+    const closedGroup = await markApplicationsClosed(transaction, group, {
       status: getNextApplicationStatus(status, reason === 'withdrawn' ? 'withdraw' : 'decline'),
       declineReason: reason === 'withdrawn' ? null : reason,
       closedAt: now,
-      updatedAt: now,
     });
-    changes.push(
-      createApplicationChange(application),
-      ...(await announceClosure(transaction, clock, listing, application)),
-    );
+    closedApplications = closedApplications.concat(closedGroup);
   }
-  return [...changes, ...(await revokeDocumentAccess(transaction, applicationIds))];
+
+  const applicationIds = applications.map(({ id }) => id);
+  return [
+    ...closedApplications.map(createApplicationChange),
+    ...(await voidPendingLeases(transaction, applicationIds, now)),
+    ...(await announceClosures(transaction, clock, closedApplications)),
+    ...(await revokeDocumentAccess(transaction, applicationIds)),
+  ];
 }

@@ -12,19 +12,15 @@ export function declineApplications(
   { listingId, ids }: ApiInputs['applications']['decline'],
 ): Promise<void> {
   return context.database.transaction().execute(async (transaction) => {
-    const listing = await lockOwnerListing(transaction, listingId, context.user.id);
-    const ownerApplications = await loadSyncedApplications(transaction, context.user.id, ids);
+    await lockOwnerListing(transaction, listingId, context.user.id);
+    const applications = await loadSyncedApplications(transaction, context.user.id, ids);
+    const listingApplications = applications.filter((application) => application.listingId === listingId);
     for (const id of ids) {
-      const application = ownerApplications.find(
-        (candidate) => candidate.id === id && candidate.listingId === listingId,
-      );
+      const application = listingApplications.find((candidate) => candidate.id === id);
       requireFound(application, 'Application', id);
     }
-    const changes = await closeApplications(transaction, context.clock, {
-      listing,
-      applications: ownerApplications.filter(({ status }) => status !== 'declined' && status !== 'withdrawn'),
-      reason: 'not_selected',
-    });
+    const remainingApplications = applications.filter(({ status }) => status !== 'declined' && status !== 'withdrawn');
+    const changes = await closeApplications(transaction, context.clock, remainingApplications, 'not_selected');
     await appendSyncChanges(transaction, changes);
   });
 }

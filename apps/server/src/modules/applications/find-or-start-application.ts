@@ -21,7 +21,7 @@ export async function findOrStartApplication(
   transaction: Transaction,
   { id, renter, listing, moveIn, now }: NewApplication,
 ): Promise<Application> {
-  const [openApplication] = await findOpenApplications(transaction, { listingId: listing.id, renterId: renter.id });
+  const [openApplication] = await findOpenApplications(transaction, { listingIds: [listing.id], renterId: renter.id });
   const existingApplication = openApplication ?? (await findPartyApplication(transaction, id, renter.id));
   if (existingApplication?.listingId === listing.id) {
     return existingApplication;

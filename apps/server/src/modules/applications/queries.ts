@@ -1,11 +1,13 @@
 import type { Application } from '@rental/domain/applications';
 import type { Listing } from '@rental/domain/listings';
-import type { Insertable, Updateable } from 'kysely';
+import { sql, type Insertable, type Updateable } from 'kysely';
 import { requireFound } from '../../infrastructure/api-error.ts';
 import type { SyncChange } from '../../infrastructure/change-log.ts';
 import type { Database, Transaction } from '../../infrastructure/database/connection.ts';
 import type { Schema } from '../../infrastructure/database/schema.ts';
 import { lockReadableListing } from '../listings/queries.ts';
+
+export type ClosedApplication = Application & { listingTitle: string };
 
 /** A decline or withdrawal ends the owner's access to everything about the renter but the name. */
 function redactApplication(application: Application, userId: string): Application {
@@ -58,12 +60,13 @@ export async function lockPartyApplication(
 /** Includes drafts, so the result must not reach the owner. */
 export function findOpenApplications(
   database: Database,
-  filter: { listingId: string } | { renterId: string },
+  { listingIds, renterId }: { listingIds: string[]; renterId?: string },
 ): Promise<Application[]> {
   return database
     .selectFrom('application')
     .selectAll()
-    .where(({ and }) => and(filter))
+    .where('listingId', '=', sql<string>`ANY(${listingIds})`)
+    .where(({ and }) => and({ renterId }))
     .where('closedAt', 'is', null)
     .execute();
 }
@@ -86,6 +89,20 @@ export function updateApplication(
     .where('id', '=', applicationId)
     .returningAll()
     .executeTakeFirstOrThrow();
+}
+
+export function markApplicationsClosed(
+  transaction: Transaction,
+  applications: Application[],
+  columns: Pick<Application, 'status' | 'declineReason'> & { closedAt: string },
+): Promise<ClosedApplication[]> {
+  return transaction
+    .updateTable('application')
+    .set({ ...columns, updatedAt: columns.closedAt })
+    .where('id', '=', sql<string>`ANY(${applications.map(({ id }) => id)})`)
+    .returningAll()
+    .returning(sql<string>`(SELECT title FROM listing WHERE listing.id = listing_id)`.as('listingTitle'))
+    .execute();
 }
 
 export function createApplicationChange({ id, renterId, ownerId, submittedAt }: Application): SyncChange {

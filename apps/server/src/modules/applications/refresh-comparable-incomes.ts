@@ -6,7 +6,7 @@ import { createApplicationChange, findOpenApplications, updateApplication } from
 
 /** Applicants sort by their income in the listing's currency, so call this when that currency changes. */
 export async function refreshComparableIncomes(transaction: Transaction, listing: Listing): Promise<SyncChange[]> {
-  const applications = await findOpenApplications(transaction, { listingId: listing.id });
+  const applications = await findOpenApplications(transaction, { listingIds: [listing.id] });
   for (const { id, profileSnapshot, updatedAt } of applications) {
     const comparableIncome = profileSnapshot && getComparableIncome(profileSnapshot, listing.currency);
     await updateApplication(transaction, id, { comparableIncome, updatedAt });

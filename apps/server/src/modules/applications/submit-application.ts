@@ -14,6 +14,7 @@ import { appendSyncChanges } from '../../infrastructure/change-log.ts';
 import { getInstant } from '../../infrastructure/clock.ts';
 import type { UserContext } from '../../infrastructure/context.ts';
 import { lockUser } from '../accounts/queries.ts';
+import { assertNotSuspended } from '../accounts/suspension.ts';
 import { grantDocumentAccess } from '../documents/grant-queries.ts';
 import { lockOwnerDocuments } from '../documents/queries.ts';
 import { closeInvitations } from '../invitations/queries.ts';
@@ -43,6 +44,7 @@ export function submitApplication(
   const { id, listingId, moveIn, documentIds, ...facts } = input;
   return context.database.transaction().execute(async (transaction) => {
     const renter = await lockUser(transaction, context.user.id);
+    await assertNotSuspended(transaction, renter.id);
     const listing = await lockReadableListing(transaction, listingId, renter.id);
     const now = getInstant(context.clock);
     const application = await findOrStartApplication(transaction, { id, renter, listing, moveIn, now });

@@ -5,15 +5,11 @@ import { lockPartyApplication } from './queries.ts';
 
 export function withdrawApplication(context: UserContext, applicationId: string): Promise<void> {
   return context.database.transaction().execute(async (transaction) => {
-    const { listing, application } = await lockPartyApplication(transaction, applicationId, context.user.id);
+    const { application } = await lockPartyApplication(transaction, applicationId, context.user.id);
     if (application.status === 'withdrawn') {
       return;
     }
-    const changes = await closeApplications(transaction, context.clock, {
-      listing,
-      applications: [application],
-      reason: 'withdrawn',
-    });
+    const changes = await closeApplications(transaction, context.clock, [application], 'withdrawn');
     await appendSyncChanges(transaction, changes);
   });
 }

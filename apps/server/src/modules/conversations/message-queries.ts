@@ -6,7 +6,7 @@ import type { Database, Transaction } from '../../infrastructure/database/connec
 import type { Schema } from '../../infrastructure/database/schema.ts';
 import { createConversationChange, getCounterpartId, hasParty, type ConversationRow } from './queries.ts';
 
-function createMessageChange({ renterId, ownerId }: ConversationRow, messageId: string): SyncChange {
+export function createMessageChange({ renterId, ownerId }: ConversationRow, messageId: string): SyncChange {
   return { collection: 'messages', recordId: messageId, userIds: [renterId, ownerId] };
 }
 

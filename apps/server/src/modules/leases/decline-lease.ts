@@ -15,11 +15,7 @@ export function declineLease(context: UserContext, leaseId: string): Promise<voi
       await appendSyncChanges(transaction, await voidRenewal(transaction, context.clock, { listing, lease }, 'owner'));
       return;
     }
-    const changes = await closeApplications(transaction, context.clock, {
-      listing,
-      applications: [application],
-      reason: 'withdrawn',
-    });
+    const changes = await closeApplications(transaction, context.clock, [application], 'withdrawn');
     await appendSyncChanges(transaction, changes);
   });
 }

@@ -9,7 +9,7 @@ import { enqueueJob } from '../../infrastructure/jobs.ts';
 import { lockUser } from '../accounts/queries.ts';
 import { announceEvent } from '../applications/announce-event.ts';
 import { createApplicationChange, updateApplication } from '../applications/queries.ts';
-import { closeListing } from '../listings/close-listing.ts';
+import { closeListings } from '../listings/close-listings.ts';
 import { pauseSearch } from '../matches/queries.ts';
 import { renewTenancy } from '../tenancies/renew-tenancy.ts';
 import { startTenancy } from '../tenancies/start-tenancy.ts';
@@ -28,13 +28,13 @@ async function activateLease(
   }
   const now = getInstant(clock);
   const status = getNextApplicationStatus(application.status, 'lease');
-  // This comes first, because `closeListing` declines every application that is still open.
+  // This comes first, because `closeListings` declines every application that is still open.
   await updateApplication(transaction, application.id, { status, closedAt: now, updatedAt: now });
   await pauseSearch(transaction, lease.renterId);
   return [
     createApplicationChange(application),
     ...(await startTenancy(transaction, clock, lease)),
-    ...(await closeListing(transaction, clock, listing, 'let')),
+    ...(await closeListings(transaction, clock, [listing], 'let')),
   ];
 }
 

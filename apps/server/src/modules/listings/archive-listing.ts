@@ -1,7 +1,7 @@
 import type { Listing } from '@rental/domain/listings';
 import { appendSyncChanges } from '../../infrastructure/change-log.ts';
 import type { UserContext } from '../../infrastructure/context.ts';
-import { closeListing } from './close-listing.ts';
+import { closeListings } from './close-listings.ts';
 import { getOwnerListing, lockOwnerListing } from './queries.ts';
 
 export function archiveListing(context: UserContext, listingId: string): Promise<Listing> {
@@ -10,7 +10,7 @@ export function archiveListing(context: UserContext, listingId: string): Promise
     if (listing.status === 'archived') {
       return listing;
     }
-    const changes = await closeListing(transaction, context.clock, listing, 'archive');
+    const changes = await closeListings(transaction, context.clock, [listing], 'archive');
     const archivedListing = await getOwnerListing(transaction, listingId, context.user.id);
     await appendSyncChanges(transaction, changes);
     return archivedListing;

@@ -1,4 +1,4 @@
-import type { Listing } from '@rental/domain/listings';
+import type { Listing, ListingStatus } from '@rental/domain/listings';
 import { sql, type Insertable, type RawBuilder, type SelectQueryBuilder, type Updateable } from 'kysely';
 import { requireFound } from '../../infrastructure/api-error.ts';
 import type { SyncChange } from '../../infrastructure/change-log.ts';
@@ -46,6 +46,12 @@ export async function getReadableListing(database: Database, listingId: string, 
   return requireFound(listing, 'Listing', listingId);
 }
 
+/** Reads a listing that is or once was public, so that archiving it hides nothing from a verifier. */
+export async function getPublishedListing(database: Database, listingId: string): Promise<Listing> {
+  const query = selectListings(database).where('id', '=', listingId).where('status', '!=', 'draft');
+  return requireFound(await query.executeTakeFirst(), 'Listing', listingId);
+}
+
 export async function getOwnerListing(database: Database, listingId: string, ownerId: string): Promise<Listing> {
   const query = selectListings(database).where('id', '=', listingId).where('ownerId', '=', ownerId);
   return requireFound(await query.executeTakeFirst(), 'Listing', listingId);
@@ -80,6 +86,29 @@ export async function findOwnerListingIds(database: Database, ownerId: string): 
   return listings.map(({ id }) => id);
 }
 
+export function findOwnerListings(
+  database: Database,
+  ownerId: string,
+  status: ListingStatus,
+): Promise<Pick<Listing, 'id' | 'status'>[]> {
+  return database
+    .selectFrom('listing')
+    .select(['id', 'status'])
+    .where(({ and }) => and({ ownerId, status }))
+    .execute();
+}
+
+/** Finds the listings that the user owns, reads, follows or has booked a viewing of. */
+export async function findRelatedListingIds(database: Database, userId: string): Promise<string[]> {
+  const { rows } = await sql<{ id: string }>`
+    SELECT id FROM listing WHERE owner_id = ${userId}
+    UNION SELECT listing_id FROM listing_reader WHERE user_id = ${userId}
+    UNION SELECT listing_id FROM listing_follower WHERE user_id = ${userId}
+    UNION SELECT listing_id FROM viewing JOIN viewing_slot ON viewing_slot.id = slot_id WHERE renter_id = ${userId}
+  `.execute(database);
+  return rows.map(({ id }) => id);
+}
+
 /** Does nothing if the id exists, so that a retried request creates one listing. */
 export async function insertListing(transaction: Transaction, listing: Insertable<Schema['listing']>): Promise<void> {
   await transaction
@@ -89,13 +118,16 @@ export async function insertListing(transaction: Transaction, listing: Insertabl
     .execute();
 }
 
-export async function updateListingColumns(
+export async function updateListings(
   transaction: Transaction,
-  listingId: string,
+  listingIds: string[],
   columns: Updateable<Schema['listing']> & { updatedAt: string },
-): Promise<Listing> {
-  await transaction.updateTable('listing').set(columns).where('id', '=', listingId).execute();
-  return selectListings(transaction).where('id', '=', listingId).executeTakeFirstOrThrow();
+): Promise<void> {
+  await transaction
+    .updateTable('listing')
+    .set(columns)
+    .where('id', '=', sql<string>`ANY(${listingIds})`)
+    .execute();
 }
 
 export async function deleteListing(transaction: Transaction, listingId: string): Promise<void> {

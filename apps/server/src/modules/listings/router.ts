@@ -4,12 +4,14 @@ import { confirmPhoto } from './confirm-photo.ts';
 import { createListing } from './create-listing.ts';
 import { deleteDraft } from './delete-draft.ts';
 import { publishListing } from './publish-listing.ts';
-import { findReadableListings, getReadableListing } from './queries.ts';
+import { findReadableListings, getPublishedListing, getReadableListing } from './queries.ts';
 import { updateListing } from './update-listing.ts';
 
 export const router = {
   get: userApi.listings.get.handler(({ context, input }) =>
-    getReadableListing(context.database, input.id, context.user.id),
+    context.user.role === 'verifier'
+      ? getPublishedListing(context.database, input.id)
+      : getReadableListing(context.database, input.id, context.user.id),
   ),
   getMany: userApi.listings.getMany.handler(({ context, input }) =>
     findReadableListings(context.database, input.ids, context.user.id),

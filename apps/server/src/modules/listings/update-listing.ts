@@ -8,7 +8,7 @@ import { lockUser } from '../accounts/queries.ts';
 import { refreshComparableIncomes } from '../applications/refresh-comparable-incomes.ts';
 import { createAlertsJob } from '../matches/jobs.ts';
 import { prepareListingColumns } from './prepare-listing-columns.ts';
-import { getListingChanges, lockOwnerListing, updateListingColumns } from './queries.ts';
+import { getListingChanges, getOwnerListing, lockOwnerListing, updateListings } from './queries.ts';
 
 export function updateListing(context: UserContext, input: ApiInputs['listings']['update']): Promise<Listing> {
   const { id, ...fields } = input;
@@ -16,7 +16,8 @@ export function updateListing(context: UserContext, input: ApiInputs['listings']
     await lockUser(transaction, context.user.id);
     const { rent: previousRent, currency: previousCurrency } = await lockOwnerListing(transaction, id, context.user.id);
     const columns = await prepareListingColumns(transaction, fields, context.user.id);
-    const listing = await updateListingColumns(transaction, id, { ...columns, updatedAt: getInstant(context.clock) });
+    await updateListings(transaction, [id], { ...columns, updatedAt: getInstant(context.clock) });
+    const listing = await getOwnerListing(transaction, id, context.user.id);
     if (listing.rent < previousRent) {
       await enqueueJob(transaction, createAlertsJob, { listingId: id, previousRent });
     }

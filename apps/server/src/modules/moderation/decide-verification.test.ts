@@ -1,8 +1,11 @@
 import { createUnverifiedProfessional, createVerifier } from '@rental/server/testing/factories/accounts';
+import { createApplicationScenario, createSubmittedApplication } from '@rental/server/testing/factories/applications';
 import { createLeaseScenario } from '@rental/server/testing/factories/leases';
 import { createActiveListing, createDraftListing } from '@rental/server/testing/factories/listings';
 import { createPendingVerification, createVerifiedProfessional } from '@rental/server/testing/factories/verifications';
 import { pullRecords } from '@rental/server/testing/pull-records';
+import { seedAgency } from '@rental/server/testing/seed-agency';
+import { getTestServer } from '@rental/server/testing/test-server';
 
 const reason = 'The licence has expired.';
 let verifier;
@@ -13,6 +16,18 @@ beforeAll(async () => {
 
 function revokeProfessional({ verificationId }) {
   return verifier.api.moderation.revokeVerification({ id: verificationId, reason });
+}
+
+async function countRevocationStatements(listingCount) {
+  const { context, clock } = getTestServer();
+  const professional = await createVerifiedProfessional();
+  await seedAgency(context.pool, professional.id, listingCount, clock.now());
+  const querySpy = jest.spyOn(context.pool.Client.prototype, 'query');
+  await revokeProfessional(professional);
+  const statementCount = querySpy.mock.calls.length;
+  querySpy.mockRestore();
+  expect(statementCount).toBeGreaterThan(0);
+  return statementCount;
 }
 
 describe('a pending verification', () => {
@@ -104,6 +119,24 @@ describe('a revocation', () => {
     await verifier.api.moderation.approveVerification({ id });
 
     expect(await pullRecords(renter, 'conversations')).toMatchObject([{ readOnlyReason: null }]);
+  });
+
+  test('runs as many statements for 8 listings as for 2', async () => {
+    expect(await countRevocationStatements(8)).toBe(await countRevocationStatements(2));
+  });
+
+  test('adds its event to the thread of each application', async () => {
+    const { renter, professional, application } = await createApplicationScenario();
+    const otherApplication = await createSubmittedApplication(renter, await createActiveListing(professional));
+
+    await revokeProfessional(professional);
+
+    const messages = (await pullRecords(renter, 'messages')).filter(({ event }) => event === 'application_declined');
+    const conversations = await pullRecords(renter, 'conversations');
+    for (const { id, listingId } of [application, otherApplication]) {
+      const message = messages.find(({ eventPath }) => eventPath === `/applications/${id}`);
+      expect(conversations).toContainEqual(expect.objectContaining({ listingId, lastMessageId: message.id }));
+    }
   });
 
   test.each([0, 2, 4, 6])('sent after %i of 6 concurrent publications leaves no active listing', async (index) => {

@@ -3,12 +3,11 @@ import { appendSyncChanges, type SyncChange } from '../../infrastructure/change-
 import { getInstant } from '../../infrastructure/clock.ts';
 import type { UserContext } from '../../infrastructure/context.ts';
 import type { Transaction } from '../../infrastructure/database/connection.ts';
+import { closeOpenRecords } from '../accounts/close-open-records.ts';
 import { createUserChange, updateUser } from '../accounts/queries.ts';
 import { getUserConversationChanges } from '../conversations/queries.ts';
 import { revokeDocumentAccess } from '../documents/grant-queries.ts';
-import { voidPendingRenewals } from '../leases/void-renewals.ts';
-import { closeListing } from '../listings/close-listing.ts';
-import { findOwnerListingIds, getListingChanges, lockListings } from '../listings/queries.ts';
+import { findOwnerListingIds, getListingChanges } from '../listings/queries.ts';
 import { createNotifications } from '../notifications/create-notifications.ts';
 import {
   createVerificationChange,
@@ -18,7 +17,6 @@ import {
   updateVerification,
 } from '../verifications/queries.ts';
 import { closeOpenReports } from './report-queries.ts';
-import { findActiveListings } from './review-queries.ts';
 
 type Decision = { id: string } & ({ event: 'approve'; reason: null } | { event: 'reject' | 'revoke'; reason: string });
 
@@ -31,16 +29,11 @@ async function applyApproval(transaction: Transaction, { userId, legalName }: Ve
 }
 
 async function applyRefusal(
-  { clock, user }: UserContext,
   transaction: Transaction,
+  { clock, user }: UserContext,
   { id, userId, reviewedAt }: Verification,
 ): Promise<SyncChange[]> {
-  const changes: SyncChange[] = [];
-  await lockListings(transaction, await findOwnerListingIds(transaction, userId));
-  for (const listing of await findActiveListings(transaction, userId)) {
-    changes.push(...(await closeListing(transaction, clock, listing, 'archive')));
-  }
-  changes.push(...(await voidPendingRenewals(transaction, clock, userId)));
+  const changes = await closeOpenRecords(transaction, clock, userId);
   await deleteVerifiedProfessional(transaction, userId);
   await closeOpenReports(
     transaction,
@@ -68,7 +61,7 @@ export function decideVerification(context: UserContext, { id, event, reason }: 
     if (event === 'approve') {
       await applyApproval(transaction, verification);
     } else {
-      refusalChanges = await applyRefusal(context, transaction, verification);
+      refusalChanges = await applyRefusal(transaction, context, verification);
     }
     const notificationChanges = await createNotifications(transaction, context.clock, [
       { userId, type: `verification_${statusesByEvent[event]}`, subject: reason ?? legalName, path: '/verification' },

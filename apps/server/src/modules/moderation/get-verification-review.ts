@@ -2,8 +2,9 @@ import type { VerificationReview } from '@rental/domain/moderation';
 import { requireFound } from '../../infrastructure/api-error.ts';
 import type { AppContext } from '../../infrastructure/context.ts';
 import { findUser } from '../accounts/queries.ts';
+import { findOwnerListings } from '../listings/queries.ts';
 import { getVerification } from '../verifications/queries.ts';
-import { findActiveListings, findNextPendingId, findOtherRefusals, isLicenceDuplicated } from './review-queries.ts';
+import { findNextPendingId, findOtherRefusals, isLicenceDuplicated } from './review-queries.ts';
 
 export async function getVerificationReview(
   { database }: AppContext,
@@ -16,7 +17,7 @@ export async function getVerificationReview(
     email,
     refusals: await findOtherRefusals(database, verification),
     isLicenceDuplicated: await isLicenceDuplicated(database, verification),
-    activeListingCount: (await findActiveListings(database, verification.userId)).length,
+    activeListingCount: (await findOwnerListings(database, verification.userId, 'active')).length,
     nextVerificationId: await findNextPendingId(database, verification),
   };
 }

@@ -67,3 +67,12 @@ test('a revocation upholds the open reports', async () => {
 
   expect(await moderation.getReport({ id })).toMatchObject({ status: 'upheld', verificationId: null });
 });
+
+test('a verifier can read a reported listing after its owner has archived it', async () => {
+  const verifier = await createVerifier();
+  await createReport(renter, listing);
+
+  await professional.api.listings.archive({ id: listing.id });
+
+  expect(await verifier.api.listings.get({ id: listing.id })).toMatchObject({ status: 'archived' });
+});

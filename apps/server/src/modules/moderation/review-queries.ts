@@ -1,5 +1,4 @@
 import type { ApiInputs } from '@rental/contract';
-import type { Listing } from '@rental/domain/listings';
 import type { Verification } from '@rental/domain/verifications';
 import { sql } from 'kysely';
 import type { Database } from '../../infrastructure/database/connection.ts';
@@ -52,13 +51,4 @@ export async function findNextPendingId(database: Database, { id, createdAt }: V
     .limit(1)
     .executeTakeFirst();
   return nextVerification?.id ?? null;
-}
-
-export function findActiveListings(database: Database, ownerId: string): Promise<Pick<Listing, 'id' | 'status'>[]> {
-  return database
-    .selectFrom('listing')
-    .select(['id', 'status'])
-    .where('ownerId', '=', ownerId)
-    .where('status', '=', 'active')
-    .execute();
 }

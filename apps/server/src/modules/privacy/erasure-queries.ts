@@ -1,7 +1,7 @@
 import type { User } from '@rental/domain/accounts';
 import { sql } from 'kysely';
 import type { SyncChange } from '../../infrastructure/change-log.ts';
-import type { Database, Transaction } from '../../infrastructure/database/connection.ts';
+import type { Transaction } from '../../infrastructure/database/connection.ts';
 import type { Schema } from '../../infrastructure/database/schema.ts';
 import { revokeDocumentAccess } from '../documents/grant-queries.ts';
 import { createLeaseChange } from '../leases/queries.ts';
@@ -35,16 +35,6 @@ const ownRowColumns: TableColumn[] = [
   ['emailedThread', 'userId'],
   ['syncChange', 'userId'],
 ];
-
-export async function findInvolvedListingIds(database: Database, userId: string): Promise<string[]> {
-  const { rows } = await sql<{ id: string }>`
-    SELECT id FROM listing WHERE owner_id = ${userId}
-    UNION SELECT listing_id FROM listing_reader WHERE user_id = ${userId}
-    UNION SELECT listing_id FROM listing_follower WHERE user_id = ${userId}
-    UNION SELECT listing_id FROM viewing JOIN viewing_slot ON viewing_slot.id = slot_id WHERE renter_id = ${userId}
-  `.execute(database);
-  return rows.map(({ id }) => id);
-}
 
 async function revokeAllGrants(transaction: Transaction, userId: string): Promise<SyncChange[]> {
   // An OR across the two tables could use no index.
@@ -80,12 +70,14 @@ async function eraseRenterApplications(transaction: Transaction, renterId: strin
     .where('renterId', '=', renterId)
     .returning(['id', 'ownerId'])
     .execute();
-  await sql`DELETE FROM application_note USING application WHERE application.id = application_note.id AND renter_id = ${renterId}`.execute(
-    transaction,
-  );
-  await sql`DELETE FROM application WHERE renter_id = ${renterId} AND NOT EXISTS (SELECT FROM lease WHERE application_id = application.id)`.execute(
-    transaction,
-  );
+  await sql`
+    DELETE FROM application_note USING application
+    WHERE application.id = application_note.id AND renter_id = ${renterId}
+  `.execute(transaction);
+  await sql`
+    DELETE FROM application
+    WHERE renter_id = ${renterId} AND NOT EXISTS (SELECT FROM lease WHERE application_id = application.id)
+  `.execute(transaction);
   return applications.flatMap(({ id, ownerId }) => [
     { collection: 'applications', recordId: id, userIds: [ownerId] },
     { collection: 'applicationNotes', recordId: id, userIds: [ownerId] },

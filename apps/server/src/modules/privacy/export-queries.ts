@@ -1,9 +1,15 @@
 import type { CollectionName } from '@rental/contract';
 import type { Document } from '@rental/domain/documents';
 import type { ConditionReport } from '@rental/domain/inspections';
+import { requireFound } from '../../infrastructure/api-error.ts';
 import type { Database } from '../../infrastructure/database/connection.ts';
 
 const BATCH_SIZE = 500;
+
+export async function getSessionUserId(database: Database, sessionId: string): Promise<string> {
+  const session = await database.selectFrom('session').select('userId').where('id', '=', sessionId).executeTakeFirst();
+  return requireFound(session, 'Session', sessionId).userId;
+}
 
 export async function findSyncedCollections(database: Database, userId: string): Promise<CollectionName[]> {
   const rows = await database

@@ -6,17 +6,19 @@ import { appendSyncChanges } from '../../infrastructure/change-log.ts';
 import { getInstant } from '../../infrastructure/clock.ts';
 import type { UserContext } from '../../infrastructure/context.ts';
 import { lockUser } from '../accounts/queries.ts';
+import { assertNotSuspended } from '../accounts/suspension.ts';
 import { getReadableListing } from '../listings/queries.ts';
-import { announceViewing } from './announce-viewing.ts';
-import { findUpcomingViewings, getRenterViewing, insertViewing, reviseViewing } from './queries.ts';
-import { changeBookedCount, lockSlot } from './slot-queries.ts';
+import { announceViewings } from './announce-viewings.ts';
+import { findUpcomingViewings, getRenterViewing, insertViewing, reviseViewings } from './queries.ts';
+import { lockSlot, refreshBookedCounts } from './slot-queries.ts';
 
 export function bookViewing(context: UserContext, { id, slotId }: ApiInputs['viewings']['book']): Promise<Viewing> {
   return context.database.transaction().execute(async (transaction) => {
     const { id: renterId, displayName: renterName } = await lockUser(transaction, context.user.id);
+    await assertNotSuspended(transaction, renterId);
     const slot = await lockSlot(transaction, slotId);
     const now = getInstant(context.clock);
-    const [currentViewing] = await findUpcomingViewings(transaction, { listingId: slot.listingId, renterId }, now);
+    const [currentViewing] = await findUpcomingViewings(transaction, { listingIds: [slot.listingId], renterId }, now);
     if (currentViewing?.slotId === slotId) {
       return currentViewing;
     }
@@ -25,10 +27,8 @@ export function bookViewing(context: UserContext, { id, slotId }: ApiInputs['vie
       throw new ApiError('SLOT_UNAVAILABLE', `Viewing slot ${slotId} is cancelled, has started or is full`);
     }
 
-    const changes = [await changeBookedCount(transaction, slotId, 1)];
     if (currentViewing) {
-      await reviseViewing(transaction, currentViewing.id, { slotId });
-      changes.push(await changeBookedCount(transaction, currentViewing.slotId, -1));
+      await reviseViewings(transaction, [currentViewing.id], { slotId });
     } else {
       const listing = await getReadableListing(transaction, slot.listingId, renterId);
       const details = { renterName, listingTitle: listing.title, address: formatListingAddress(listing) };
@@ -36,8 +36,10 @@ export function bookViewing(context: UserContext, { id, slotId }: ApiInputs['vie
     }
     const viewing = await getRenterViewing(transaction, currentViewing?.id ?? id, renterId);
     const event = currentViewing ? 'moved' : 'booked';
-    changes.push(...(await announceViewing(transaction, context.clock, viewing, { event, recipient: 'owner' })));
-    await appendSyncChanges(transaction, changes);
+    await appendSyncChanges(transaction, [
+      ...(await refreshBookedCounts(transaction, currentViewing ? [slotId, currentViewing.slotId] : [slotId])),
+      ...(await announceViewings(transaction, context.clock, [viewing], { event, recipient: 'owner' })),
+    ]);
     return viewing;
   });
 }

@@ -10,6 +10,7 @@ export function cancelSlot(context: UserContext, slotId: string): Promise<void> 
     if (slot.ownerId !== context.user.id) {
       throw new ApiError('NOT_FOUND', `Viewing slot ${slotId} was not found`);
     }
-    await appendSyncChanges(transaction, await cancelUpcomingSlots(transaction, context.clock, { id: slotId }));
+    const changes = await cancelUpcomingSlots(transaction, context.clock, { listingIds: [slot.listingId], slotId });
+    await appendSyncChanges(transaction, changes);
   });
 }

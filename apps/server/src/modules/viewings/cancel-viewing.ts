@@ -3,7 +3,7 @@ import { appendSyncChanges } from '../../infrastructure/change-log.ts';
 import { getInstant } from '../../infrastructure/clock.ts';
 import type { UserContext } from '../../infrastructure/context.ts';
 import { lockListings } from '../listings/queries.ts';
-import { cancelBooking } from './cancellations.ts';
+import { cancelViewings } from './cancellations.ts';
 import { getRenterViewing } from './queries.ts';
 
 export function cancelViewing(context: UserContext, viewingId: string): Promise<void> {
@@ -15,7 +15,7 @@ export function cancelViewing(context: UserContext, viewingId: string): Promise<
       throw new ApiError('INVALID_STATE', `Viewing ${viewingId} ended at ${viewing.endsAt}`);
     }
     if (viewing.status === 'booked') {
-      await appendSyncChanges(transaction, await cancelBooking(transaction, context.clock, viewing, 'owner'));
+      await appendSyncChanges(transaction, await cancelViewings(transaction, context.clock, [viewing], 'owner'));
     }
   });
 }

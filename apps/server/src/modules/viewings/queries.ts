@@ -4,6 +4,7 @@ import { requireFound } from '../../infrastructure/api-error.ts';
 import type { SyncChange } from '../../infrastructure/change-log.ts';
 import type { Database, Transaction } from '../../infrastructure/database/connection.ts';
 import type { Schema } from '../../infrastructure/database/schema.ts';
+import type { SlotFilter } from './slot-queries.ts';
 
 export type ViewingRow = Viewing & { revision: number };
 
@@ -26,11 +27,12 @@ export async function getRenterViewing(database: Database, viewingId: string, re
 
 export function findUpcomingViewings(
   database: Database,
-  filter: { slotId: string } | { listingId: string; renterId: string } | { renterId: string },
+  { listingIds, slotId, renterId }: SlotFilter & { renterId?: string },
   now: string,
 ): Promise<Viewing[]> {
   return selectViewings(database)
-    .where(({ and }) => and({ ...filter, status: 'booked' }))
+    .where('listingId', '=', sql<string>`ANY(${listingIds})`)
+    .where(({ and }) => and({ slotId, renterId, status: 'booked' }))
     .where('endsAt', '>', now)
     .execute();
 }
@@ -39,34 +41,37 @@ export async function insertViewing(transaction: Transaction, viewing: Insertabl
   await transaction.insertInto('viewing').values(viewing).execute();
 }
 
-export async function reviseViewing(
+export async function reviseViewings(
   transaction: Transaction,
-  viewingId: string,
+  viewingIds: string[],
   fields: { slotId: string } | { status: 'cancelled' },
 ): Promise<void> {
   await transaction
     .updateTable('viewing')
     .set({ ...fields, revision: sql`revision + 1`, isReminded: false })
-    .where('id', '=', viewingId)
+    .where('id', '=', sql<string>`ANY(${viewingIds})`)
     .execute();
 }
 
 /** Marks the booked viewings that start in the interval as reminded, and returns those that were not yet. */
-export function claimViewingsToRemind(
+export async function claimViewingsToRemind(
   transaction: Transaction,
   startInstant: string,
   endInstant: string,
 ): Promise<Viewing[]> {
-  return transaction
-    .updateTable('viewing')
-    .from('viewingSlot')
-    .set({ isReminded: true })
-    .whereRef('viewingSlot.id', '=', 'viewing.slotId')
+  // This takes no listing lock, so waiting for a row could deadlock with a cancellation. The next run finds it again.
+  const viewings = await selectViewings(transaction)
     .where(({ and }) => and({ status: 'booked', isReminded: false }))
     .where(({ between }) => between('startsAt', startInstant, endInstant))
-    .returningAll('viewing')
-    .returning(['listingId', 'ownerId', 'startsAt', 'endsAt', 'timeZone', 'videoUrl'])
+    .forNoKeyUpdate('viewing')
+    .skipLocked()
     .execute();
+  await transaction
+    .updateTable('viewing')
+    .set({ isReminded: true })
+    .where('id', '=', sql<string>`ANY(${viewings.map(({ id }) => id)})`)
+    .execute();
+  return viewings;
 }
 
 export function loadSyncedViewings(database: Database, userId: string, ids: string[]): Promise<Viewing[]> {

@@ -8,6 +8,11 @@ import { lockListings } from '../listings/queries.ts';
 
 const MAX_OPEN_SLOT_COUNT = 100;
 
+export interface SlotFilter {
+  listingIds: string[];
+  slotId?: string;
+}
+
 async function getSlot(database: Database, slotId: string): Promise<Schema['viewingSlot']> {
   const slot = await database.selectFrom('viewingSlot').selectAll().where('id', '=', slotId).executeTakeFirst();
   return requireFound(slot, 'Viewing slot', slotId);
@@ -52,30 +57,27 @@ export async function insertSlot(transaction: Transaction, slot: ViewingSlot): P
     .execute();
 }
 
-export async function changeBookedCount(
-  transaction: Transaction,
-  slotId: string,
-  difference: 1 | -1,
-): Promise<SyncChange> {
-  const slot = await transaction
+export async function refreshBookedCounts(transaction: Transaction, slotIds: string[]): Promise<SyncChange[]> {
+  const slots = await transaction
     .updateTable('viewingSlot')
-    .set({ bookedCount: sql`booked_count + ${difference}` })
-    .where('id', '=', slotId)
+    .set({ bookedCount: sql`(SELECT count(*) FROM viewing WHERE slot_id = viewing_slot.id AND status = 'booked')` })
+    .where('id', '=', sql<string>`ANY(${slotIds})`)
     .returningAll()
-    .executeTakeFirstOrThrow();
-  return createSlotChange(slot);
+    .execute();
+  return slots.map(createSlotChange);
 }
 
 /** Returns the slots that it cancelled. */
 export function markSlotsCancelled(
   transaction: Transaction,
-  filter: { id: string } | { listingId: string },
+  { listingIds, slotId }: SlotFilter,
   now: string,
 ): Promise<ViewingSlot[]> {
   return transaction
     .updateTable('viewingSlot')
     .set({ isCancelled: true })
-    .where(({ and }) => and({ ...filter, isCancelled: false }))
+    .where('listingId', '=', sql<string>`ANY(${listingIds})`)
+    .where(({ and }) => and({ id: slotId, isCancelled: false }))
     .where('endsAt', '>', now)
     .returningAll()
     .execute();

@@ -1,11 +1,13 @@
 import { createRenter } from '@rental/server/testing/factories/accounts';
+import { createSubmittedApplication } from '@rental/server/testing/factories/applications';
 import { cityIds, createActiveListing } from '@rental/server/testing/factories/listings';
+import { prepareRenter } from '@rental/server/testing/factories/profiles';
 import { createVerifiedProfessional } from '@rental/server/testing/factories/verifications';
 import { bookSlot, createSlot } from '@rental/server/testing/factories/viewings';
 import { pullRecords } from '@rental/server/testing/pull-records';
 import { getTestServer, setCurrentTime } from '@rental/server/testing/test-server';
 
-const { mailer, runQueuedJobs, runScheduledJob } = getTestServer();
+const { context, mailer, runQueuedJobs, runScheduledJob } = getTestServer();
 let owner;
 let renter;
 let listing;
@@ -14,6 +16,10 @@ beforeEach(async () => {
   [owner, renter] = await Promise.all([createVerifiedProfessional(), createRenter()]);
   listing = await createActiveListing(owner, { cityId: cityIds.toronto });
 });
+
+async function pullNotifications(user, type) {
+  return (await pullRecords(user, 'notifications')).filter((notification) => notification.type === type);
+}
 
 async function getLatestCalendar({ email }) {
   await runQueuedJobs();
@@ -95,15 +101,69 @@ test("archiving the listing cancels the event in the renter's calendar", async (
   expect(await getLatestCalendar(renter)).toMatch(new RegExp(`UID:${id}.*SEQUENCE:1.*STATUS:CANCELLED`, 's'));
 });
 
-test('each party gets one reminder', async () => {
-  const slot = await createSlot(owner, listing, { date: '2027-01-12', time: '17:30', capacity: 2 });
-  await Promise.all([bookSlot(renter, slot), bookSlot(await createRenter(), slot)]);
-  await setCurrentTime('2027-01-12T20:00:00Z');
+describe('an applicant', () => {
+  beforeEach(async () => createSubmittedApplication(await prepareRenter(renter), listing));
 
-  await runScheduledJob('send-viewing-reminders');
-  await runScheduledJob('send-viewing-reminders');
+  test('is notified once of several new slots', async () => {
+    await createSlot(owner, listing, { time: '17:30' });
+    await createSlot(owner, listing, { time: '18:00' });
 
-  for (const user of [renter, owner]) {
-    expect((await pullRecords(user, 'notifications')).filter(({ type }) => type === 'viewing_soon')).toHaveLength(1);
+    expect(await pullNotifications(renter, 'viewing_offered')).toMatchObject([{ path: `/book-viewing/${listing.id}` }]);
+  });
+
+  test('is notified again when a slot is added after the others have filled up', async () => {
+    await bookSlot(await createRenter(), await createSlot(owner, listing, { capacity: 1 }));
+
+    await createSlot(owner, listing, { time: '18:00' });
+
+    expect(await pullNotifications(renter, 'viewing_offered')).toHaveLength(2);
+  });
+
+  test('who has booked is not notified again', async () => {
+    await bookSlot(renter, await createSlot(owner, listing, { capacity: 1 }));
+
+    await createSlot(owner, listing, { time: '18:00' });
+
+    expect(await pullNotifications(renter, 'viewing_offered')).toHaveLength(1);
+  });
+});
+
+describe('the reminder job', () => {
+  let viewing;
+
+  beforeEach(async () => {
+    const slot = await createSlot(owner, listing, { date: '2027-01-12', time: '17:30', capacity: 2 });
+    [viewing] = await Promise.all([bookSlot(renter, slot), bookSlot(await createRenter(), slot)]);
+    await setCurrentTime('2027-01-12T20:00:00Z');
+  });
+
+  /** Holds the row lock that a cancellation takes. A job that waited for it would never finish. */
+  function runJobWhileViewingIsLocked() {
+    return context.database.transaction().execute(async (transaction) => {
+      await transaction.selectFrom('viewing').select('id').where('id', '=', viewing.id).forNoKeyUpdate().execute();
+      await runScheduledJob('send-viewing-reminders');
+    });
   }
+
+  test('reminds each party once', async () => {
+    await runScheduledJob('send-viewing-reminders');
+    await runScheduledJob('send-viewing-reminders');
+
+    expect(await pullNotifications(renter, 'viewing_soon')).toHaveLength(1);
+    expect(await pullNotifications(owner, 'viewing_soon')).toHaveLength(1);
+  });
+
+  test('skips a locked viewing', async () => {
+    await runJobWhileViewingIsLocked();
+
+    expect(await pullNotifications(renter, 'viewing_soon')).toEqual([]);
+  });
+
+  test('finds a skipped viewing on its next run', async () => {
+    await runJobWhileViewingIsLocked();
+
+    await runScheduledJob('send-viewing-reminders');
+
+    expect(await pullNotifications(renter, 'viewing_soon')).toHaveLength(1);
+  });
 });
