@@ -1,4 +1,5 @@
 import type { Language } from '@rental/domain/accounts';
+import { getDateFormat } from '@rental/domain/values';
 
 const LANGUAGE_AND_SCRIPT_PATTERN = /^[a-z]+(?:-[A-Z][a-z]{3})?/;
 
@@ -6,13 +7,13 @@ const LANGUAGE_AND_SCRIPT_PATTERN = /^[a-z]+(?:-[A-Z][a-z]{3})?/;
 export function createDateFormat(
   language: Language,
   deviceLanguageTag: string,
-  options: Intl.DateTimeFormatOptions,
+  options: Intl.DateTimeFormatOptions & { timeZone: string },
 ): Intl.DateTimeFormat {
   const locale = deviceLanguageTag.replace(LANGUAGE_AND_SCRIPT_PATTERN, language);
   if (locale === deviceLanguageTag || !options.hour) {
-    return new Intl.DateTimeFormat(locale, options);
+    return getDateFormat(locale, options);
   }
   // Intl ignores the region of a pair that it has no data for, such as de-US.
-  const { hourCycle } = new Intl.DateTimeFormat(deviceLanguageTag, options).resolvedOptions();
-  return new Intl.DateTimeFormat(locale, { ...options, hourCycle });
+  const { hourCycle } = getDateFormat(deviceLanguageTag, options).resolvedOptions();
+  return getDateFormat(locale, { ...options, hourCycle });
 }

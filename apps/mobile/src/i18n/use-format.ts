@@ -1,4 +1,4 @@
-import { formatMoney, getPortableTimeZone } from '@rental/domain/values';
+import { formatMoney, getNumberFormat } from '@rental/domain/values';
 import { useServices } from '../data/use-runtime';
 import { createDateFormat } from './date-format';
 import { useLanguage } from './use-language';
@@ -22,13 +22,12 @@ export function useFormat(): Formatters {
   const { languageTag, timeZone } = useServices().locale;
   const language = useLanguage();
   const formatInstant = (instant: string, options = DATE_TIME_OPTIONS): string =>
-    createDateFormat(language, languageTag, {
-      ...options,
-      timeZone: getPortableTimeZone(options.timeZone ?? timeZone),
-    }).format(new Date(instant));
+    createDateFormat(language, languageTag, { ...options, timeZone: options.timeZone ?? timeZone }).format(
+      new Date(instant),
+    );
   return {
     formatMoney: (amount, currency) => formatMoney(amount, currency, languageTag),
-    formatNumber: (value, options) => new Intl.NumberFormat(languageTag, options).format(value),
+    formatNumber: (value, options = {}) => getNumberFormat(languageTag, options).format(value),
     formatDate: (date, options = DATE_OPTIONS) => formatInstant(date, { ...options, timeZone: 'UTC' }),
     formatInstant,
     formatInstantDate: (instant) => formatInstant(instant, DATE_OPTIONS),

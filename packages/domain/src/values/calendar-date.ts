@@ -1,5 +1,5 @@
+import { getDateFormat } from './intl-formats.ts';
 import { type } from './schemas.ts';
-import { getPortableTimeZone } from './time-zone.ts';
 
 export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
@@ -28,12 +28,7 @@ export function countDaysBetween(startDate: string, endDate: string): number {
 
 /** Returns the date that a calendar in `timeZone` shows at `instant`. */
 export function getCalendarDate(instant: Date, timeZone: string): string {
-  const format = new Intl.DateTimeFormat('en-US', {
-    timeZone: getPortableTimeZone(timeZone),
-    year: 'numeric',
-    month: '2-digit',
-    day: '2-digit',
-  });
+  const format = getDateFormat('en-US', { timeZone, year: 'numeric', month: '2-digit', day: '2-digit' });
   const [month, day, year] = format.format(instant).split('/');
   return `${year}-${month}-${day}`;
 }

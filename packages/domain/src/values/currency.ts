@@ -1,5 +1,6 @@
 import { countries } from 'countries-list';
 import isoCurrencies from 'currency-codes';
+import { getNumberFormat } from './intl-formats.ts';
 import { type } from './schemas.ts';
 
 // `Intl` is not used for minor units: it disagrees with ISO 4217 on HUF, IDR, COP and others.
@@ -53,7 +54,7 @@ export function convertToMajorUnits(amount: number, currency: string): number {
 export function formatMoney(amount: number, currency: string, locale: string): string {
   const majorUnits = convertToMajorUnits(amount, currency);
   const decimalCount = Number.isInteger(majorUnits) ? 0 : getCurrencyDecimalCount(currency);
-  return new Intl.NumberFormat(locale, {
+  return getNumberFormat(locale, {
     style: 'currency',
     currency,
     minimumFractionDigits: decimalCount,

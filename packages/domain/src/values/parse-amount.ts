@@ -1,4 +1,5 @@
 import { getCurrencyDecimalCount, MAX_AMOUNT } from './currency.ts';
+import { getNumberFormat } from './intl-formats.ts';
 
 export type AmountError = 'empty' | 'invalid' | 'too_many_decimals' | 'too_large';
 export type AmountResult = { amount: number } | { error: AmountError };
@@ -23,7 +24,7 @@ export function normalizeDigits(text: string): string {
 }
 
 function getDecimalSeparator(locale: string): string {
-  return new Intl.NumberFormat(locale).format(0.5).includes(',') ? ',' : '.';
+  return getNumberFormat(locale, {}).format(0.5).includes(',') ? ',' : '.';
 }
 
 /** Returns the index of the decimal separator in `numberText`, or -1 if it has only group separators. */
