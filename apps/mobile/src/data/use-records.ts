@@ -10,6 +10,12 @@ import { useStoredValue } from './use-stored-value';
 
 const PAGE_SIZE = 50;
 
+/** Returns false during the first sync after sign-in, and undefined while that is being read. */
+export function useIsSyncComplete(): boolean | undefined {
+  const syncState = useStoredValue<SyncState>(SYNC_STATE_KEY);
+  return syncState === null ? false : syncState?.isComplete;
+}
+
 /**
  * Runs `read` on the local database, and again whenever `collection` changes. Like the hooks below, it
  * returns undefined while it loads, which includes the first sync after sign-in.
@@ -20,14 +26,14 @@ export function useLocalQuery<Result>(
   read: (database: SqliteConnection) => Promise<Result>,
 ): Result | undefined {
   const { localDatabase } = useRuntime();
-  const syncState = useStoredValue<SyncState>(SYNC_STATE_KEY);
+  const isSyncComplete = useIsSyncComplete();
   const { data } = useQuery({
     queryKey: [...getRecordsQueryKey(collection), ...key],
     queryFn: () => read(localDatabase),
     placeholderData: keepPreviousData,
     throwOnError: true,
   });
-  return syncState?.isComplete ? data : undefined;
+  return isSyncComplete ? data : undefined;
 }
 
 export function useRecords<Name extends CollectionName>(

@@ -1,8 +1,9 @@
 import { useIsFocused, useRouter } from 'expo-router';
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
-import { useRecordCount } from '../../data/use-records';
+import { useIsSyncComplete, useRecordCount } from '../../data/use-records';
 import { useUser } from '../../data/use-user';
 import { FallbackScreen } from '../../ui/fallback-screen';
+import { FirstSyncScreen } from './first-sync-screen';
 import { useTakePendingPath } from './pending-link';
 
 /** Returns the paths to open, from the bottom of the stack to its top, or undefined while local data loads. */
@@ -30,6 +31,7 @@ export function StartScreen(): ReactNode {
   // The global `router` is not available during the first render.
   const router = useRouter();
   const startPaths = useStartPaths();
+  const isSyncComplete = useIsSyncComplete();
   const takePendingPath = useTakePendingPath();
   const shouldRedirect = useIsFocused() && startPaths !== undefined;
 
@@ -46,5 +48,5 @@ export function StartScreen(): ReactNode {
     }
   }, [shouldRedirect]);
 
-  return <FallbackScreen />;
+  return isSyncComplete === false ? <FirstSyncScreen /> : <FallbackScreen />;
 }

@@ -16,6 +16,10 @@ export const texts: GermanTexts<typeof english.texts> = {
     professionals: 'Anbieter',
   },
   tabWithBadge: '{{title}}, {{badgeCount}} neu',
+  firstSync: {
+    title: 'Dieses Handy wird eingerichtet',
+    message: 'Ihre Daten werden hierher kopiert, damit sie sich auch ohne Verbindung öffnen.',
+  },
   startupError: {
     title: 'Die App konnte nicht starten',
     message: 'Prüfen Sie, ob Ihr Handy freien Speicher hat, und öffnen Sie die App erneut.',

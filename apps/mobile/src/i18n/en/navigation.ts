@@ -13,6 +13,10 @@ export const texts = {
     professionals: 'Professionals',
   },
   tabWithBadge: '{{title}}, {{badgeCount}} new',
+  firstSync: {
+    title: 'Setting up this phone',
+    message: 'Your information is being copied here, so that it opens without a connection.',
+  },
   startupError: {
     title: "The app couldn't start",
     message: 'Check that your phone has free storage, then open the app again.',

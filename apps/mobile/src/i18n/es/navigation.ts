@@ -16,6 +16,10 @@ export const texts: SpanishTexts<typeof english.texts> = {
     professionals: 'Profesionales',
   },
   tabWithBadge: '{{title}}, {{badgeCount}} sin ver',
+  firstSync: {
+    title: 'Preparando este teléfono',
+    message: 'Estamos copiando tus datos aquí para que puedas abrirlos sin conexión.',
+  },
   startupError: {
     title: 'La app no pudo iniciarse',
     message: 'Comprueba que tu teléfono tenga espacio libre y vuelve a abrir la app.',
