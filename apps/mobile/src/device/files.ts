@@ -92,7 +92,15 @@ export const files: Files = {
       return 'permission_denied';
     }
     const cameraType = isSelfie ? ImagePicker.CameraType.front : ImagePicker.CameraType.back;
-    return waitForImages(ImagePicker.launchCameraAsync({ cameraType, quality: 0.8 }));
+    try {
+      return await waitForImages(ImagePicker.launchCameraAsync({ cameraType, quality: 0.8 }));
+    } catch (error) {
+      // On Android 9 and older, the launch also asks for access to storage.
+      if (error instanceof Error && 'code' in error && error.code === 'ERR_USER_REJECTED_PERMISSIONS') {
+        return 'permission_denied';
+      }
+      throw error;
+    }
   },
 
   async recoverPickedFiles() {
