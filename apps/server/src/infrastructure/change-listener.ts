@@ -1,23 +1,18 @@
 import { EventEmitter, once } from 'node:events';
-import { setTimeout } from 'node:timers/promises';
 import pg from 'pg';
 import { CHANGE_CHANNEL } from './change-log.ts';
 import type { Logger } from './logger.ts';
+import { startRestartLoop, type RestartLoop } from './restart-loop.ts';
 
-const RECONNECT_DELAY_MS = 1000;
-
-export interface ChangeListener {
+export interface ChangeListener extends RestartLoop {
   /** Calls `onChange` when any process commits changes for `userId`. Returns a function that unsubscribes. */
   subscribe(userId: string, onChange: () => void): () => void;
-  stop(): Promise<void>;
 }
 
 export function startChangeListener(connectionOptions: pg.ClientConfig, logger: Logger): ChangeListener {
   const subscriptions = new EventEmitter().setMaxListeners(0);
-  const abortController = new AbortController();
-  const { signal } = abortController;
 
-  async function listenUntilDisconnected(): Promise<void> {
+  async function listenUntilDisconnected(signal: AbortSignal): Promise<void> {
     const client = new pg.Client({ ...connectionOptions, keepAlive: true });
     client.on('error', (error) => logger.warn({ err: error }, 'LISTEN connection failed'));
     client.on('notification', ({ payload }) => payload && subscriptions.emit(payload));
@@ -32,21 +27,11 @@ export function startChangeListener(connectionOptions: pg.ClientConfig, logger: 
     }
   }
 
-  async function listenUntilStopped(): Promise<void> {
-    while (!signal.aborted) {
-      await Promise.allSettled([listenUntilDisconnected(), setTimeout(RECONNECT_DELAY_MS, undefined, { signal })]);
-    }
-  }
-
-  const completion = listenUntilStopped();
   return {
+    ...startRestartLoop(listenUntilDisconnected),
     subscribe(userId, onChange) {
       subscriptions.on(userId, onChange);
       return () => subscriptions.off(userId, onChange);
-    },
-    async stop() {
-      abortController.abort();
-      await completion;
     },
   };
 }

@@ -1,21 +1,15 @@
 import { EventEmitter } from 'node:events';
-import { setTimeout } from 'node:timers/promises';
 import { parseCronItems, run, type Runner, type WorkerEvents } from 'graphile-worker';
 import type { AppContext } from './context.ts';
 import { createDatabase, createPool } from './database/connection.ts';
 import { createTaskList, type Job } from './jobs.ts';
 import { createJobLogger } from './logger.ts';
 import { recoverOrphanedJobs } from './orphaned-jobs.ts';
+import { startRestartLoop, type RestartLoop } from './restart-loop.ts';
 
 const JOB_CONCURRENCY = 4;
 /** One connection for each running job, one for LISTEN, and two for the queue's own statements. */
 const POOL_SIZE = JOB_CONCURRENCY + 3;
-const RESTART_DELAY_MS = 1000;
-
-export interface JobRunner {
-  /** Waits for running jobs. */
-  stop(): Promise<void>;
-}
 
 function startGraphileRunner(context: AppContext, jobs: Job[], events: WorkerEvents): Promise<Runner> {
   const cronItems = jobs.flatMap(({ name, schedule }) => (schedule ? [{ task: name, match: schedule }] : []));
@@ -37,11 +31,8 @@ function startGraphileRunner(context: AppContext, jobs: Job[], events: WorkerEve
  * Runs jobs until `stop` is called. A runner that loses a connection while it locks or releases a job can keep that
  * job locked, so it is replaced. Its successor then unlocks the job as an orphan.
  */
-export function startJobRunner(context: AppContext, jobs: Job[], databaseUrl: string): JobRunner {
-  const abortController = new AbortController();
-  const { signal } = abortController;
-
-  async function runUntilInterrupted(): Promise<void> {
+export function startJobRunner(context: AppContext, jobs: Job[], databaseUrl: string): RestartLoop {
+  async function runUntilInterrupted(signal: AbortSignal): Promise<void> {
     // Jobs have their own connections, so neither jobs nor requests wait for a connection that the other holds.
     const pool = createPool(databaseUrl, context.logger, POOL_SIZE);
     const events: WorkerEvents = new EventEmitter();
@@ -61,17 +52,5 @@ export function startJobRunner(context: AppContext, jobs: Job[], databaseUrl: st
     }
   }
 
-  async function runUntilStopped(): Promise<void> {
-    while (!signal.aborted) {
-      await Promise.allSettled([runUntilInterrupted(), setTimeout(RESTART_DELAY_MS, undefined, { signal })]);
-    }
-  }
-
-  const completion = runUntilStopped();
-  return {
-    async stop() {
-      abortController.abort();
-      await completion;
-    },
-  };
+  return startRestartLoop(runUntilInterrupted);
 }
