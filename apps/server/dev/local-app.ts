@@ -9,6 +9,7 @@ import { createEncryptedFileStore } from '../src/infrastructure/files/encrypted-
 import { createMediaPool } from '../src/infrastructure/media/media-pool.ts';
 import { createSealCertificate, type SealCertificate } from '../src/infrastructure/seal-certificate.ts';
 
+const MEDIA_THREAD_COUNT = 2;
 const LOCAL_SECRET = 'for-development-and-testing-only';
 
 let sealCertificate: SealCertificate | undefined;
@@ -32,7 +33,7 @@ export function createLocalApp({ databaseUrl, fileDirectory, ...standIns }: Loca
     ...standIns,
     logger,
     pool: createPool(databaseUrl, logger),
-    media: createMediaPool(),
+    media: createMediaPool(MEDIA_THREAD_COUNT),
     publicFiles: createDiskFileStore(join(fileDirectory, 'public')),
     privateFiles: createEncryptedFileStore(createDiskFileStore(join(fileDirectory, 'private')), [
       Buffer.from(LOCAL_SECRET),

@@ -15,6 +15,7 @@ const CommonConfiguration = type({
   DATABASE_URL: type(/^postgres(?:ql)?:\/\//).describe('a postgres:// URL'),
   // Migrating takes two connections.
   DATABASE_POOL_SIZE: type('string.integer.parse').to('number >= 2').default('10'),
+  MEDIA_THREAD_COUNT: type('string.integer.parse').to('number >= 1').default('1'),
   PROCESS_ROLE: "'all' | 'api' | 'worker' = 'all'",
   HOST: "string = '127.0.0.1'",
   PORT: Port.default('3000'),

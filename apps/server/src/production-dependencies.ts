@@ -45,7 +45,7 @@ export function createProductionDependencies(configuration: Configuration): Depe
       from: configuration.MAIL_FROM,
     }),
     pushSender: createExpoPushSender(logger, configuration.EXPO_ACCESS_TOKEN),
-    media: createMediaPool(),
+    media: createMediaPool(configuration.MEDIA_THREAD_COUNT),
     publicFiles: createFileStore(configuration, 'public'),
     privateFiles: createEncryptedFileStore(
       createFileStore(configuration, 'private'),

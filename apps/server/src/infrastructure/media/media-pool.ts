@@ -1,4 +1,3 @@
-import { availableParallelism } from 'node:os';
 import fastq from 'fastq';
 import { Piscina } from 'piscina';
 import type * as tasks from '../../media-tasks.ts';
@@ -8,8 +7,6 @@ import { ApiError } from '../api-error.ts';
 const IDLE_TIMEOUT_MS = 30_000;
 const TASK_TIMEOUT_MS = 120_000;
 const MAX_WAITING_TASK_COUNT = 64;
-// Decoding a HEIC photo takes about 320 MB, and requests need the other cores.
-const THREAD_COUNT = Math.min(2, Math.ceil(availableParallelism() / 4));
 
 type Tasks = typeof tasks;
 type Input<Name extends keyof Tasks> = Parameters<Tasks[Name]>[0];
@@ -21,11 +18,11 @@ export interface MediaPool {
   close(): Promise<void>;
 }
 
-export function createMediaPool(): MediaPool {
+export function createMediaPool(threadCount: number): MediaPool {
   const pool = new Piscina<TaskRequest, TaskResponse>({
     filename: new URL('../../media-worker.ts', import.meta.url).href,
     minThreads: 0,
-    maxThreads: THREAD_COUNT,
+    maxThreads: threadCount,
     // Requests get a busy core first.
     niceIncrement: 10,
     idleTimeout: IDLE_TIMEOUT_MS,
@@ -37,7 +34,7 @@ export function createMediaPool(): MediaPool {
   }
 
   // The extra task reads its input while the threads are busy.
-  const queue = fastq.promise(sendToWorker, THREAD_COUNT + 1);
+  const queue = fastq.promise(sendToWorker, threadCount + 1);
 
   async function runTask(name: keyof Tasks, input: unknown): Promise<unknown> {
     if (queue.length() >= MAX_WAITING_TASK_COUNT) {
