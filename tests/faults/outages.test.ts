@@ -8,8 +8,8 @@ import { createDocument, downloadFile } from '@rental/server/testing/factories/d
 import { createLeaseScenario, signLease } from '@rental/server/testing/factories/leases';
 import { pullRecords } from '@rental/server/testing/pull-records';
 import { getTestServer } from '@rental/server/testing/test-server';
+import { waitUntil } from '@rental/server/testing/wait-until';
 import { queryRows, readPhoneRecords } from './inspection.ts';
-import { waitUntil } from './wait-until.ts';
 
 const deployment = getTestServer();
 const { mailServer, pushService, mailer, fileDirectory } = deployment;

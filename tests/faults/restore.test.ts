@@ -13,8 +13,8 @@ import { createPhoto } from '@rental/server/testing/factories/listings';
 import { createTenancy } from '@rental/server/testing/factories/tenancies';
 import { pullRecords } from '@rental/server/testing/pull-records';
 import { getTestServer } from '@rental/server/testing/test-server';
+import { waitUntil } from '@rental/server/testing/wait-until';
 import { PROJECT_DIRECTORY, readPhoneRecords } from './inspection.ts';
-import { waitUntil } from './wait-until.ts';
 
 const deployment = getTestServer();
 const restoredDatabaseName = `${deployment.databaseName}_restored`;

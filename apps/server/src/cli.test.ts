@@ -1,7 +1,5 @@
-import { once } from 'node:events';
 import { globSync } from 'node:fs';
 import { appendFile, rm } from 'node:fs/promises';
-import { text } from 'node:stream/consumers';
 import { parseEnv } from 'node:util';
 import { createClient, createRenter, setPassword, signIn } from '@rental/server/testing/factories/accounts';
 import { createDocument } from '@rental/server/testing/factories/documents';
@@ -12,7 +10,7 @@ import { createVerifiedProfessional } from '@rental/server/testing/factories/ver
 import { bookSlot, createSlot } from '@rental/server/testing/factories/viewings';
 import { pullRecords } from '@rental/server/testing/pull-records';
 import { getTestServer } from '@rental/server/testing/test-server';
-import { SMTPServer } from 'smtp-server';
+import { startMailServer } from '../testing/mail-server.ts';
 
 const runCli = (commandArguments, variables) => runEntry('cli.ts', commandArguments, variables);
 
@@ -45,22 +43,12 @@ describe('create-seal-certificate', () => {
 
 describe('send-test-email', () => {
   test('sends through the configured server', async () => {
-    const messages = [];
-    const smtpServer = new SMTPServer({
-      authOptional: true,
-      disabledCommands: ['STARTTLS'],
-      disableReverseLookup: true,
-      async onData(stream, _session, done) {
-        messages.push(await text(stream));
-        done();
-      },
-    });
-    await once(smtpServer.listen(0, '127.0.0.1'), 'listening');
+    const mailServer = await startMailServer();
 
-    await runCli(['send-test-email', 'ops@example.com'], { SMTP_PORT: String(smtpServer.server.address().port) });
-    smtpServer.close();
+    await runCli(['send-test-email', 'ops@example.com'], { SMTP_PORT: String(mailServer.port) });
+    await mailServer.stop();
 
-    expect(messages).toEqual([expect.stringContaining('To: ops@example.com')]);
+    expect(mailServer.inbox.getMailsTo('ops@example.com')).toMatchObject([{ subject: 'Rental Companion test' }]);
   });
 
   test('prints the reason for a failure', async () => {

@@ -11,6 +11,7 @@ import {
   waitUntil,
 } from '@rental/server/testing/factories/processes';
 import { getTestServer } from '@rental/server/testing/test-server';
+import { waitUntil } from '../testing/wait-until.ts';
 
 afterEach(stopProcesses);
 
@@ -43,7 +44,7 @@ async function startRunner() {
   const findRunners = () =>
     pool.query("SELECT * FROM pg_stat_activity WHERE datname = current_database() AND application_name <> ''");
   await startProcess({ PROCESS_ROLE: 'worker' });
-  await waitUntil(async () => (await findRunners()).rowCount === 1);
+  await waitUntil('the runner has named its connection', async () => (await findRunners()).rowCount === 1);
   return (await findRunners()).rows[0].application_name;
 }
 
@@ -92,7 +93,7 @@ test('SIGTERM lets a running upload finish before the process exits', async () =
   await once(upload, 'continue');
 
   const stopping = server.stop('SIGTERM');
-  await waitUntil(() => server.logLines.some((line) => line.includes('Draining')));
+  await waitUntil('the server is draining', () => server.logLines.some((line) => line.includes('Draining')));
   const [response] = await once(upload.end('content'), 'response');
   await stopping;
 
@@ -113,14 +114,14 @@ describe('a worker process', () => {
 
     await startProcess({ PROCESS_ROLE: 'worker' });
 
-    await waitUntil(() => isJobDone(jobId));
+    await expect(waitUntil('the job is done', () => isJobDone(jobId))).resolves.toBeUndefined();
   });
 
   test('unlocks the job of a killed runner, but not that of a live one', async () => {
     const liveJobId = await addLockedJob(await startRunner());
     const orphanedJobId = await addLockedJob('killed-runner');
 
-    await waitUntil(() => isJobDone(orphanedJobId));
+    await waitUntil('the job is done', () => isJobDone(orphanedJobId));
 
     expect(await isJobDone(liveJobId)).toBe(false);
   });
@@ -130,10 +131,10 @@ describe('a worker process', () => {
     const client = await getTestServer().context.pool.connect();
     await client.query('BEGIN; LOCK TABLE graphile_worker._private_jobs');
 
-    await waitUntil(async () => (await cutBlockedJobFetches()).rowCount > 0);
+    await waitUntil('a fetch is cut', async () => (await cutBlockedJobFetches()).rowCount > 0);
     client.release(true);
 
-    await expect(waitUntil(() => isJobDone(jobId))).resolves.toBeUndefined();
+    await expect(waitUntil('the job is done', () => isJobDone(jobId))).resolves.toBeUndefined();
   });
 });
 

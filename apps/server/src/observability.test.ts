@@ -3,9 +3,10 @@ import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { text } from 'node:stream/consumers';
 import { createRenter } from '@rental/server/testing/factories/accounts';
-import { connectUser, startProcess, stopProcesses, waitUntil } from '@rental/server/testing/factories/processes';
+import { connectUser, startProcess, stopProcesses } from '@rental/server/testing/factories/processes';
 import { getTestServer } from '@rental/server/testing/test-server';
-import { SMTPServer } from 'smtp-server';
+import { startMailServer } from '../testing/mail-server.ts';
+import { waitUntil } from '../testing/wait-until.ts';
 
 const FILE_CONTENT = 'Passport C01X00T47';
 
@@ -14,12 +15,7 @@ const sentry = createServer(async (request, response) => {
   sentryEnvelopes.push(await text(request));
   response.end();
 });
-const smtpServer = new SMTPServer({
-  authOptional: true,
-  disabledCommands: ['STARTTLS'],
-  disableReverseLookup: true,
-  onRcptTo: ({ address }, _session, done) => done(new Error(`No mailbox for ${address}`)),
-});
+let mailServer;
 let server;
 let metricsUrl;
 let renter;
@@ -39,10 +35,12 @@ beforeAll(async () => {
   const metricsPort = await listenOnLoopback(portReservation);
   portReservation.close();
   metricsUrl = `http://127.0.0.1:${metricsPort}/metrics`;
+  mailServer = await startMailServer();
+  mailServer.setState('refusing_recipients');
   server = await startProcess({
     METRICS_PORT: metricsPort,
     SENTRY_DSN: `http://key@127.0.0.1:${await listenOnLoopback(sentry)}/1`,
-    SMTP_PORT: await listenOnLoopback(smtpServer.server),
+    SMTP_PORT: String(mailServer.port),
   });
   renter = await connectUser(await createRenter(), server);
 
@@ -52,14 +50,17 @@ beforeAll(async () => {
   await getTestServer().context.pool.query("SELECT graphile_worker.add_job('create-alerts', $1)", [
     { listingId: renter.email },
   ]);
-  await waitUntil(() => sentryEnvelopes.length >= 2 && getLogEntries().some(({ job }) => job));
+  await waitUntil(
+    'both failures are reported',
+    () => sentryEnvelopes.length >= 2 && getLogEntries().some(({ job }) => job),
+  );
   privateValues = [renter.email, renter.tokens.accessToken, url.split('signature=')[1], FILE_CONTENT];
 });
 
 afterAll(async () => {
   await stopProcesses();
   sentry.close();
-  await new Promise((resolve) => smtpServer.close(resolve));
+  await mailServer.stop();
 });
 
 describe('the log', () => {
@@ -68,7 +69,7 @@ describe('the log', () => {
     const findEntries = () =>
       getLogEntries().filter((entry) => entry.requestId === response.headers.get('x-request-id'));
     await response.text();
-    await waitUntil(() => findEntries().length > 0);
+    await waitUntil('the request is logged', () => findEntries().length > 0);
 
     expect(findEntries()).toMatchObject([
       { requestId: expect.stringMatching(/^[\da-f-]{36}$/), route: '/openapi.json', status: 200 },

@@ -2,11 +2,9 @@ import { spawn, type ChildProcess } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { join } from 'node:path';
-import { setTimeout } from 'node:timers/promises';
 import getPort from 'get-port';
 import { writeSealCertificate } from '../src/infrastructure/seal-certificate.ts';
-
-const POLL_INTERVAL_MS = 100;
+import { waitUntil } from './wait-until.ts';
 
 export interface ProductionProcess {
   url: string;
@@ -47,17 +45,13 @@ export async function startProductionProcess(
   });
   const exit = once(child, 'exit');
 
-  while (
-    !(await fetch(`${url}/health`).then(
-      ({ ok }) => ok,
-      () => false,
-    ))
-  ) {
+  await waitUntil('the server is ready', async () => {
     if (child.exitCode !== null) {
       throw new Error(`The server exited with code ${child.exitCode} before it was ready`);
     }
-    await setTimeout(POLL_INTERVAL_MS);
-  }
+    const response = await fetch(`${url}/health`).catch(() => undefined);
+    return response?.ok;
+  });
   return {
     url,
     child,

@@ -2,7 +2,6 @@ import { randomBytes } from 'node:crypto';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { setTimeout } from 'node:timers/promises';
 import { runOnce } from 'graphile-worker';
 import sharp from 'sharp';
 import { createLocalApp } from '../dev/local-app.ts';
@@ -18,6 +17,7 @@ import { createFakeMailer, type FakeMailer } from './fake-mailer.ts';
 import { createFakePushSender, type FakePushSender } from './fake-push-sender.ts';
 import { createProductionVariables, startProductionProcess } from './production-process.ts';
 import { queryReadableRecords, type RecordsByKey } from './query-readable-records.ts';
+import { waitUntil } from './wait-until.ts';
 
 export interface TestServer {
   url: string;
@@ -43,13 +43,6 @@ export interface TestServer {
   stop(): Promise<void>;
 }
 
-/** `runOnce` resolves before the result of its last job is stored. */
-async function waitUntilJobsAreUnlocked({ pool }: AppContext): Promise<void> {
-  while ((await pool.query('SELECT FROM graphile_worker.jobs WHERE locked_at IS NOT NULL')).rowCount) {
-    await setTimeout(5);
-  }
-}
-
 async function runQueuedJobs(context: AppContext): Promise<void> {
   const { pool, logger } = context;
   const { rows } = await pool.query(
@@ -60,7 +53,11 @@ async function runQueuedJobs(context: AppContext): Promise<void> {
   }
   const taskList = createTaskList(context, jobs);
   await runOnce({ pgPool: pool, taskList, logger: createJobLogger(logger), noHandleSignals: true });
-  await waitUntilJobsAreUnlocked(context);
+  // `runOnce` resolves before the result of its last job is stored.
+  await waitUntil('no job is locked', async () => {
+    const { rowCount } = await pool.query('SELECT FROM graphile_worker.jobs WHERE locked_at IS NOT NULL');
+    return rowCount === 0;
+  });
   const failedJobs = await pool.query(
     'SELECT task_identifier, last_error FROM graphile_worker.jobs WHERE attempts > 0',
   );

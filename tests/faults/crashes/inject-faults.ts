@@ -1,6 +1,6 @@
 import { getTestServer } from '@rental/server/testing/test-server';
+import { waitUntil } from '@rental/server/testing/wait-until';
 import * as fc from 'fast-check';
-import { waitUntil } from '../wait-until.ts';
 
 const PROCESS_COUNT = 2;
 const KILL_COUNT_PER_PROCESS = 10;

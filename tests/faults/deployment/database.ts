@@ -1,4 +1,4 @@
-import { waitUntil } from '../wait-until.ts';
+import { waitUntil } from '@rental/server/testing/wait-until';
 
 export const TEST_APPLICATION_NAME = 'fault-tests';
 const MAX_JOB_ATTEMPT_COUNT = 20;

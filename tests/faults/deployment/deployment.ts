@@ -4,6 +4,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { createDatabaseIfMissing, dropDatabasesWithPrefix, getDatabaseUrl } from '@rental/server/dev/local-database';
 import { createFakeClock } from '@rental/server/testing/fake-clock';
+import { startMailServer } from '@rental/server/testing/mail-server';
 import { createProductionVariables } from '@rental/server/testing/production-process';
 import { queryReadableRecords } from '@rental/server/testing/query-readable-records';
 import sharp from 'sharp';
@@ -12,7 +13,6 @@ import { createLogger } from '../../../apps/server/src/infrastructure/logger.ts'
 import { createVerifier } from '../../../apps/server/src/modules/accounts/create-verifier.ts';
 import { createCluster } from './cluster.ts';
 import { cutConnections, runQueuedJobs, TEST_APPLICATION_NAME } from './database.ts';
-import { startMailServer } from './mail-server.ts';
 import { startPushService } from './push-service.ts';
 
 /**

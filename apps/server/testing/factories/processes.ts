@@ -3,14 +3,10 @@ import { once } from 'node:events';
 import { join } from 'node:path';
 import { createInterface } from 'node:readline';
 import { text } from 'node:stream/consumers';
-import { setTimeout } from 'node:timers/promises';
 import { createApiClient } from '@rental/contract';
 import type { ProductionProcess } from '../production-process.ts';
 import { getTestServer } from '../test-server.ts';
 import type { TestUser } from './accounts.ts';
-
-const WAIT_TIMEOUT_MS = 30_000;
-const POLL_INTERVAL_MS = 50;
 
 type Variables = Record<string, string>;
 
@@ -55,11 +51,4 @@ export async function connectUser(user: TestUser, server: ProductionProcess, hea
   await context.database.updateTable('session').set({ accessExpiresAt: '2200-01-01T00:00:00Z' }).execute();
   const authorization = `Bearer ${user.tokens.accessToken}`;
   return { ...user, api: createApiClient({ origin: server.url, fetch, headers: { ...headers, authorization } }) };
-}
-
-export async function waitUntil(isDone: () => boolean | Promise<boolean>): Promise<void> {
-  const signal = AbortSignal.timeout(WAIT_TIMEOUT_MS);
-  while (!(await isDone())) {
-    await setTimeout(POLL_INTERVAL_MS, undefined, { signal });
-  }
 }

@@ -1,7 +1,7 @@
 import { setTimeout } from 'node:timers/promises';
 
 const TIMEOUT_MS = 180_000;
-const POLL_INTERVAL_MS = 50;
+const POLL_INTERVAL_MS = 20;
 
 export async function waitUntil(description: string, isDone: () => unknown): Promise<void> {
   const deadline = Date.now() + TIMEOUT_MS;

@@ -1,12 +1,22 @@
 import { once } from 'node:events';
+import type { AddressInfo } from 'node:net';
 import { text } from 'node:stream/consumers';
-import { createFakeMailer } from '@rental/server/testing/fake-mailer';
 import { SMTPServer } from 'smtp-server';
+import { createFakeMailer, type FakeMailer } from './fake-mailer.ts';
 
 /** A server that is `down` refuses connections. One that is `stalled` reads a message and never accepts it. */
-type MailServerState = 'up' | 'down' | 'stalled';
+type MailServerState = 'up' | 'down' | 'stalled' | 'refusing_recipients';
 
-export async function startMailServer() {
+export interface MailServer {
+  port: number;
+  inbox: FakeMailer;
+  stalledRecipients: string[];
+  setState(state: MailServerState): void;
+  stop(): Promise<void>;
+}
+
+/** Starts an SMTP server on loopback. */
+export async function startMailServer(): Promise<MailServer> {
   const inbox = createFakeMailer();
   const stalledRecipients: string[] = [];
   let state: MailServerState = 'up';
@@ -15,8 +25,10 @@ export async function startMailServer() {
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
     onConnect: (_session, done) => done(state === 'down' ? new Error('Service not available') : null),
+    onRcptTo: ({ address }, _session, done) =>
+      done(state === 'refusing_recipients' ? new Error(`No mailbox for ${address}`) : null),
     async onData(stream, session, done) {
-      const to = session.envelope.rcptTo[0].address;
+      const to = session.envelope.rcptTo[0]?.address ?? '';
       const message = await text(stream).catch(done);
       // A killed process leaves its message incomplete.
       if (!message) {
@@ -31,14 +43,16 @@ export async function startMailServer() {
     },
   });
   await once(server.listen(0, '127.0.0.1'), 'listening');
+  // The address is a string only for a Unix socket.
+  const { port } = server.server.address() as AddressInfo;
   // A killed process resets its connections, which smtp-server reports as an error event.
   server.on('error', () => {});
 
   return {
-    port: server.server.address().port,
+    port,
     inbox,
     stalledRecipients,
-    setState(nextState: MailServerState) {
+    setState(nextState) {
       state = nextState;
     },
     stop: () => new Promise((resolve) => server.close(resolve)),
