@@ -180,7 +180,7 @@ describe('the file store', () => {
 
     await runWithState(fileStore, 'down', async () => {
       await signLease(professional, lease);
-      await waitUntilJobFails('file-lease');
+      await waitUntilJobFails('store-lease-pdf');
     });
     await deployment.runQueuedJobs();
 

@@ -45,6 +45,14 @@ export function sumDeductions({ deductions, arrearsDeduction }: DeductionFields)
   return arrearsDeduction + sumAmounts(deductions.map(({ amount }) => amount));
 }
 
+/** Lists what is kept for arrears, if anything is, before the other deductions. */
+export function listDeductions(
+  { deductions, arrearsDeduction }: DeductionFields,
+  arrearsLabel: string,
+): Deposit['deductions'] {
+  return arrearsDeduction > 0 ? [{ label: arrearsLabel, amount: arrearsDeduction }, ...deductions] : deductions;
+}
+
 export function calculateReturnAmount(deposit: Deposit): number {
   return deposit.heldAmount - sumDeductions(deposit);
 }

@@ -1,8 +1,9 @@
-import { addDays, getLatestDate } from '../values/index.ts';
+import type { Lease } from '../leases/index.ts';
+import { addDays, getEarliestDate, getLatestDate } from '../values/index.ts';
 import { getHorizonDate } from './schedule.ts';
 import type { Tenancy, TenancyStatus } from './schemas.ts';
 
-type DateRange = Pick<Tenancy, 'startDate' | 'endDate'>;
+export type DateRange = Pick<Tenancy, 'startDate' | 'endDate'>;
 
 export function getTenancyStatus(
   { endDate, closedDate }: Pick<Tenancy, 'endDate' | 'closedDate'>,
@@ -31,4 +32,10 @@ export function getMaxMoveOutDate(lease: DateRange, today: string): string {
 /** Whether the tenancy has ended or has a move-out date, so that the parties can settle it. */
 export function isTenancyEnding({ status, moveOutDate }: Pick<Tenancy, 'status' | 'moveOutDate'>): boolean {
   return status === 'ended' || moveOutDate !== null;
+}
+
+/** Finds the lease whose rent applies today, or on the tenancy's nearest day. `leases` must be ordered by start date. */
+export function findCurrentLease(leases: Lease[], { startDate, endDate }: DateRange, today: string): Lease | undefined {
+  const date = getLatestDate(startDate, getEarliestDate(today, endDate ?? today));
+  return leases.findLast((lease) => lease.status === 'fully_signed' && lease.startDate <= date);
 }

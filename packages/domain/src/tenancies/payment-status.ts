@@ -1,4 +1,5 @@
 import { getCalendarDate, getEarliestDate } from '../values/index.ts';
+import { sumAmounts } from './ledger.ts';
 
 export type PaymentStatus = 'due' | 'paid' | 'overdue';
 
@@ -31,7 +32,7 @@ export function getPaymentStatus({ timeZone, now, ...payment }: PaymentBalance &
 }
 
 function sumBalances(payments: PaymentBalance[]): number {
-  return payments.reduce((total, payment) => total + payment.balance, 0);
+  return sumAmounts(payments.map(({ balance }) => balance));
 }
 
 export function summarizePayments(payments: PaymentBalance[], { now, timeZone }: PropertyTime): PaymentSummary {

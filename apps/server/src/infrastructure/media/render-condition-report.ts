@@ -1,11 +1,9 @@
-import type { ReportPhotoSize } from '@rental/domain/inspections';
 import type { TextLine } from '@rental/domain/leases';
 import { decodeImage } from './decode-image.ts';
-import { renderSealedPdf, type DetailRow, type PageFrame, type Seal, type SealedPdf } from './sealed-pdf.ts';
+import { renderPdf, type DetailRow, type PageFrame } from './render-pdf.ts';
+import { sealPdf, type Seal, type SealedPdf } from './sealed-pdf.ts';
 
-const FULL_EDGE = 1600;
 const PRINT_EDGE = 900;
-const THUMBNAIL_EDGE = 240;
 
 /** What one party wrote and photographed in a room. */
 export interface RoomEntry {
@@ -42,15 +40,6 @@ const TEMPLATE = `
 }
 `;
 
-/** Returns upright JPEG files without metadata. */
-export async function renderReportPhoto(content: Uint8Array): Promise<Record<ReportPhotoSize, Uint8Array>> {
-  const image = await decodeImage(content, FULL_EDGE);
-  return {
-    thumbnail: await image.clone().resize(THUMBNAIL_EDGE, THUMBNAIL_EDGE).jpeg().toBuffer(),
-    full: await image.clone().jpeg().toBuffer(),
-  };
-}
-
 interface ReportRequest {
   data: ReportPdfData;
   photosById: Map<string, Uint8Array>;
@@ -63,5 +52,5 @@ export async function renderConditionReport({ data, photosById, seal }: ReportRe
     const image = await decodeImage(content, PRINT_EDGE);
     images.set(`${photoId}.jpg`, await image.jpeg({ quality: 70 }).toBuffer());
   }
-  return renderSealedPdf({ template: TEMPLATE, data, seal, images });
+  return sealPdf(renderPdf(TEMPLATE, data, images), seal);
 }

@@ -1,5 +1,6 @@
 import type { TextLine } from '@rental/domain/leases';
-import { renderSealedPdf, type DetailRow, type PageFrame, type Seal, type SealedPdf } from './sealed-pdf.ts';
+import { renderPdf, type DetailRow, type PageFrame } from './render-pdf.ts';
+import { sealPdf, type Seal, type SealedPdf } from './sealed-pdf.ts';
 
 export interface LeasePdfData extends PageFrame {
   /** The ISO 639 code of the lease text's language. */
@@ -47,5 +48,5 @@ const TEMPLATE = `
 `;
 
 export function renderLease({ data, seal }: { data: LeasePdfData; seal: Seal }): Promise<SealedPdf> {
-  return renderSealedPdf({ template: TEMPLATE, data, seal });
+  return sealPdf(renderPdf(TEMPLATE, data), seal);
 }

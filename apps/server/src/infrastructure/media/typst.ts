@@ -1,8 +1,7 @@
 import { fileURLToPath } from 'node:url';
 import { NodeCompiler, type CompileDocArgs } from '@myriaddreamin/typst-ts-node-compiler';
 
-// In fallback order. Noto Sans SC also has kana and traditional Chinese characters.
-const FONT_FAMILIES = [
+const ALPHABET_FAMILIES = [
   'Noto Sans',
   'Noto Sans Arabic',
   'Noto Sans Armenian',
@@ -25,10 +24,12 @@ const FONT_FAMILIES = [
   'Noto Sans Thaana',
   'Noto Sans Thai',
   'Noto Serif Tibetan',
-  'Noto Sans SC',
-  'Noto Sans KR',
-  'Noto Emoji',
 ];
+// In fallback order. Chinese and Japanese share most characters, but draw many of them differently.
+const FONT_FAMILIES = [...ALPHABET_FAMILIES, 'Noto Sans SC', 'Noto Sans JP', 'Noto Sans KR', 'Noto Emoji'];
+const JAPANESE_FONT_FAMILIES = [...ALPHABET_FAMILIES, 'Noto Sans JP', 'Noto Sans SC', 'Noto Sans KR', 'Noto Emoji'];
+// A Japanese address has more kana than this, and a Chinese lease with one Japanese name has fewer.
+const MIN_KANA_TO_HAN_RATIO = 0.02;
 const FONT_WEIGHT_DIRECTORIES = ['400Regular', '700Bold'];
 const MAX_CACHE_AGE = 10;
 
@@ -43,6 +44,12 @@ function getFontDirectories(family: string): string[] {
   return FONT_WEIGHT_DIRECTORIES.map((directory) => fileURLToPath(new URL(directory, packageUrl)));
 }
 
+function isJapaneseText(text: string): boolean {
+  const kanaCount = text.match(/[\p{Script=Hiragana}\p{Script=Katakana}]/gu)?.length ?? 0;
+  const hanCount = text.match(/\p{Script=Han}/gu)?.length ?? 0;
+  return kanaCount > hanCount * MIN_KANA_TO_HAN_RATIO;
+}
+
 let compiler: NodeCompiler | undefined;
 
 /**
@@ -55,7 +62,9 @@ export function renderTemplate<Output>(
   exportDocument: (compiler: NodeCompiler, source: CompileDocArgs) => Output,
 ): Output {
   compiler ??= NodeCompiler.create({ fontArgs: [{ fontPaths: FONT_FAMILIES.flatMap(getFontDirectories) }] });
-  const inputs = { data: JSON.stringify(data), fonts: JSON.stringify(FONT_FAMILIES) };
+  const dataJson = JSON.stringify(data);
+  const fontFamilies = isJapaneseText(dataJson) ? JAPANESE_FONT_FAMILIES : FONT_FAMILIES;
+  const inputs = { data: dataJson, fonts: JSON.stringify(fontFamilies) };
   try {
     return exportDocument(compiler, { mainFileContent: PREAMBLE + template, inputs });
   } finally {

@@ -1,12 +1,11 @@
-import { randomUUID } from 'node:crypto';
 import type { NewMessage } from '@rental/domain/conversations';
-import { requireFound } from '../../infrastructure/api-error.ts';
 import type { SyncChange } from '../../infrastructure/change-log.ts';
 import { getInstant } from '../../infrastructure/clock.ts';
 import type { UserContext } from '../../infrastructure/context.ts';
 import type { Transaction } from '../../infrastructure/database/connection.ts';
+import { deriveId } from '../../infrastructure/derive-id.ts';
 import { copyDocument } from '../documents/copy-document.ts';
-import { lockOwnerDocuments } from '../documents/queries.ts';
+import { lockOwnerDocument } from '../documents/queries.ts';
 import { findRecipientDocumentId, insertMessage } from './message-queries.ts';
 import { getCounterpartId, type ConversationRow } from './queries.ts';
 
@@ -15,22 +14,17 @@ async function shareDocument(
   transaction: Transaction,
   context: UserContext,
   conversation: ConversationRow,
-  documentId: string,
+  { messageId, documentId }: { messageId: string; documentId: string },
 ): Promise<{ copyId: string; changes: SyncChange[] }> {
-  const [lockedDocument] = await lockOwnerDocuments(transaction, [documentId], context.user.id);
-  const source = requireFound(lockedDocument, 'Document', documentId);
+  const source = await lockOwnerDocument(transaction, documentId, context.user.id);
   const ownerId = getCounterpartId(conversation, context.user.id);
   const existingCopyId = await findRecipientDocumentId(transaction, source, ownerId);
   if (existingCopyId) {
     return { copyId: existingCopyId, changes: [] };
   }
+  const id = deriveId(context, 'attachment', messageId);
   // Someone else's passport must not count as the recipient's own ID document.
-  const copy = await copyDocument(
-    context,
-    transaction,
-    { ...source, category: 'other' },
-    { id: randomUUID(), ownerId },
-  );
+  const copy = await copyDocument(context, transaction, { ...source, category: 'other' }, { id, ownerId });
   return { copyId: copy.document.id, changes: [copy.change] };
 }
 
@@ -42,7 +36,7 @@ export async function appendMessage(
   { id, text, attachmentDocumentId }: Omit<NewMessage, 'thread'>,
 ): Promise<SyncChange[]> {
   const attachment = attachmentDocumentId
-    ? await shareDocument(transaction, context, conversation, attachmentDocumentId)
+    ? await shareDocument(transaction, context, conversation, { messageId: id, documentId: attachmentDocumentId })
     : { copyId: null, changes: [] };
   const messageChanges = await insertMessage(transaction, conversation, {
     id,

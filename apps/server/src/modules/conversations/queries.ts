@@ -91,7 +91,7 @@ export function findTenancyParties(
  * Holds off a verifier's decision, a rename or an account deletion until the transaction ends.
  * The locks are shared, so that the threads of one agency do not wait for each other.
  */
-export async function lockParties(transaction: Transaction, { renterId, ownerId }: Parties): Promise<void> {
+export async function lockPartiesForShare(transaction: Transaction, { renterId, ownerId }: Parties): Promise<void> {
   const users = transaction.selectFrom('user').select('id').where('id', 'in', [renterId, ownerId]);
   await users.orderBy('id').forShare().execute();
 }

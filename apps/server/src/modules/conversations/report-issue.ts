@@ -1,9 +1,9 @@
-import { randomUUID } from 'node:crypto';
 import type { ApiInputs } from '@rental/contract';
 import type { Conversation } from '@rental/domain/conversations';
 import { requireFound } from '../../infrastructure/api-error.ts';
 import { appendSyncChanges, type SyncChange } from '../../infrastructure/change-log.ts';
 import type { UserContext } from '../../infrastructure/context.ts';
+import { deriveId } from '../../infrastructure/derive-id.ts';
 import { consumeRateLimit } from '../../infrastructure/rate-limit.ts';
 import { lockListings } from '../listings/queries.ts';
 import { appendMessage } from './append-message.ts';
@@ -15,7 +15,7 @@ import {
   findTenancyParties,
   getConversation,
   insertConversation,
-  lockParties,
+  lockPartiesForShare,
 } from './queries.ts';
 
 /** Opens a thread for the issue. Its description, or else its title, and each photo become the first messages. */
@@ -27,7 +27,7 @@ export async function reportIssue(
   await consumeRateLimit(context, MESSAGE_LIMIT, renterId);
   return context.database.transaction().execute(async (transaction) => {
     const parties = requireFound(await findTenancyParties(transaction, listingId, renterId), 'Listing', listingId);
-    await lockParties(transaction, parties);
+    await lockPartiesForShare(transaction, parties);
     await lockListings(transaction, [listingId]);
     if (await findConversation(transaction, { listingId, renterId, issueId: id }, renterId)) {
       return getConversation(transaction, id, renterId);
@@ -46,8 +46,10 @@ export async function reportIssue(
       ...documentIds.map((attachmentDocumentId) => ({ text: '', attachmentDocumentId })),
     ];
     const changes: SyncChange[] = [];
-    for (const content of contents) {
-      changes.push(...(await appendMessage(transaction, context, issue, { id: randomUUID(), ...content })));
+    for (const [index, content] of contents.entries()) {
+      // The message's id decides the key of its photo's copy.
+      const message = { ...content, id: deriveId(context, 'issue-message', id, index) };
+      changes.push(...(await appendMessage(transaction, context, issue, message)));
     }
     const notificationType = isUrgent ? 'urgent_issue_reported' : 'issue_reported';
     changes.push(...(await notifyCounterpart(transaction, context, issue, notificationType)));

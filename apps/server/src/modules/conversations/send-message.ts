@@ -10,7 +10,7 @@ import { MESSAGE_LIMIT } from './message-limit.ts';
 import { findSentMessage } from './message-queries.ts';
 import { notifyCounterpart } from './notify-counterpart.ts';
 import { openGeneralConversation, type OpenedConversation } from './open-general-conversation.ts';
-import { assertWritable, findConversation, lockConversation, lockParties } from './queries.ts';
+import { assertWritable, findConversation, lockConversation, lockPartiesForShare } from './queries.ts';
 
 /** Locks the addressed conversation. Only a renter can start one, and only the general one. */
 async function openConversation(
@@ -20,14 +20,14 @@ async function openConversation(
 ): Promise<OpenedConversation> {
   const conversation = await findConversation(transaction, { listingId, renterId, issueId }, user.id);
   if (conversation) {
-    await lockParties(transaction, conversation);
+    await lockPartiesForShare(transaction, conversation);
     return { conversation: await lockConversation(transaction, conversation.id, user.id), changes: [] };
   }
   if (issueId || user.role !== 'renter' || user.id !== renterId) {
     throw new ApiError('NOT_FOUND', `The conversation of renter ${renterId} on listing ${listingId} was not found`);
   }
   const { ownerId } = await getReadableListing(transaction, listingId, renterId);
-  await lockParties(transaction, { renterId, ownerId });
+  await lockPartiesForShare(transaction, { renterId, ownerId });
   await lockReadableListing(transaction, listingId, renterId);
   return openGeneralConversation(transaction, { listingId, renterId, ownerId });
 }

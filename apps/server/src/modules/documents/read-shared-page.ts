@@ -1,5 +1,7 @@
+import { getCalendarDate } from '@rental/domain/values';
 import { requireFound } from '../../infrastructure/api-error.ts';
 import type { AppContext } from '../../infrastructure/context.ts';
+import { formatDate } from '../../infrastructure/media/pdf-format.ts';
 import { findUser } from '../accounts/queries.ts';
 import { findUsableGrant } from './grant-queries.ts';
 import { getDocument } from './queries.ts';
@@ -18,7 +20,7 @@ export async function readSharedPage(
   const lines = [
     viewer.displayName,
     grant.listingTitle ?? documentTexts[viewer.language].verificationWatermark,
-    new Intl.DateTimeFormat(viewer.language, { dateStyle: 'medium', timeZone: 'UTC' }).format(clock.now()),
+    formatDate(getCalendarDate(clock.now(), 'UTC'), viewer.language),
   ];
   return media.run('applyWatermark', { image, lines });
 }

@@ -37,7 +37,7 @@ describe("an applicant's document", () => {
 
     const page = await downloadFile(await openFirstPage());
 
-    const lines = ['Paul Weber', 'Canal loft', 'Jan 8, 2027'];
+    const lines = ['Paul Weber', 'Canal loft', '8 Jan 2027'];
     expect(runTask).toHaveBeenLastCalledWith('applyWatermark', expect.objectContaining({ lines }));
     expect(page.equals(await runTask.mock.results.at(-1).value)).toBe(true);
   });
@@ -143,7 +143,7 @@ describe('a watermark', () => {
     ['line breaks', `Loft${'\n'.repeat(100)}Berlin`],
     ['Typst markup', '#panic("title") $ ] *'],
   ])('with %s marks every quarter of the page', async (_description, title) => {
-    const image = await renderWatermark(['Paul Weber', title, 'Jan 8, 2027']);
+    const image = await renderWatermark(['Paul Weber', title, '8 Jan 2027']);
 
     for (const [left, top] of [
       [0, 0],

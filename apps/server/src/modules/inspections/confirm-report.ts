@@ -1,15 +1,15 @@
 import type { ApiInputs } from '@rental/contract';
 import { isReportComplete, isReportFrozen } from '@rental/domain/inspections';
-import { getLeaseParty, getOtherLeaseParty } from '@rental/domain/leases';
+import { getLeaseParty } from '@rental/domain/leases';
 import { ApiError } from '../../infrastructure/api-error.ts';
 import { appendSyncChanges } from '../../infrastructure/change-log.ts';
 import { getInstant } from '../../infrastructure/clock.ts';
 import type { UserContext } from '../../infrastructure/context.ts';
 import { enqueueJob } from '../../infrastructure/jobs.ts';
-import { fileReportJob } from './file-report-job.ts';
+import { notifyTenancyCounterpart } from '../tenancies/notify-counterpart.ts';
 import { lockPartyReport } from './lock-report.ts';
-import { notifyParties } from './notify-parties.ts';
 import { createReportChange, updateReport } from './queries.ts';
+import { storeReportPdfJob } from './store-report-pdf-job.ts';
 
 export function confirmReport(
   context: UserContext,
@@ -36,13 +36,11 @@ export function confirmReport(
       await updateReport(transaction, reportId, { [`${party}ConfirmedAt`]: getInstant(clock) }),
     );
     if (isFrozen) {
-      await enqueueJob(transaction, fileReportJob, { reportId, ownerId: report.ownerId });
+      await enqueueJob(transaction, storeReportPdfJob, { reportId, ownerId: report.ownerId });
     }
-    const notificationChanges = await notifyParties(transaction, clock, {
-      tenancy,
-      report,
+    const notificationChanges = await notifyTenancyCounterpart(transaction, context, tenancy, {
       type: isFrozen ? 'condition_report_filed' : 'condition_report_confirmed',
-      parties: [getOtherLeaseParty(report, user.id)],
+      path: `/condition-reports/${reportId}`,
     });
     await appendSyncChanges(transaction, [createReportChange(report), ...notificationChanges]);
   });

@@ -1,4 +1,4 @@
 import type { Job } from '../../infrastructure/jobs.ts';
-import { fileReportJob } from './file-report-job.ts';
+import { storeReportPdfJob } from './store-report-pdf-job.ts';
 
-export const jobs: Job[] = [fileReportJob];
+export const jobs: Job[] = [storeReportPdfJob];

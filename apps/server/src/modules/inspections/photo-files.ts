@@ -10,6 +10,19 @@ export function getReportPhotoKey(photoId: string, size: ReportPhotoSize): strin
   return `condition-reports/${photoId}.${size}`;
 }
 
+export async function storePhotoFiles(
+  context: AppContext,
+  photoId: string,
+  files: Record<ReportPhotoSize, Uint8Array>,
+): Promise<void> {
+  for (const size of REPORT_PHOTO_SIZES) {
+    const key = getReportPhotoKey(photoId, size);
+    // An attempt that was rolled back may have left a file under the key.
+    await context.privateFiles.delete(key);
+    await context.privateFiles.create(key, files[size]);
+  }
+}
+
 export async function readPhotoFile(context: AppContext, photoId: string, size: ReportPhotoSize): Promise<Buffer> {
   return requireFound(await context.privateFiles.read(getReportPhotoKey(photoId, size)), 'Photo', photoId);
 }

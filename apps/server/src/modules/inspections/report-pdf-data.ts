@@ -1,11 +1,13 @@
+import type { Language } from '@rental/domain/accounts';
 import { findContribution, getReviewerId, type ConditionReport, type Room } from '@rental/domain/inspections';
 import { getLeaseParty, parseParagraphs } from '@rental/domain/leases';
+import { formatName, formatZonedTime } from '../../infrastructure/media/pdf-format.ts';
 import type { ReportPdfData, RoomEntry } from '../../infrastructure/media/render-condition-report.ts';
-import { formatName, formatZonedTime } from '../leases/pdf-format.ts';
 import type { TenancyReport } from './lock-report.ts';
-import type { ReportTexts } from './texts.ts';
+import { reportTexts } from './texts.ts';
 
-function listRoomEntries(report: ConditionReport, room: Room, texts: ReportTexts): RoomEntry[] {
+function listRoomEntries(report: ConditionReport, room: Room, language: Language): RoomEntry[] {
+  const texts = reportTexts[language];
   return [report.authorId, getReviewerId(report)].flatMap((userId) => {
     const contribution = findContribution(report, room, userId);
     if (!contribution) {
@@ -20,9 +22,10 @@ function listRoomEntries(report: ConditionReport, room: Room, texts: ReportTexts
   });
 }
 
-export function createReportPdfData({ tenancy, report }: TenancyReport, texts: ReportTexts): ReportPdfData {
+export function createReportPdfData({ tenancy, report }: TenancyReport, language: Language): ReportPdfData {
+  const texts = reportTexts[language];
   const formatTime = (instant: string | null): string =>
-    instant ? formatZonedTime(instant, tenancy.timeZone, texts.locale) : '';
+    instant ? formatZonedTime(instant, tenancy.timeZone, language) : '';
   return {
     title: texts.titles[report.kind],
     footer: `${texts.reportId} ${report.id}`,
@@ -37,7 +40,7 @@ export function createReportPdfData({ tenancy, report }: TenancyReport, texts: R
     rooms: report.rooms.map((room) => ({
       name: formatName(room.name),
       condition: room.condition ? texts.conditions[room.condition] : '',
-      entries: listRoomEntries(report, room, texts),
+      entries: listRoomEntries(report, room, language),
     })),
   };
 }

@@ -5,8 +5,8 @@ import { ApiError, requireFound } from '../../infrastructure/api-error.ts';
 import { appendSyncChanges } from '../../infrastructure/change-log.ts';
 import type { UserContext } from '../../infrastructure/context.ts';
 import type { Transaction } from '../../infrastructure/database/connection.ts';
+import { notifyTenancyCounterpart } from '../tenancies/notify-counterpart.ts';
 import { lockPartyReport } from './lock-report.ts';
-import { notifyParties } from './notify-parties.ts';
 import { createReportChange, updateReport } from './queries.ts';
 
 export function getRoom({ rooms }: ConditionReport, roomId: string): Room {
@@ -39,13 +39,11 @@ export function reviseReport(
       renterConfirmedAt: null,
       ownerConfirmedAt: null,
     });
-    const otherParty = getOtherLeaseParty(report, context.user.id);
-    const notificationChanges = await notifyParties(transaction, context.clock, {
-      tenancy,
-      report,
-      type: 'condition_report_changed',
-      parties: report[`${otherParty}ConfirmedAt`] ? [otherParty] : [],
-    });
-    await appendSyncChanges(transaction, [createReportChange(report), ...notificationChanges]);
+    const changes = [createReportChange(report)];
+    if (report[`${getOtherLeaseParty(report, context.user.id)}ConfirmedAt`]) {
+      const notification = { type: 'condition_report_changed', path: `/condition-reports/${reportId}` } as const;
+      changes.push(...(await notifyTenancyCounterpart(transaction, context, tenancy, notification)));
+    }
+    await appendSyncChanges(transaction, changes);
   });
 }

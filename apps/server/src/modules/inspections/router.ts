@@ -1,8 +1,11 @@
 import { partyApi } from '../accounts/authorize.ts';
+import { addPhoto } from './add-photo.ts';
 import { confirmReport } from './confirm-report.ts';
-import { addPhoto, removePhoto } from './edit-photos.ts';
-import { removeRoom, saveRemark, saveRoom } from './edit-rooms.ts';
 import { getPhoto } from './get-photo.ts';
+import { removePhoto } from './remove-photo.ts';
+import { removeRoom } from './remove-room.ts';
+import { saveRemark } from './save-remark.ts';
+import { saveRoom } from './save-room.ts';
 import { startReport } from './start-report.ts';
 
 export const router = {

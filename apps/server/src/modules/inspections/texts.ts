@@ -1,7 +1,6 @@
 import type { Language } from '@rental/domain/accounts';
 
 const english = {
-  locale: 'en-GB',
   titles: { move_in: 'Move-in condition report', move_out: 'Move-out condition report' },
   reportId: 'Report ID',
   address: 'Home',
@@ -13,10 +12,9 @@ const english = {
   remarksBy: { renter: "Renter's remarks", owner: "Landlord's remarks" },
 };
 
-export type ReportTexts = typeof english;
+type ReportTexts = typeof english;
 
 const german: ReportTexts = {
-  locale: 'de',
   titles: { move_in: 'Einzugsprotokoll', move_out: 'Auszugsprotokoll' },
   reportId: 'Protokoll-ID',
   address: 'Wohnung',
@@ -29,7 +27,6 @@ const german: ReportTexts = {
 };
 
 const spanish: ReportTexts = {
-  locale: 'es',
   titles: { move_in: 'Acta de entrada', move_out: 'Acta de salida' },
   reportId: 'ID del acta',
   address: 'Vivienda',

@@ -1,4 +1,4 @@
 import type { Job } from '../../infrastructure/jobs.ts';
-import { fileLeaseJob } from './file-lease-job.ts';
+import { storeLeasePdfJob } from './store-lease-pdf-job.ts';
 
-export const jobs: Job[] = [fileLeaseJob];
+export const jobs: Job[] = [storeLeasePdfJob];

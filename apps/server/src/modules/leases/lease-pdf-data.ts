@@ -1,8 +1,9 @@
+import type { Language } from '@rental/domain/accounts';
 import { parseParagraphs, SIGNATURE_SIZE, type Lease } from '@rental/domain/leases';
 import type { Schema } from '../../infrastructure/database/schema.ts';
+import { formatDate, formatName, formatZonedTime } from '../../infrastructure/media/pdf-format.ts';
 import type { LeasePdfData } from '../../infrastructure/media/render-lease.ts';
-import { formatDate, formatName, formatZonedTime } from './pdf-format.ts';
-import type { LeaseTexts } from './texts.ts';
+import { leaseTexts } from './texts.ts';
 
 type LeaseSignature = Schema['leaseSignature'];
 
@@ -13,8 +14,9 @@ function createDrawingSvg(path: string): string {
   </svg>`;
 }
 
-function describeSigner(lease: Lease, signature: LeaseSignature, texts: LeaseTexts): LeasePdfData['signers'][number] {
-  const formatTime = (instant: string): string => formatZonedTime(instant, signature.timeZone, texts.locale);
+function describeSigner(lease: Lease, signature: LeaseSignature, language: Language): LeasePdfData['signers'][number] {
+  const texts = leaseTexts[language];
+  const formatTime = (instant: string): string => formatZonedTime(instant, signature.timeZone, language);
   return {
     role: texts.parties[signature.party],
     name: formatName(signature.name),
@@ -34,14 +36,15 @@ function describeSigner(lease: Lease, signature: LeaseSignature, texts: LeaseTex
   };
 }
 
-export function createLeasePdfData(lease: Lease, signatures: LeaseSignature[], texts: LeaseTexts): LeasePdfData {
+export function createLeasePdfData(lease: Lease, signatures: LeaseSignature[], language: Language): LeasePdfData {
+  const texts = leaseTexts[language];
   return {
-    title: [texts.title, formatDate(lease.startDate, texts.locale), lease.address].join(', '),
+    title: [texts.title, formatDate(lease.startDate, language), lease.address].join(', '),
     footer: `${texts.leaseId} ${lease.id}`,
     language: new Intl.Locale(lease.locale).maximize().language,
     paragraphs: parseParagraphs(lease.body),
     signaturesTitle: texts.signatures,
-    signers: signatures.map((signature) => describeSigner(lease, signature, texts)),
+    signers: signatures.map((signature) => describeSigner(lease, signature, language)),
     certificate: {
       title: texts.certificate,
       details: [

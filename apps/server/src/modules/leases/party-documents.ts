@@ -1,9 +1,10 @@
-import { randomUUID } from 'node:crypto';
 import type { Language } from '@rental/domain/accounts';
 import type { Lease, LeaseParty } from '@rental/domain/leases';
+import type { Id } from '@rental/domain/values';
 import type { SyncChange } from '../../infrastructure/change-log.ts';
 import type { AppContext } from '../../infrastructure/context.ts';
 import type { Database, Transaction } from '../../infrastructure/database/connection.ts';
+import { deriveId } from '../../infrastructure/derive-id.ts';
 import type { SealedPdf } from '../../infrastructure/media/sealed-pdf.ts';
 import { findUser } from '../accounts/queries.ts';
 import { storeDocument } from '../documents/store-document.ts';
@@ -20,7 +21,7 @@ export async function getDocumentLanguage(database: Database, { renterId }: Part
 }
 
 /** Excludes the deletion of either account, and another run of the same job. */
-export async function lockParties(transaction: Transaction, { renterId, ownerId }: Parties): Promise<void> {
+export async function lockPartiesForUpdate(transaction: Transaction, { renterId, ownerId }: Parties): Promise<void> {
   await transaction
     .selectFrom('user')
     .select('id')
@@ -30,11 +31,11 @@ export async function lockParties(transaction: Transaction, { renterId, ownerId 
     .execute();
 }
 
-/** Files the PDF for each party that has an account and no copy yet. Read `record` after `lockParties`. */
+/** Stores the PDF for each party that has an account and no copy yet. Read `record` after `lockPartiesForUpdate`. */
 export async function storePartyDocuments(
   context: AppContext,
   transaction: Transaction,
-  record: Parties & DocumentIds,
+  record: { id: string } & Parties & DocumentIds,
   { title, ...pdf }: SealedPdf & { title: string },
 ): Promise<{ documentIds: DocumentIds; changes: SyncChange[] }> {
   const name = Array.from(title).slice(0, MAX_NAME_CHARACTERS).join('');
@@ -45,7 +46,7 @@ export async function storePartyDocuments(
     if (user && documentIds[`${party}DocumentId`] === null) {
       const { document, change } = await storeDocument(context, transaction, {
         ...pdf,
-        id: randomUUID(),
+        id: deriveId(context, 'party-document', record.id, party),
         ownerId: user.id,
         category: 'lease',
         mime: 'application/pdf',

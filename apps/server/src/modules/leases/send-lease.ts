@@ -1,11 +1,12 @@
 import type { ApiInputs } from '@rental/contract';
 import { getNextApplicationStatus } from '@rental/domain/applications';
 import { getApplicationFacts, type Lease } from '@rental/domain/leases';
+import type { Listing } from '@rental/domain/listings';
 import { ApiError } from '../../infrastructure/api-error.ts';
 import { appendSyncChanges } from '../../infrastructure/change-log.ts';
 import type { UserContext } from '../../infrastructure/context.ts';
 import { createApplicationChange, lockPartyApplication, updateApplication } from '../applications/queries.ts';
-import { hasOverlappingTenancy } from '../tenancies/queries.ts';
+import { hasOverlappingTenancy } from '../tenancies/overlap-queries.ts';
 import { lockVerifiedProfessional } from '../verifications/queries.ts';
 import { createLease } from './create-lease.ts';
 import { findPartyLease } from './queries.ts';

@@ -13,9 +13,9 @@ import { closeListings } from '../listings/close-listings.ts';
 import { pauseSearch } from '../matches/queries.ts';
 import { renewTenancy } from '../tenancies/renew-tenancy.ts';
 import { startTenancy } from '../tenancies/start-tenancy.ts';
-import { fileLeaseJob } from './file-lease-job.ts';
 import { createLeaseChange, getPartyLease, lockPartyLease, updateLease, type LockedLease } from './queries.ts';
 import { recordSignature } from './record-signature.ts';
+import { storeLeasePdfJob } from './store-lease-pdf-job.ts';
 
 async function activateLease(
   transaction: Transaction,
@@ -54,7 +54,7 @@ export function signLease(context: UserContext, { id, ...fields }: ApiInputs['le
     await updateLease(transaction, id, { status });
     if (isFullySigned) {
       changes.push(...(await activateLease(transaction, context.clock, { listing, application, lease })));
-      await enqueueJob(transaction, fileLeaseJob, { leaseId: id, ownerId: lease.ownerId });
+      await enqueueJob(transaction, storeLeasePdfJob, { leaseId: id, ownerId: lease.ownerId });
     }
     const eventChanges = await announceEvent(transaction, context.clock, {
       event: isFullySigned ? 'lease_fully_signed' : 'lease_signed_by_renter',

@@ -1,7 +1,6 @@
 import type { Language } from '@rental/domain/accounts';
 
 const english = {
-  locale: 'en-GB',
   title: 'Lease',
   signatures: 'Signatures',
   parties: { renter: 'Renter', owner: 'Landlord' },
@@ -22,10 +21,9 @@ const english = {
   note: "Both parties signed this text in Rental Companion with a simple electronic signature. Times are the server's, shown in each signer's time zone. The operator's seal on this file reveals any later change to it.",
 };
 
-export type LeaseTexts = typeof english;
+type LeaseTexts = typeof english;
 
 const german: LeaseTexts = {
-  locale: 'de',
   title: 'Mietvertrag',
   signatures: 'Unterschriften',
   parties: { renter: 'Mietpartei', owner: 'Vermieter' },
@@ -47,7 +45,6 @@ const german: LeaseTexts = {
 };
 
 const spanish: LeaseTexts = {
-  locale: 'es',
   title: 'Contrato de alquiler',
   signatures: 'Firmas',
   parties: { renter: 'Inquilino', owner: 'Arrendador' },

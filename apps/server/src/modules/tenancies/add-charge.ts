@@ -2,7 +2,7 @@ import type { ApiInputs } from '@rental/contract';
 import { createScheduledCharge, type Payment } from '@rental/domain/tenancies';
 import { appendSyncChanges } from '../../infrastructure/change-log.ts';
 import type { UserContext } from '../../infrastructure/context.ts';
-import { notifyCounterparty } from './notify-counterparty.ts';
+import { notifyTenancyCounterpart } from './notify-counterpart.ts';
 import { findPartyPayment, getPartyPayment, insertPayment } from './payment-queries.ts';
 import { createPartyChange, lockPartyTenancy } from './queries.ts';
 import { reconcileTenancy } from './reconcile-tenancy.ts';
@@ -25,7 +25,10 @@ export function addCharge(context: UserContext, input: ApiInputs['tenancies']['a
     await appendSyncChanges(transaction, [
       createPartyChange(tenancy, 'payments', id),
       ...(await reconcileTenancy(transaction, context.clock, tenancyId)),
-      ...(await notifyCounterparty(transaction, context, tenancy, { type: 'charge_added', path: `/payments/${id}` })),
+      ...(await notifyTenancyCounterpart(transaction, context, tenancy, {
+        type: 'charge_added',
+        path: `/payments/${id}`,
+      })),
     ]);
     return getPartyPayment(transaction, id, context.user.id);
   });

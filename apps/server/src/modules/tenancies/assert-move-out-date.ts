@@ -3,7 +3,7 @@ import { getCalendarDate } from '@rental/domain/values';
 import { ApiError } from '../../infrastructure/api-error.ts';
 import type { Clock } from '../../infrastructure/clock.ts';
 import type { Database } from '../../infrastructure/database/connection.ts';
-import { getLeaseTerms } from './queries.ts';
+import { getLeaseTerms } from './lease-queries.ts';
 
 export async function assertMoveOutDate(
   database: Database,

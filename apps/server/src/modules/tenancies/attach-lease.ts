@@ -4,8 +4,9 @@ import type { SyncChange } from '../../infrastructure/change-log.ts';
 import type { Clock } from '../../infrastructure/clock.ts';
 import type { Transaction } from '../../infrastructure/database/connection.ts';
 import type { Schema } from '../../infrastructure/database/schema.ts';
+import { insertTenancyLease, type LeaseTerms } from './lease-queries.ts';
 import { insertPayment } from './payment-queries.ts';
-import { createPartyChange, insertTenancyLease, type LeaseTerms } from './queries.ts';
+import { createPartyChange } from './queries.ts';
 import { reconcileTenancy } from './reconcile-tenancy.ts';
 
 /** Adds what a fully signed lease charges to the tenancy. */

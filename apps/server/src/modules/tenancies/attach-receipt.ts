@@ -5,9 +5,10 @@ import { ApiError } from '../../infrastructure/api-error.ts';
 import { appendSyncChanges } from '../../infrastructure/change-log.ts';
 import { getInstant } from '../../infrastructure/clock.ts';
 import type { UserContext } from '../../infrastructure/context.ts';
+import { deriveId } from '../../infrastructure/derive-id.ts';
 import { copyDocument } from '../documents/copy-document.ts';
 import { lockOwnerDocument } from '../documents/queries.ts';
-import { notifyCounterparty } from './notify-counterparty.ts';
+import { notifyTenancyCounterpart } from './notify-counterpart.ts';
 import { lockPartyPayment } from './payment-queries.ts';
 import { createPartyChange } from './queries.ts';
 import { insertReceipt, listReceipts } from './receipt-queries.ts';
@@ -31,7 +32,7 @@ export function attachReceipt(
     }
 
     const source = await lockOwnerDocument(transaction, documentId, context.user.id);
-    const target = { id: randomUUID(), ownerId: tenancy.ownerId };
+    const target = { id: deriveId(context, 'receipt', paymentId, documentId), ownerId: tenancy.ownerId };
     const copy = await copyDocument(context, transaction, { ...source, category: 'other' }, target);
     const id = randomUUID();
     await insertReceipt(transaction, {
@@ -46,7 +47,7 @@ export function attachReceipt(
     await appendSyncChanges(transaction, [
       copy.change,
       createPartyChange(tenancy, 'receipts', id),
-      ...(await notifyCounterparty(transaction, context, tenancy, { type: 'receipt_attached', path })),
+      ...(await notifyTenancyCounterpart(transaction, context, tenancy, { type: 'receipt_attached', path })),
     ]);
   });
 }

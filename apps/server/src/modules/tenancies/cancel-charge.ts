@@ -1,7 +1,7 @@
 import { ApiError } from '../../infrastructure/api-error.ts';
 import { appendSyncChanges } from '../../infrastructure/change-log.ts';
 import type { UserContext } from '../../infrastructure/context.ts';
-import { notifyCounterparty } from './notify-counterparty.ts';
+import { notifyTenancyCounterpart } from './notify-counterpart.ts';
 import { lockPartyPayment, updatePayment } from './payment-queries.ts';
 import { createPartyChange } from './queries.ts';
 import { reconcileTenancy } from './reconcile-tenancy.ts';
@@ -21,7 +21,7 @@ export function cancelCharge(context: UserContext, paymentId: string): Promise<v
     await appendSyncChanges(transaction, [
       createPartyChange(tenancy, 'payments', paymentId),
       ...(await reconcileTenancy(transaction, context.clock, tenancy.id)),
-      ...(await notifyCounterparty(transaction, context, tenancy, { type: 'charge_cancelled', path })),
+      ...(await notifyTenancyCounterpart(transaction, context, tenancy, { type: 'charge_cancelled', path })),
     ]);
   });
 }

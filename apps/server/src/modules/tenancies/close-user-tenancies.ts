@@ -2,7 +2,7 @@ import { getCalendarDate } from '@rental/domain/values';
 import type { SyncChange } from '../../infrastructure/change-log.ts';
 import type { UserContext } from '../../infrastructure/context.ts';
 import type { Transaction } from '../../infrastructure/database/connection.ts';
-import { notifyCounterparty } from './notify-counterparty.ts';
+import { notifyTenancyCounterpart } from './notify-counterpart.ts';
 import { getPartyTenancy, lockUnclosedTenancies, updateTenancy } from './queries.ts';
 import { reconcileTenancy } from './reconcile-tenancy.ts';
 
@@ -20,7 +20,9 @@ export async function closeUserTenancies(transaction: Transaction, context: User
     changes.push(...(await reconcileTenancy(transaction, clock, id)));
     if (tenancy.status === 'active') {
       const path = `/tenancies/${id}`;
-      changes.push(...(await notifyCounterparty(transaction, context, tenancy, { type: 'tenancy_closed', path })));
+      changes.push(
+        ...(await notifyTenancyCounterpart(transaction, context, tenancy, { type: 'tenancy_closed', path })),
+      );
     }
   }
   return changes;

@@ -44,3 +44,16 @@ export async function updateDeposit(
   await transaction.updateTable('deposit').set(columns).where('id', '=', tenancy.id).execute();
   return createPartyChange(tenancy, 'deposits', tenancy.id);
 }
+
+/** Removes the proposed deductions, if the deposit has any and has not been returned. */
+export async function clearDeductions(transaction: Transaction, tenancy: Schema['tenancy']): Promise<SyncChange[]> {
+  const deposits = await transaction
+    .updateTable('deposit')
+    .set({ deductions: '[]', arrearsDeduction: 0, response: null, disputeReason: null })
+    .where('id', '=', tenancy.id)
+    .where('status', '=', 'held')
+    .where('response', 'is not', null)
+    .returning('id')
+    .execute();
+  return deposits.map(({ id }) => createPartyChange(tenancy, 'deposits', id));
+}

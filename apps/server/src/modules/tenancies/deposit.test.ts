@@ -111,6 +111,14 @@ describe('the held deposit of 280000 of an ending tenancy that owes 200000', () 
     await expect(disputeDeductions()).rejects.toMatchObject({ code: 'INVALID_STATE' });
   });
 
+  test('loses its deductions when the move-out is cancelled', async () => {
+    await setDeductions({ arrearsDeduction: 1 });
+
+    await professional.api.tenancies.recordMoveOut({ id: tenancy.id, moveOutDate: null });
+
+    expect(await pullDeposit()).toMatchObject({ deductions: [], arrearsDeduction: 0, response: null });
+  });
+
   test('can be disputed after its return', async () => {
     await setDeductions();
     await returnDeposit();

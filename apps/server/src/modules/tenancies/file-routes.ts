@@ -3,7 +3,7 @@ import type { AppContext } from '../../infrastructure/context.ts';
 import { assertSignedUrl } from '../../infrastructure/files/signed-url.ts';
 import { loadStatement } from './load-statement.ts';
 import { formatStatementCsv } from './statement-csv.ts';
-import { renderStatementPdf } from './statement-pdf.ts';
+import { createStatementPdfData } from './statement-pdf-data.ts';
 
 interface Route {
   Params: { userId: string; tenancyId: string };
@@ -17,7 +17,7 @@ export async function registerStatementFileRoutes(server: FastifyInstance, conte
 
   server.get<Route>('/files/statements/:userId/:tenancyId/pdf', async ({ params }, reply) => {
     const statement = await loadStatement(context, params.tenancyId, params.userId);
-    const pdf = await renderStatementPdf(context.media, statement);
+    const pdf = await context.media.run('renderStatement', createStatementPdfData(statement));
     return reply.type('application/pdf').send(pdf);
   });
 

@@ -1,24 +1,10 @@
-import { PENDING_LEASE_STATUSES } from '@rental/domain/leases';
-import type { Fee } from '@rental/domain/listings';
 import type { Tenancy } from '@rental/domain/tenancies';
-import { sql, type RawBuilder } from 'kysely';
+import { sql } from 'kysely';
 import { requireFound } from '../../infrastructure/api-error.ts';
 import type { SyncChange } from '../../infrastructure/change-log.ts';
 import type { Database, Transaction } from '../../infrastructure/database/connection.ts';
 import type { Schema } from '../../infrastructure/database/schema.ts';
 import { lockListings } from '../listings/queries.ts';
-
-type DateRange = Pick<Tenancy, 'startDate' | 'endDate'>;
-
-/** What a tenancy reads of a lease. */
-export interface LeaseTerms extends DateRange {
-  id: string;
-  rent: number;
-  dueDay: number;
-  deposit: number;
-  currency: string;
-  fees: Fee[];
-}
 
 export function loadSyncedTenancies(database: Database, userId: string, ids: string[]): Promise<Tenancy[]> {
   const balance = sql<number>`(SELECT sum(balance)::bigint FROM payment WHERE tenancy_id = tenancy.id)`;
@@ -88,67 +74,10 @@ export function lockLeaseTenancy(transaction: Transaction, leaseId: string): Pro
     .executeTakeFirst();
 }
 
-/** Returns the tenancy's first lease and its renewals, by start date. */
-export function listTenancyLeases(database: Database, tenancyId: string): Promise<LeaseTerms[]> {
-  return database
-    .selectFrom('tenancyLease')
-    .innerJoin('lease', 'lease.id', 'tenancyLease.leaseId')
-    .select(['id', 'startDate', 'endDate', 'rent', 'dueDay', 'deposit', 'currency', 'fees'])
-    .where('tenancyLease.tenancyId', '=', tenancyId)
-    .orderBy('startDate')
-    .execute();
-}
-
-export function getLeaseTerms(database: Database, leaseId: string): Promise<LeaseTerms & { timeZone: string }> {
-  return database
-    .selectFrom('lease')
-    .select(['id', 'startDate', 'endDate', 'rent', 'dueDay', 'deposit', 'currency', 'fees', 'timeZone'])
-    .where('id', '=', leaseId)
-    .executeTakeFirstOrThrow();
-}
-
-function createOverlapCondition({ startDate, endDate }: DateRange): RawBuilder<boolean> {
-  return sql`daterange(start_date, end_date, '[]') && daterange(${startDate}, ${endDate}, '[]')`;
-}
-
-export async function hasOverlappingTenancy(
-  database: Database,
-  listingId: string,
-  range: DateRange,
-  excludedTenancyId?: string,
-): Promise<boolean> {
-  const tenancies = await database
-    .selectFrom('tenancy')
-    .select('id')
-    .where('listingId', '=', listingId)
-    .where(createOverlapCondition(range))
-    .execute();
-  return tenancies.some(({ id }) => id !== excludedTenancyId);
-}
-
-export async function hasOverlappingPendingLease(
-  database: Database,
-  listingId: string,
-  range: DateRange,
-): Promise<boolean> {
-  const lease = await database
-    .selectFrom('lease')
-    .select('id')
-    .where('listingId', '=', listingId)
-    .where('status', 'in', PENDING_LEASE_STATUSES)
-    .where(createOverlapCondition(range))
-    .executeTakeFirst();
-  return lease !== undefined;
-}
-
 type NewTenancy = Omit<Schema['tenancy'], 'moveOutDate' | 'requestedMoveOutDate' | 'closedDate'>;
 
 export function insertTenancy(transaction: Transaction, tenancy: NewTenancy): Promise<Schema['tenancy']> {
   return transaction.insertInto('tenancy').values(tenancy).returningAll().executeTakeFirstOrThrow();
-}
-
-export async function insertTenancyLease(transaction: Transaction, link: Schema['tenancyLease']): Promise<void> {
-  await transaction.insertInto('tenancyLease').values(link).execute();
 }
 
 export async function updateTenancy(

@@ -5,9 +5,10 @@ import type { SyncChange } from '../../infrastructure/change-log.ts';
 import { getInstant, type Clock } from '../../infrastructure/clock.ts';
 import type { Transaction } from '../../infrastructure/database/connection.ts';
 import type { Schema } from '../../infrastructure/database/schema.ts';
+import { getLeaseTerms, listTenancyLeases } from './lease-queries.ts';
 import { sumLedgerEntries } from './ledger-queries.ts';
 import { insertPayment, listPayments, updatePayment } from './payment-queries.ts';
-import { createPartyChange, getLeaseTerms, listTenancyLeases, lockTenancy, updateTenancy } from './queries.ts';
+import { createPartyChange, lockTenancy, updateTenancy } from './queries.ts';
 
 /** Adds, prorates, cancels and restores rent payments until they equal the schedule. Returns the changed ids. */
 async function reconcileRent(

@@ -6,7 +6,7 @@ import type { UserContext } from '../../infrastructure/context.ts';
 import type { Transaction } from '../../infrastructure/database/connection.ts';
 import { appendLedgerEntries } from './append-ledger-entries.ts';
 import { hasLedgerEntry } from './ledger-queries.ts';
-import { notifyCounterparty } from './notify-counterparty.ts';
+import { notifyTenancyCounterpart } from './notify-counterpart.ts';
 import { getPartyPayment, lockPartyPayment } from './payment-queries.ts';
 
 type ReceivedEntry = ApiInputs['tenancies']['recordAmount'];
@@ -23,7 +23,7 @@ async function appendEntryOnce(
   const path = `/payments/${entry.paymentId}`;
   await appendSyncChanges(transaction, [
     ...(await appendLedgerEntries(transaction, context.clock, tenancy, [{ ...entry, kind: 'received' }])),
-    ...(await notifyCounterparty(transaction, context, tenancy, { type: 'payment_received', path })),
+    ...(await notifyTenancyCounterpart(transaction, context, tenancy, { type: 'payment_received', path })),
   ]);
 }
 

@@ -5,7 +5,7 @@ import { appendSyncChanges } from '../../infrastructure/change-log.ts';
 import type { UserContext } from '../../infrastructure/context.ts';
 import { assertDateReached } from './assert-date-reached.ts';
 import { lockPartyDeposit, updateDeposit } from './deposit-queries.ts';
-import { notifyCounterparty } from './notify-counterparty.ts';
+import { notifyTenancyCounterpart } from './notify-counterpart.ts';
 
 function assertHeldAmountAllowed(deposit: Deposit, heldAmount: number): void {
   if (deposit.status === 'returned') {
@@ -34,7 +34,7 @@ export function recordDeposit(context: UserContext, input: ApiInputs['tenancies'
     const path = `/deposits/${id}`;
     await appendSyncChanges(transaction, [
       await updateDeposit(transaction, tenancy, { status, heldAmount, receivedDate }),
-      ...(await notifyCounterparty(transaction, context, tenancy, { type: 'deposit_received', path })),
+      ...(await notifyTenancyCounterpart(transaction, context, tenancy, { type: 'deposit_received', path })),
     ]);
   });
 }

@@ -7,13 +7,10 @@ import type { UserContext } from '../../infrastructure/context.ts';
 import type { Transaction } from '../../infrastructure/database/connection.ts';
 import { getPartyLease, voidPendingLeases } from '../leases/queries.ts';
 import { assertMoveOutDate } from './assert-move-out-date.ts';
-import { announceTenancyEvent } from './notify-counterparty.ts';
-import {
-  hasOverlappingPendingLease,
-  hasOverlappingTenancy,
-  lockPartyTenancyWithListing,
-  updateTenancy,
-} from './queries.ts';
+import { clearDeductions } from './deposit-queries.ts';
+import { announceTenancyEvent } from './notify-counterpart.ts';
+import { hasOverlappingPendingLease, hasOverlappingTenancy } from './overlap-queries.ts';
+import { lockPartyTenancyWithListing, updateTenancy } from './queries.ts';
 import { reconcileTenancy } from './reconcile-tenancy.ts';
 
 /** After an earlier move-out date, the owner may have offered or let the home to the next renter. */
@@ -46,9 +43,11 @@ export function recordMoveOut(
     const endDate = moveOutDate ?? lease.endDate;
     await assertNoOverlap(transaction, { ...tenancy, endDate });
     await updateTenancy(transaction, id, { moveOutDate, endDate, requestedMoveOutDate: null });
+    const depositChanges = moveOutDate === null ? await clearDeductions(transaction, tenancy) : [];
     const event = moveOutDate === null ? 'move_out_cancelled' : 'move_out_recorded';
     await appendSyncChanges(transaction, [
       ...renewalChanges,
+      ...depositChanges,
       ...(await reconcileTenancy(transaction, clock, id)),
       ...(await announceTenancyEvent(transaction, context, tenancy, event)),
     ]);

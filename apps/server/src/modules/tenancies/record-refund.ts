@@ -6,7 +6,7 @@ import { appendSyncChanges } from '../../infrastructure/change-log.ts';
 import type { UserContext } from '../../infrastructure/context.ts';
 import { appendLedgerEntries } from './append-ledger-entries.ts';
 import { hasLedgerEntry } from './ledger-queries.ts';
-import { notifyCounterparty } from './notify-counterparty.ts';
+import { notifyTenancyCounterpart } from './notify-counterpart.ts';
 import { listPayments } from './payment-queries.ts';
 import { lockPartyTenancy } from './queries.ts';
 
@@ -35,7 +35,7 @@ export function recordRefund(
     const path = `/tenancies/${tenancyId}`;
     await appendSyncChanges(transaction, [
       ...(await appendLedgerEntries(transaction, context.clock, tenancy, entries)),
-      ...(await notifyCounterparty(transaction, context, tenancy, { type: 'refund_recorded', path })),
+      ...(await notifyTenancyCounterpart(transaction, context, tenancy, { type: 'refund_recorded', path })),
     ]);
   });
 }

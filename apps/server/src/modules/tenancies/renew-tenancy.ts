@@ -1,3 +1,5 @@
+import type { Lease } from '@rental/domain/leases';
+import type { Listing } from '@rental/domain/listings';
 import { canRenewTenancy, isValidRenewalStart } from '@rental/domain/tenancies';
 import { ApiError } from '../../infrastructure/api-error.ts';
 import type { SyncChange } from '../../infrastructure/change-log.ts';
@@ -5,7 +7,10 @@ import type { Clock } from '../../infrastructure/clock.ts';
 import type { Transaction } from '../../infrastructure/database/connection.ts';
 import type { Schema } from '../../infrastructure/database/schema.ts';
 import { attachLease } from './attach-lease.ts';
-import { getLeaseTerms, hasOverlappingTenancy, lockLeaseTenancy, updateTenancy, type LeaseTerms } from './queries.ts';
+import { clearDeductions } from './deposit-queries.ts';
+import { getLeaseTerms, type LeaseTerms } from './lease-queries.ts';
+import { hasOverlappingTenancy } from './overlap-queries.ts';
+import { lockLeaseTenancy, updateTenancy } from './queries.ts';
 
 interface Renewal {
   previousLeaseId: string;
@@ -40,5 +45,6 @@ export async function renewTenancy(
 ): Promise<SyncChange[]> {
   const tenancy = await lockRenewableTenancy(transaction, lease);
   await updateTenancy(transaction, tenancy.id, { leaseId: lease.id, requestedMoveOutDate: null });
-  return attachLease(transaction, clock, tenancy, lease);
+  // The owner may have proposed deductions after the earlier lease ran out.
+  return [...(await clearDeductions(transaction, tenancy)), ...(await attachLease(transaction, clock, tenancy, lease))];
 }

@@ -3,7 +3,7 @@ import { ApiError } from '../../infrastructure/api-error.ts';
 import { appendSyncChanges } from '../../infrastructure/change-log.ts';
 import type { UserContext } from '../../infrastructure/context.ts';
 import { lockPartyDeposit, updateDeposit } from './deposit-queries.ts';
-import { notifyCounterparty } from './notify-counterparty.ts';
+import { notifyTenancyCounterpart } from './notify-counterpart.ts';
 
 export function respondToDeductions(
   context: UserContext,
@@ -24,7 +24,10 @@ export function respondToDeductions(
     const path = `/deposits/${id}`;
     await appendSyncChanges(transaction, [
       await updateDeposit(transaction, tenancy, { response, disputeReason }),
-      ...(await notifyCounterparty(transaction, context, tenancy, { type: `deposit_deductions_${response}`, path })),
+      ...(await notifyTenancyCounterpart(transaction, context, tenancy, {
+        type: `deposit_deductions_${response}`,
+        path,
+      })),
     ]);
   });
 }

@@ -6,7 +6,7 @@ import { appendSyncChanges } from '../../infrastructure/change-log.ts';
 import type { UserContext } from '../../infrastructure/context.ts';
 import { appendLedgerEntries } from './append-ledger-entries.ts';
 import { getPartyLedgerEntry } from './ledger-queries.ts';
-import { notifyCounterparty } from './notify-counterparty.ts';
+import { notifyTenancyCounterpart } from './notify-counterpart.ts';
 import { createPartyChange, lockPartyTenancy } from './queries.ts';
 
 /** Appends the opposite amount, dated today. The original entry stays in the ledger. */
@@ -28,7 +28,7 @@ export function reverseEntry(context: UserContext, entryId: string): Promise<voi
     await appendSyncChanges(transaction, [
       createPartyChange(tenancy, 'ledgerEntries', entryId),
       ...(await appendLedgerEntries(transaction, clock, tenancy, [{ ...reversal, kind: 'reversal' }])),
-      ...(await notifyCounterparty(transaction, context, tenancy, { type: 'payment_reversed', path })),
+      ...(await notifyTenancyCounterpart(transaction, context, tenancy, { type: 'payment_reversed', path })),
     ]);
   });
 }

@@ -8,9 +8,10 @@ import { recordDeposit } from './record-deposit.ts';
 import { recordMoveOut } from './record-move-out.ts';
 import { recordRefund } from './record-refund.ts';
 import { respondToDeductions } from './respond-to-deductions.ts';
+import { returnDeposit } from './return-deposit.ts';
 import { reverseEntry } from './reverse-entry.ts';
+import { setDeductions } from './set-deductions.ts';
 import { setMoveOutRequest } from './set-move-out-request.ts';
-import { returnDeposit, setDeductions } from './settle-deposit.ts';
 
 export const router = {
   addCharge: professionalApi.tenancies.addCharge.handler(({ context, input }) => addCharge(context, input)),

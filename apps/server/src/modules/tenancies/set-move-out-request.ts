@@ -1,8 +1,9 @@
+import type { Tenancy } from '@rental/domain/tenancies';
 import { ApiError } from '../../infrastructure/api-error.ts';
 import { appendSyncChanges } from '../../infrastructure/change-log.ts';
 import type { UserContext } from '../../infrastructure/context.ts';
 import { assertMoveOutDate } from './assert-move-out-date.ts';
-import { announceTenancyEvent } from './notify-counterparty.ts';
+import { announceTenancyEvent } from './notify-counterpart.ts';
 import { createPartyChange, lockPartyTenancyWithListing, updateTenancy } from './queries.ts';
 
 /** Sets the date that the renter asks for, or closes the request if it is null. The rent does not change. */

@@ -5,7 +5,8 @@ import type { Clock } from '../../infrastructure/clock.ts';
 import type { Transaction } from '../../infrastructure/database/connection.ts';
 import { attachLease } from './attach-lease.ts';
 import { insertDeposit } from './deposit-queries.ts';
-import { createPartyChange, insertTenancy, type LeaseTerms } from './queries.ts';
+import type { LeaseTerms } from './lease-queries.ts';
+import { createPartyChange, insertTenancy } from './queries.ts';
 
 /** Creates the tenancy of a fully signed lease, with the schedule that both parties saw. */
 export async function startTenancy(

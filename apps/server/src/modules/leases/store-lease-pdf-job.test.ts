@@ -58,9 +58,9 @@ describe('the PDF of a fully signed lease', () => {
     await expect(renter.api.documents.delete({ id: document.id })).rejects.toMatchObject({ code: 'DOCUMENT_IN_USE' });
   });
 
-  test('is not filed again by a second run of the job', async () => {
+  test('is not stored again by a second run of the job', async () => {
     const payload = { leaseId: lease.id, ownerId: professional.id };
-    await getTestServer().context.pool.query("SELECT graphile_worker.add_job('file-lease', $1)", [payload]);
+    await getTestServer().context.pool.query("SELECT graphile_worker.add_job('store-lease-pdf', $1)", [payload]);
 
     expect(await pullLeaseDocuments(renter)).toEqual([document]);
   });
@@ -83,6 +83,18 @@ test.each([
   ['no space', 'W'.repeat(80)],
 ])('a name with %s does not fail the job', async (_, name) => {
   expect(await pullLeaseDocuments(await signWithTypedName(name))).toHaveLength(1);
+});
+
+test.each([
+  ['直子さくら', 'NotoSansJP'],
+  ['王直', 'NotoSansSC'],
+])('the name %s is set in %s', async (name, expectedFont) => {
+  const renter = await signWithTypedName(name);
+  const [document] = await pullLeaseDocuments(renter);
+
+  const fontNames = String(await downloadDocument(renter, document.id)).match(/NotoSans(JP|SC)/g);
+
+  expect([...new Set(fontNames)]).toEqual([expectedFont]);
 });
 
 test.each(['und', 'yue-Hant', 'ar-001'])('a template in the locale %s does not fail the job', async (locale) => {

@@ -8,7 +8,7 @@ import { appendThreadEvent } from '../conversations/append-thread-event.ts';
 import { getCounterpartId } from '../conversations/queries.ts';
 import { createNotifications } from '../notifications/create-notifications.ts';
 
-export function notifyCounterparty(
+export function notifyTenancyCounterpart(
   transaction: Transaction,
   { clock, user }: UserContext,
   tenancy: Tenancy,
@@ -29,6 +29,6 @@ export async function announceTenancyEvent(
   const path = `/tenancies/${id}`;
   return [
     ...(await appendThreadEvent(transaction, context.clock, { event, path, listingId, renterId, ownerId })),
-    ...(await notifyCounterparty(transaction, context, tenancy, { type: event, path })),
+    ...(await notifyTenancyCounterpart(transaction, context, tenancy, { type: event, path })),
   ];
 }

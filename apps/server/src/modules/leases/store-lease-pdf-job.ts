@@ -1,24 +1,24 @@
+import { run } from 'graphile-worker';
 import { appendSyncChanges } from '../../infrastructure/change-log.ts';
 import type { Job } from '../../infrastructure/jobs.ts';
 import { createLeasePdfData } from './lease-pdf-data.ts';
-import { getDocumentLanguage, lockParties, storePartyDocuments } from './party-documents.ts';
+import { getDocumentLanguage, lockPartiesForUpdate, storePartyDocuments } from './party-documents.ts';
 import { createLeaseChange, getPartyLease, updateLease } from './queries.ts';
 import { listLeaseSignatures } from './signature-queries.ts';
-import { leaseTexts } from './texts.ts';
 
 /** Puts the sealed PDF of a fully signed lease in both Vaults. */
-export const fileLeaseJob: Job<{ leaseId: string; ownerId: string }> = {
-  name: 'file-lease',
+export const storeLeasePdfJob: Job<{ leaseId: string; ownerId: string }> = {
+  name: 'store-lease-pdf',
   async run(context, { leaseId, ownerId }) {
     const { database, media, clock } = context;
     const lease = await getPartyLease(database, leaseId, ownerId);
-    const texts = leaseTexts[await getDocumentLanguage(database, lease)];
-    const data = createLeasePdfData(lease, await listLeaseSignatures(database, leaseId), texts);
+    const language = await getDocumentLanguage(database, lease);
+    const data = createLeasePdfData(lease, await listLeaseSignatures(database, leaseId), language);
     const seal = { certificate: context.getSealCertificate(), signingTime: clock.now() };
     const pdf = { ...(await media.run('renderLease', { data, seal })), title: data.title };
 
     await database.transaction().execute(async (transaction) => {
-      await lockParties(transaction, lease);
+      await lockPartiesForUpdate(transaction, lease);
       const currentLease = await getPartyLease(transaction, leaseId, ownerId);
       const { documentIds, changes } = await storePartyDocuments(context, transaction, currentLease, pdf);
       await updateLease(transaction, leaseId, documentIds);

@@ -1,26 +1,19 @@
-import { randomUUID } from 'node:crypto';
 import type { ApiInputs } from '@rental/contract';
-import {
-  countUserPhotos,
-  listReportPhotos,
-  MAX_PHOTO_COUNT_PER_PARTY,
-  REPORT_PHOTO_SIZES,
-} from '@rental/domain/inspections';
+import { countUserPhotos, listReportPhotos, MAX_PHOTO_COUNT_PER_PARTY } from '@rental/domain/inspections';
 import { ApiError } from '../../infrastructure/api-error.ts';
 import type { UserContext } from '../../infrastructure/context.ts';
+import { deriveId } from '../../infrastructure/derive-id.ts';
 import { deleteFilesJob } from '../../infrastructure/files/delete-files-job.ts';
 import { enqueueJob } from '../../infrastructure/jobs.ts';
 import { readUpload } from '../documents/read-upload.ts';
 import { claimUpload, getPrivateFileKey } from '../documents/upload-queries.ts';
-import { deletePhotoFiles, getReportPhotoKey } from './photo-files.ts';
+import { storePhotoFiles } from './photo-files.ts';
 import { getPartyReport } from './queries.ts';
 import { getRoom, replaceRoom, reviseReport } from './revise-report.ts';
 
-type Inputs = ApiInputs['inspections'];
-
 export async function addPhoto(
   context: UserContext,
-  { reportId, roomId, uploadId }: Inputs['addPhoto'],
+  { reportId, roomId, uploadId }: ApiInputs['inspections']['addPhoto'],
 ): Promise<void> {
   const uploaderId = context.user.id;
   const existingPhotos = listReportPhotos(await getPartyReport(context.database, reportId, uploaderId));
@@ -38,25 +31,9 @@ export async function addPhoto(
     const uploadKey = getPrivateFileKey({ ownerId: uploaderId, id: uploadId });
     await enqueueJob(transaction, deleteFilesJob, { store: 'privateFiles', keys: [uploadKey] });
 
-    // The server chooses the id, so that no request can name the file of another photo.
-    const photo = { id: randomUUID(), uploadId, uploaderId };
-    for (const size of REPORT_PHOTO_SIZES) {
-      await context.privateFiles.create(getReportPhotoKey(photo.id, size), files[size]);
-    }
-    return replaceRoom(report, { ...room, photos: [...room.photos, photo] });
-  });
-}
-
-export function removePhoto(context: UserContext, { reportId, photoId }: Inputs['removePhoto']): Promise<void> {
-  return reviseReport(context, reportId, async (report, transaction) => {
-    const photo = listReportPhotos(report).find(({ id }) => id === photoId);
-    if (!photo) {
-      return report.rooms;
-    }
-    if (photo.uploaderId !== context.user.id) {
-      throw new ApiError('FORBIDDEN', `Only the party who added photo ${photoId} may remove it`);
-    }
-    await deletePhotoFiles(transaction, [photo]);
-    return report.rooms.map((room) => ({ ...room, photos: room.photos.filter(({ id }) => id !== photoId) }));
+    // With the revision in it, no request can repeat the id of another photo, or of one that was removed.
+    const id = deriveId(context, 'report-photo', reportId, report.revision, uploadId);
+    await storePhotoFiles(context, id, files);
+    return replaceRoom(report, { ...room, photos: [...room.photos, { id, uploadId, uploaderId }] });
   });
 }

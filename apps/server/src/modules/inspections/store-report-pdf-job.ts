@@ -1,22 +1,22 @@
 import { listReportPhotos } from '@rental/domain/inspections';
+import { run } from 'graphile-worker';
 import { appendSyncChanges } from '../../infrastructure/change-log.ts';
 import type { AppContext } from '../../infrastructure/context.ts';
 import type { Job } from '../../infrastructure/jobs.ts';
 import type { SealedPdf } from '../../infrastructure/media/sealed-pdf.ts';
-import { getDocumentLanguage, lockParties, storePartyDocuments } from '../leases/party-documents.ts';
+import { getDocumentLanguage, lockPartiesForUpdate, storePartyDocuments } from '../leases/party-documents.ts';
 import { getPartyTenancy } from '../tenancies/queries.ts';
 import type { TenancyReport } from './lock-report.ts';
 import { readPhotoFile } from './photo-files.ts';
 import { createReportChange, getPartyReport, loadSyncedReports, updateReport } from './queries.ts';
 import { createReportPdfData } from './report-pdf-data.ts';
-import { reportTexts } from './texts.ts';
 
 async function renderReportPdf(
   context: AppContext,
   { tenancy, report }: TenancyReport,
 ): Promise<SealedPdf & { title: string }> {
-  const texts = reportTexts[await getDocumentLanguage(context.database, report)];
-  const data = createReportPdfData({ tenancy, report }, texts);
+  const language = await getDocumentLanguage(context.database, report);
+  const data = createReportPdfData({ tenancy, report }, language);
   const photosById = new Map<string, Uint8Array>();
   for (const { id } of listReportPhotos(report)) {
     photosById.set(id, await readPhotoFile(context, id, 'full'));
@@ -27,8 +27,8 @@ async function renderReportPdf(
 }
 
 /** Puts the sealed PDF of a frozen report in both Vaults. */
-export const fileReportJob: Job<{ reportId: string; ownerId: string }> = {
-  name: 'file-condition-report',
+export const storeReportPdfJob: Job<{ reportId: string; ownerId: string }> = {
+  name: 'store-report-pdf',
   async run(context, { reportId, ownerId }) {
     const [report] = await loadSyncedReports(context.database, ownerId, [reportId]);
     if (!report) {
@@ -39,7 +39,7 @@ export const fileReportJob: Job<{ reportId: string; ownerId: string }> = {
     const pdf = await renderReportPdf(context, { tenancy, report });
 
     await context.database.transaction().execute(async (transaction) => {
-      await lockParties(transaction, report);
+      await lockPartiesForUpdate(transaction, report);
       const currentReport = await getPartyReport(transaction, reportId, ownerId);
       const { documentIds, changes } = await storePartyDocuments(context, transaction, currentReport, pdf);
       await updateReport(transaction, reportId, documentIds);
