@@ -8,7 +8,7 @@ import { createTenancy, pullPayments } from '@rental/server/testing/factories/te
 import { createVerifiedProfessional } from '@rental/server/testing/factories/verifications';
 import { pullRecords } from '@rental/server/testing/pull-records';
 import { getTestServer } from '@rental/server/testing/test-server';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 
 describe('signing', () => {
   test('the second signature leads to the PDF', async () => {
@@ -146,8 +146,9 @@ describe('the condition report', () => {
 
     await pressControl('Move-in report');
     await pressControl('Start the report');
+    await fireEvent.press(within(await screen.findByLabelText('Hall')).getByRole('radio', { name: 'Damaged' }));
+    await screen.findByText('Rooms checked: 1 of 5');
     await pressControl('Describe Hall');
-    await pressControl('Damaged');
     await fillField('Notes', 'Cracked mirror');
     await pressControl('Save');
     await waitUntilTextIsGone('Remove room');

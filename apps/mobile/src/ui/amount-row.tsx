@@ -3,13 +3,12 @@ import { StyleSheet } from 'react-native';
 import { Column, Row } from './layout';
 import { StatusChip } from './status-chip';
 import { Text } from './text';
-import { spacing, type ForegroundColor, type Tone } from './tokens';
+import { spacing, type Tone } from './tokens';
 import { Touchable } from './touchable';
 
 interface AmountRowProps {
   title: string;
   amountText: string;
-  amountColor?: ForegroundColor;
   /** Strikes out an amount that no longer counts. */
   isCancelled?: boolean;
   subtitle: string;
@@ -21,14 +20,14 @@ interface AmountRowProps {
 
 /** A line of a statement. An amount or a status that is too wide moves below the text beside it. */
 export function AmountRow(props: AmountRowProps): ReactNode {
-  const { title, amountText, amountColor, isCancelled, subtitle, status, children, onPress } = props;
+  const { title, amountText, isCancelled, subtitle, status, children, onPress } = props;
   const content = (
     <Column gap="xs" style={styles.row}>
       <Row shouldWrap gap="none" align="flex-start" style={styles.line}>
         <Text variant="strong" numberOfLines={3} style={styles.text}>
           {title}
         </Text>
-        <Text variant="strong" color={amountColor} style={isCancelled && styles.cancelled}>
+        <Text variant="strong" style={isCancelled && styles.cancelled}>
           {amountText}
         </Text>
       </Row>

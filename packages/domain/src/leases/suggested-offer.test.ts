@@ -1,4 +1,4 @@
-import { createSuggestedOffer, createSuggestedRenewal, getSuggestedTerm } from './suggested-offer.ts';
+import { createSuggestedOffer, createSuggestedRenewal, getSuggestedTerm, restoreVoidTerms } from './suggested-offer.ts';
 
 test.each([
   ['2027-02-01', '2028-01-31', 1],
@@ -26,4 +26,20 @@ test('a renewal is suggested in the language of its lease', () => {
   const lease = { startDate: '2026-03-15', endDate: '2027-03-14', locale: 'de-CH' };
 
   expect(createSuggestedRenewal(lease, '2027-01-08').defaultTemplateLanguage).toBe('de');
+});
+
+describe('an offer that replaces a void lease from 1 February', () => {
+  const suggestedOffer = { startDate: '2027-02-10', endDate: '2028-02-09', additionalTerms: '' };
+  const voidLease = { startDate: '2027-02-01', endDate: '2027-07-31', additionalTerms: 'No smoking.', locale: 'en-GB' };
+
+  test.each([
+    ['2027-02-01', '2027-02-01', '2027-07-31'],
+    ['2027-02-10', '2027-02-10', '2028-02-09'],
+  ])('has its terms on %s, from %s to %s', (today, startDate, endDate) => {
+    expect(restoreVoidTerms(suggestedOffer, voidLease, today)).toMatchObject({
+      startDate,
+      endDate,
+      additionalTerms: 'No smoking.',
+    });
+  });
 });

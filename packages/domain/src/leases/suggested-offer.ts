@@ -26,6 +26,13 @@ export function createSuggestedOffer(
   };
 }
 
+/** Returns what the owner entered for `lease`. */
+function getOfferFields(lease: Lease): OfferFields {
+  const { startDate, endDate, rent, dueDay, deposit, additionalTerms, templateId } = lease;
+  const defaultTemplateLanguage = selectLanguage(lease.locale);
+  return { startDate, endDate, rent, dueDay, deposit, additionalTerms, templateId, defaultTemplateLanguage };
+}
+
 /** Returns the first day of the rent period that begins in the month after `today`. */
 function getNextPeriodStart({ startDate, dueDay }: Lease, today: string): string {
   const periodStartDay = getDayOfMonth(startDate) === dueDay ? dueDay : 1;
@@ -34,12 +41,22 @@ function getNextPeriodStart({ startDate, dueDay }: Lease, today: string): string
 
 /** Continues `lease` on the same terms: for a year after its last day, or from next month if it is open-ended. */
 export function createSuggestedRenewal(lease: Lease, today: string): OfferFields {
-  const { rent, dueDay, deposit, additionalTerms, templateId } = lease;
-  const defaultTemplateLanguage = selectLanguage(lease.locale);
-  const terms = { rent, dueDay, deposit, additionalTerms, templateId, defaultTemplateLanguage };
+  const terms = getOfferFields(lease);
   if (lease.endDate === null) {
     return { ...terms, startDate: getNextPeriodStart(lease, today), endDate: null };
   }
   const startDate = addDays(lease.endDate, 1);
   return { ...terms, startDate, endDate: getSuggestedTerm(startDate).endDate };
+}
+
+/** An offer that replaces `voidLease` starts from its terms. Only dates that have passed are suggested anew. */
+export function restoreVoidTerms(suggestedOffer: OfferFields, voidLease: Lease | null, today: string): OfferFields {
+  if (!voidLease) {
+    return suggestedOffer;
+  }
+  const terms = getOfferFields(voidLease);
+  if (terms.startDate >= today) {
+    return terms;
+  }
+  return { ...terms, startDate: suggestedOffer.startDate, endDate: terms.endDate && suggestedOffer.endDate };
 }

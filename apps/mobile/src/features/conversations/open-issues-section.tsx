@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { useRecords } from '../../data/use-records';
 import { ConversationsSection, sectionQuery } from './conversations-section';
 
-/** Lists the open issues of one listing, or of all listings, with the urgent ones first. */
-export function OpenIssuesSection({ listingId }: { listingId?: string }): ReactNode {
+/** Lists the open issues of one tenancy, or of all tenancies, with the urgent ones first. */
+export function OpenIssuesSection({ listingId, renterId }: { listingId?: string; renterId?: string }): ReactNode {
   const { t } = useTranslation();
-  const where = { listingId, issueStatus: 'open' } as const;
+  const where = { listingId, renterId, issueStatus: 'open' } as const;
   const urgentIssues = useRecords('conversations', { ...sectionQuery, where: { ...where, isUrgent: true } }) ?? [];
   const otherIssues = useRecords('conversations', { ...sectionQuery, where: { ...where, isUrgent: false } }) ?? [];
   return (

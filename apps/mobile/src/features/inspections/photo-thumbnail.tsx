@@ -10,15 +10,13 @@ import { useReportPhoto } from './use-report-photo';
 
 const THUMBNAIL_SIZE = 72;
 
-export function PhotoThumbnail({
-  reportId,
-  photoId,
-  label,
-}: {
+interface PhotoThumbnailProps {
   reportId: string;
   photoId: string;
   label: string;
-}): ReactNode {
+}
+
+export function PhotoThumbnail({ reportId, photoId, label }: PhotoThumbnailProps): ReactNode {
   const { data } = useReportPhoto({ reportId, photoId, size: 'thumbnail' });
   return (
     <Touchable

@@ -20,6 +20,7 @@ import { spacing, type Tone } from '../../ui/tokens';
 import { FileSourceSheet, IMAGE_MIME_TYPES } from '../documents/file-source-sheet';
 import { UploadList } from '../documents/upload-list';
 import { useUploads } from '../documents/use-uploads';
+import { ConditionChips } from './condition-chips';
 import { RemarkSheet } from './remark-sheet';
 import { RoomEvidence } from './room-evidence';
 import { RoomSheet } from './room-sheet';
@@ -44,7 +45,9 @@ interface RoomCardProps {
 export function RoomCard({ tenancy, report, room, moveInReport }: RoomCardProps): ReactNode {
   const { t } = useTranslation();
   const { api, sync } = useRuntime();
-  const textAction = useUser().id === report.authorId ? 'room' : 'remark';
+  const isAuthor = useUser().id === report.authorId;
+  const isEditable = canEditReport(report, tenancy);
+  const textAction = isAuthor ? 'room' : 'remark';
   const [openSheet, setOpenSheet] = useState<'room' | 'remark' | 'photos' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
   const uploads = useUploads(async ({ id }) => {
@@ -63,9 +66,10 @@ export function RoomCard({ tenancy, report, room, moveInReport }: RoomCardProps)
         </Text>
         <StatusChip tone={conditionTones[condition]} label={t(`inspections.conditions.${condition}`)} />
       </Row>
+      {isAuthor && isEditable && room.condition === null && <ConditionChips reportId={report.id} room={room} />}
       <RoomEvidence tenancy={tenancy} report={report} room={room} />
       <UploadList uploads={uploads} />
-      {canEditReport(report, tenancy) && (
+      {isEditable && (
         <Row gap="none" shouldWrap style={{ columnGap: spacing.xl, marginVertical: -spacing.sm }}>
           <InlineButton
             icon="create-outline"

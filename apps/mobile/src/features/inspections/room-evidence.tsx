@@ -15,16 +15,14 @@ import { createStylesHook } from '../../ui/theme';
 import { radii } from '../../ui/tokens';
 import { PhotoThumbnail } from './photo-thumbnail';
 
-/** The author's notes and photos of a room, and then the other party's. */
-export function RoomEvidence({
-  tenancy,
-  report,
-  room,
-}: {
+interface RoomEvidenceProps {
   tenancy: Tenancy;
   report: ConditionReport;
   room: Room;
-}): ReactNode {
+}
+
+/** The author's notes and photos of a room, and then the other party's. */
+export function RoomEvidence({ tenancy, report, room }: RoomEvidenceProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const reviewerId = getReviewerId(report);

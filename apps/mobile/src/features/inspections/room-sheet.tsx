@@ -17,16 +17,14 @@ import { TextField } from '../../ui/form/text-field';
 import { useSchemaForm } from '../../ui/form/use-schema-form';
 import { useConfirm } from '../../ui/use-confirm';
 
-/** Edits `room`, or adds a room if there is none. */
-export function RoomSheet({
-  report,
-  room,
-  onClose,
-}: {
+interface RoomSheetProps {
   report: ConditionReport;
   room?: Room;
   onClose(): void;
-}): ReactNode {
+}
+
+/** Edits `room`, or adds a room if there is none. */
+export function RoomSheet({ report, room, onClose }: RoomSheetProps): ReactNode {
   const { t } = useTranslation();
   const confirmAction = useConfirm();
   const [newRoomId] = useState(useServices().createId);

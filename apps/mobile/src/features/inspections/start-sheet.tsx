@@ -1,16 +1,15 @@
 import type { ReportKind } from '@rental/domain/inspections';
-import { getOtherLeaseParty } from '@rental/domain/leases';
 import type { Tenancy } from '@rental/domain/tenancies';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCommand } from '../../data/use-command';
-import { useUser } from '../../data/use-user';
 import { Button } from '../../ui/button';
 import { RowGroup } from '../../ui/card';
 import { ErrorBanner } from '../../ui/error-banner';
 import { ListRow } from '../../ui/list-row';
 import { Sheet } from '../../ui/sheet';
+import { useCounterpartName } from '../leases/use-party';
 
 const steps = [
   { step: 'write', icon: 'camera-outline' },
@@ -18,17 +17,15 @@ const steps = [
   { step: 'confirm', icon: 'checkmark-done-outline' },
 ] as const;
 
-export function StartSheet({
-  tenancy,
-  kind,
-  onClose,
-}: {
+interface StartSheetProps {
   tenancy: Tenancy;
   kind: ReportKind;
   onClose(): void;
-}): ReactNode {
+}
+
+export function StartSheet({ tenancy, kind, onClose }: StartSheetProps): ReactNode {
   const { t } = useTranslation();
-  const name = tenancy[`${getOtherLeaseParty(tenancy, useUser().id)}Name`];
+  const name = useCounterpartName(tenancy);
   const roomNames = Object.values(t('inspections.defaultRooms', { returnObjects: true }));
   const start = useCommand((api) => api.inspections.start({ tenancyId: tenancy.id, kind, roomNames }), {
     onSuccess(report) {

@@ -1,9 +1,9 @@
 import { getReportStage, type ConditionReport, type ReportStage } from '@rental/domain/inspections';
-import { getOtherLeaseParty } from '@rental/domain/leases';
 import type { Tenancy } from '@rental/domain/tenancies';
 import { useTranslation } from 'react-i18next';
 import { useUser } from '../../data/use-user';
 import type { Tone } from '../../ui/tokens';
+import { useCounterpartName } from '../leases/use-party';
 
 const stageTones: Record<ReportStage, Tone> = {
   writing: 'neutral',
@@ -25,7 +25,7 @@ export function useReportStage(report: ConditionReport, tenancy: Tenancy): Stage
   const { t } = useTranslation();
   const user = useUser();
   const stage = getReportStage(report, tenancy, user.id);
-  const name = tenancy[`${getOtherLeaseParty(report, user.id)}Name`];
+  const name = useCounterpartName(tenancy);
   return {
     stage,
     tone: stageTones[stage],

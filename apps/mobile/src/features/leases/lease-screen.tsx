@@ -1,13 +1,12 @@
-import { canApplyLeaseEvent, getLeaseParty, type Lease, type LeaseStatus } from '@rental/domain/leases';
+import type { Lease, LeaseStatus } from '@rental/domain/leases';
 import { calculateMonthlyTotal } from '@rental/domain/listings';
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useRecord, useRecords } from '../../data/use-records';
+import { useRecord } from '../../data/use-records';
 import { useRuntime } from '../../data/use-runtime';
-import { useUser } from '../../data/use-user';
+import { useFormat } from '../../i18n/use-format';
 import { Banner } from '../../ui/banner';
-import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { DetailRow } from '../../ui/detail-row';
 import { Divider } from '../../ui/divider';
@@ -19,12 +18,13 @@ import { Text } from '../../ui/text';
 import type { Tone } from '../../ui/tokens';
 import { useMarkViewed } from '../applications/use-mark-viewed';
 import { RentText } from '../listings/rent-text';
-import { LeaseActions } from './lease-actions';
+import { LeaseMenu } from './lease-menu';
 import { LeaseTextCard } from './lease-text-card';
 import { ScheduleCard } from './schedule-card';
 import { SignatureCard } from './signature-card';
-import { SignButton } from './signing/sign-button';
 import { TermRows } from './term-rows';
+import { useLeaseAction } from './use-lease-action';
+import { useParty } from './use-party';
 
 const statusTones: Record<LeaseStatus, Tone> = {
   sent: 'warning',
@@ -36,30 +36,21 @@ const statusTones: Record<LeaseStatus, Tone> = {
 function LeaseReview({ lease }: { lease: Lease }): ReactNode {
   const { id, status, renterName, ownerName } = lease;
   const { t } = useTranslation();
-  const party = getLeaseParty(lease, useUser().id);
-  const tenancy = useRecords('tenancies', { where: { leaseId: id }, limit: 1 })?.[0];
+  const { formatMoney } = useFormat();
+  const { sync } = useRuntime();
+  const party = useParty();
+  const action = useLeaseAction(lease);
   useMarkViewed(!lease[`${party}ViewedAt`], (api) => api.leases.markViewed({ id }));
 
   const isRenewalToCountersign = lease.previousLeaseId !== null && party === 'owner' && status === 'signed_by_renter';
   const statusKey = isRenewalToCountersign
     ? 'leases.renewal.toCountersign'
     : (`leases.status.${party}.${status}` as const);
-  const footer = canApplyLeaseEvent(status, `${party}Sign`) ? (
-    <SignButton lease={lease} />
-  ) : (
-    tenancy && (
-      <Button
-        variant="secondary"
-        label={t('leases.openTenancy')}
-        onPress={() => router.navigate(`/tenancies/${tenancy.id}`)}
-      />
-    )
-  );
   return (
     <Screen
       title={t(lease.previousLeaseId ? 'leases.renewal.title' : 'leases.title')}
-      footer={footer}
-      onRefresh={useRuntime().sync.pull}
+      footer={action}
+      onRefresh={sync.pull}
     >
       <Banner tone={statusTones[status]} message={t(statusKey, { renterName, ownerName })} />
       <Card>
@@ -69,6 +60,11 @@ function LeaseReview({ lease }: { lease: Lease }): ReactNode {
         </Column>
         <Divider />
         <TermRows lease={lease} />
+        <DetailRow
+          label={t(lease.previousLeaseId ? 'leases.renewal.deposit' : 'listings.fields.deposit')}
+          value={formatMoney(lease.deposit, lease.currency)}
+        />
+
         <Divider />
         <DetailRow label={t('leases.parties.owner')} value={ownerName} />
         <DetailRow label={t('leases.parties.renter')} value={renterName} />
@@ -76,7 +72,7 @@ function LeaseReview({ lease }: { lease: Lease }): ReactNode {
       <Section title={t('leases.sections.schedule')}>
         <ScheduleCard terms={lease} />
       </Section>
-      <LeaseActions lease={lease} party={party} />
+      <LeaseMenu lease={lease} />
       <Section title={t('leases.sections.text')}>
         <LeaseTextCard body={lease.body} />
       </Section>

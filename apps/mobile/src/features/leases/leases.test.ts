@@ -119,3 +119,17 @@ test.each([
 
   expect(await screen.findByText(/^This lease was cancelled/)).toBeOnTheScreen();
 });
+
+test('a voided lease is offered again without retyping its terms', async () => {
+  const offer = { endDate: '2027-07-31', dueDay: 5, additionalTerms: 'No smoking.' };
+  const { professional } = await openLease('professional', { offer });
+
+  await pressControl('Void lease');
+  await pressControl('Change and offer again');
+  await pressControl('Send lease');
+
+  await screen.findByText('Sent. Waiting for Rita Okafor to sign.');
+  expect(await pullRecords(professional, 'leases')).toContainEqual(
+    expect.objectContaining({ ...offer, status: 'sent' }),
+  );
+});

@@ -1,9 +1,9 @@
-import { getLeaseParty, type Lease, type LeaseParty } from '@rental/domain/leases';
+import type { Lease, LeaseParty } from '@rental/domain/leases';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useUser } from '../../data/use-user';
 import { ListRow } from '../../ui/list-row';
+import { useParty } from './use-party';
 
 interface PdfRowProps {
   title: string;
@@ -13,7 +13,7 @@ interface PdfRowProps {
 /** Opens the user's own copy of a PDF that a job files in both Vaults. */
 export function PdfRow({ title, record }: PdfRowProps): ReactNode {
   const { t } = useTranslation();
-  const documentId = record[`${getLeaseParty(record, useUser().id)}DocumentId`];
+  const documentId = record[`${useParty()}DocumentId`];
   return (
     <ListRow
       icon="ribbon-outline"

@@ -1,81 +1,76 @@
-import { canApplyLeaseEvent, getLeaseParty, PENDING_LEASE_STATUSES, type Lease } from '@rental/domain/leases';
+import { canApplyLeaseEvent, type Lease } from '@rental/domain/leases';
 import { calculateMonthlyTotal } from '@rental/domain/listings';
-import { canRenewTenancy, type Tenancy } from '@rental/domain/tenancies';
+import { canRenewTenancy, findCurrentLease, type Tenancy } from '@rental/domain/tenancies';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useRecord, useRecords } from '../../data/use-records';
-import { useUser } from '../../data/use-user';
 import { useFormat } from '../../i18n/use-format';
-import { RowGroup } from '../../ui/card';
+import { Card, RowGroup } from '../../ui/card';
 import { ListRow } from '../../ui/list-row';
 import { Section } from '../../ui/section';
 import { StatusChip } from '../../ui/status-chip';
+import { usePropertyDate } from '../tenancies/use-property-date';
 import { LeasePdfRow } from './pdf-row';
+import { TermRows } from './term-rows';
+import { useIsOwner, useParty } from './use-party';
+import { useTenancyLeases } from './use-tenancy-leases';
 
-function PendingRenewalRow({ renewal }: { renewal: Lease }): ReactNode {
+function RenewalRow({ renewal }: { renewal: Lease }): ReactNode {
   const { t } = useTranslation();
   const { formatDate, formatMoney } = useFormat();
-  const canSign = canApplyLeaseEvent(renewal.status, `${getLeaseParty(renewal, useUser().id)}Sign`);
-  const statusText = t(canSign ? 'leases.renewal.toSign' : 'leases.renewal.waiting');
+  const canSign = canApplyLeaseEvent(renewal.status, `${useParty()}Sign`);
+  const isPending = renewal.status !== 'fully_signed';
+  const pendingText = t(canSign ? 'leases.renewal.toSign' : 'leases.renewal.waiting');
   const rent = formatMoney(calculateMonthlyTotal(renewal), renewal.currency);
+
   return (
     <ListRow
       icon="refresh-outline"
-      title={t('leases.renewal.review')}
+      title={t(isPending ? 'leases.renewal.review' : 'leases.renewal.signed')}
       subtitle={t('leases.renewal.summary', { rent, start: formatDate(renewal.startDate) })}
-      statusText={statusText}
+      statusText={isPending ? pendingText : undefined}
       onPress={() => router.navigate(`/leases/${renewal.id}`)}
     >
-      <StatusChip tone="warning" label={statusText} />
+      {isPending && <StatusChip tone="warning" label={pendingText} />}
     </ListRow>
   );
 }
 
-function SignedLeaseRow({ tenancy, lease }: { tenancy: Tenancy; lease: Lease }): ReactNode {
-  const { t } = useTranslation();
-  const { formatDate, formatMoney } = useFormat();
-  const start = formatDate(tenancy.startDate);
-  const dates = tenancy.endDate
-    ? t('leases.dateRange', { start, end: formatDate(tenancy.endDate) })
-    : t('tenancies.openEnded', { start });
-  const rent = formatMoney(calculateMonthlyTotal(lease), lease.currency);
-  const dueDay = t('leases.dueDayValue', { count: lease.dueDay, ordinal: true });
-  return (
-    <ListRow
-      icon="document-text-outline"
-      title={t('tenancies.lease')}
-      subtitle={`${dates}\n${rent} · ${dueDay}`}
-      onPress={() => router.navigate(`/leases/${lease.id}`)}
-    />
-  );
-}
-
-/** Leads from a tenancy to its lease, that lease's PDF and its renewal. */
+/** Shows the terms that apply today, and leads to their lease, its PDF and its renewals. */
 export function TenancyLeaseSection({ tenancy }: { tenancy: Tenancy }): ReactNode {
+  const { startDate, endDate } = tenancy;
   const { t } = useTranslation();
-  const isOwner = useUser().id === tenancy.ownerId;
-  const lease = useRecord('leases', tenancy.leaseId);
-  const renewals = useRecords('leases', {
-    where: { previousLeaseId: tenancy.leaseId, status: PENDING_LEASE_STATUSES },
-    limit: 1,
-  });
-  if (!lease || !renewals) {
+  const isOwner = useIsOwner();
+  const leases = useTenancyLeases(tenancy);
+  const currentLease = findCurrentLease(leases, tenancy, usePropertyDate(tenancy));
+
+  if (!currentLease) {
     return null;
   }
-  const [renewal] = renewals;
+  const renewals = leases.filter((lease) => lease.startDate > currentLease.startDate);
+  const hasPendingRenewal = renewals.some(({ status }) => status !== 'fully_signed');
+
   return (
     <Section title={t('leases.title')}>
+      <Card>
+        <TermRows lease={{ ...currentLease, startDate, endDate }} />
+      </Card>
       <RowGroup>
-        <SignedLeaseRow tenancy={tenancy} lease={lease} />
-        <LeasePdfRow lease={lease} />
-        {renewal && <PendingRenewalRow renewal={renewal} />}
-        {!renewal && isOwner && canRenewTenancy(tenancy) && (
+        <ListRow
+          icon="document-text-outline"
+          title={t('leases.signed')}
+          onPress={() => router.navigate(`/leases/${currentLease.id}`)}
+        />
+        <LeasePdfRow lease={currentLease} />
+        {renewals.map((renewal) => (
+          <RenewalRow key={renewal.id} renewal={renewal} />
+        ))}
+        {isOwner && !hasPendingRenewal && canRenewTenancy(tenancy) && (
           <ListRow
-            icon="refresh-outline"
+            icon="add"
             title={t('leases.renewal.offer')}
             subtitle={t('leases.renewal.offerHint')}
-            onPress={() => router.navigate(`/renew/${lease.id}`)}
+            onPress={() => router.navigate(`/renew/${tenancy.leaseId}`)}
           />
         )}
       </RowGroup>

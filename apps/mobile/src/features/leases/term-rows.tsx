@@ -23,10 +23,6 @@ export function TermRows({ lease }: { lease: Lease }): ReactNode {
         label={t('leases.fields.dueDay')}
         value={t('leases.dueDayValue', { count: lease.dueDay, ordinal: true })}
       />
-      <DetailRow
-        label={t(lease.previousLeaseId ? 'leases.renewal.deposit' : 'listings.fields.deposit')}
-        value={formatMoney(lease.deposit, lease.currency)}
-      />
     </>
   );
 }

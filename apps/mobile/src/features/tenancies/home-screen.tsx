@@ -11,7 +11,7 @@ import { Section } from '../../ui/section';
 import { ReportIssueButton } from '../conversations/report-issue-button';
 import { VaultRow } from '../documents/vault-row';
 import { NotificationsButton } from '../notifications/notifications-button';
-import { CurrentHome } from './current-home';
+import { TenancyOverview } from './tenancy-overview';
 import { TenancyRow } from './tenancy-row';
 import { useCurrentTime } from './use-current-time';
 
@@ -35,7 +35,7 @@ export function HomeScreen(): ReactNode {
       onRefresh={sync.pull}
     >
       {currentTenancy ? (
-        <CurrentHome key={currentTenancy.id} tenancy={currentTenancy} now={now} />
+        <TenancyOverview key={currentTenancy.id} tenancy={currentTenancy} now={now} />
       ) : (
         <>
           <EmptyState

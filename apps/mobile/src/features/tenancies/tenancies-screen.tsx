@@ -15,8 +15,9 @@ import { useCurrentTime } from './use-current-time';
 export function TenanciesScreen(): ReactNode {
   const { t } = useTranslation();
   const now = useCurrentTime();
-  const [status, setStatus] = useState<TenancyStatus>('active');
+  const [selectedStatus, setSelectedStatus] = useState<TenancyStatus>('active');
   const endedCount = useRecordCount('tenancies', { status: 'ended' }) ?? 0;
+  const status = endedCount > 0 ? selectedStatus : 'active';
   const { records, loadMore } = usePagedRecords('tenancies', { where: { status }, orderBy: 'nextDueDate' });
   return (
     <Screen title={t('navigation.tabs.tenancies')} layout="fixed">
@@ -26,7 +27,7 @@ export function TenanciesScreen(): ReactNode {
             label={t('tenancies.list.statusFilter')}
             options={TENANCY_STATUSES.map((value) => ({ value, label: t(`tenancies.list.status.${value}`) }))}
             value={status}
-            onChange={setStatus}
+            onChange={setSelectedStatus}
           />
         </Column>
       )}

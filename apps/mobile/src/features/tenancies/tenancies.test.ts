@@ -45,15 +45,15 @@ test('the owner records a partial, back-dated payment', async () => {
   await pressControl('Save payment');
   await pressControl(FEBRUARY_RENT);
 
-  expect(await screen.findByLabelText('Left to pay: €599.50')).toBeOnTheScreen();
-  expect(await screen.findByRole('button', { name: 'Payment received' })).toHaveTextContent(/5 Jan 2027/);
+  await screen.findByLabelText('Left to pay: €599.50');
+  expect(await screen.findByRole('button', { name: 'Reverse €400.50 of 5 Jan 2027' })).toBeOnTheScreen();
 });
 
 test('a reversed amount is owed again', async () => {
   await recordAmount(professional, payments[0], { amount: 100_000 });
   await renderApp({ user: professional, path: `/payments/${payments[0].id}` });
 
-  await pressControl('Payment received');
+  await pressControl('Reverse €1,000 of 8 Jan 2027');
 
   expect(await screen.findByLabelText('Left to pay: €1,000')).toBeOnTheScreen();
 });

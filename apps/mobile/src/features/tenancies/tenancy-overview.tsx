@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { Column } from '../../ui/layout';
 import { LoadingState } from '../../ui/loading-state';
 import { Text } from '../../ui/text';
+import { OpenIssuesSection } from '../conversations/open-issues-section';
 import { ConditionReportsSection } from '../inspections/condition-reports-section';
 import { TenancyLeaseSection } from '../leases/tenancy-lease-section';
 import { BalanceCard } from './balance-card';
@@ -10,9 +11,10 @@ import { DepositCard } from './deposit/deposit-card';
 import { PaymentsSection } from './ledger/payments-section';
 import { EndNotice } from './move-out/end-notice';
 import { MoveOutRequestCard } from './move-out/move-out-request-card';
+import { TenancyMenu } from './tenancy-menu';
 import { usePayments } from './use-payments';
 
-/** What both parties see first: the renter on Home, and the owner on the Tenancy screen. */
+/** The content of Home and of a tenancy's screen. */
 export function TenancyOverview({ tenancy, now }: { tenancy: Tenancy; now: Date }): ReactNode {
   const payments = usePayments(tenancy.id);
 
@@ -29,6 +31,8 @@ export function TenancyOverview({ tenancy, now }: { tenancy: Tenancy; now: Date 
         <DepositCard tenancy={tenancy} />
       </Column>
       <PaymentsSection tenancy={tenancy} payments={payments} now={now} />
+      <OpenIssuesSection listingId={tenancy.listingId} renterId={tenancy.renterId} />
+      <TenancyMenu tenancy={tenancy} />
       <TenancyLeaseSection tenancy={tenancy} />
       <ConditionReportsSection tenancy={tenancy} />
     </>

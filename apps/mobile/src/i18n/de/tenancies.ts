@@ -3,9 +3,7 @@ import type { GermanTexts } from '../translated-texts';
 
 export const texts: GermanTexts<typeof english.texts> = {
   title: 'Ihr Mietverhältnis',
-  lease: 'Unterschriebener Vertrag',
-  openEnded: 'Ab {{start}}, unbefristet',
-  details: 'Mietverhältnis',
+  menu: { title: { renter: 'Ihr Zuhause', owner: 'Mietverhältnis' }, listing: 'Über diese Wohnung' },
   end: {
     movingOut: 'Auszug am {{date}}. Die Miete wird bis zu diesem Tag berechnet.',
     ended: 'Dieses Mietverhältnis endete am {{date}}. Vertrag, Zahlungen und Kaution bleiben hier einsehbar.',
@@ -47,6 +45,7 @@ export const texts: GermanTexts<typeof english.texts> = {
       deposit: 'Von der Kaution einbehalten',
       reversal: 'Storno',
     },
+    reverseLabel: 'Stornieren: {{amount}} vom {{date}}',
     reversed: 'Storniert',
     reversal: {
       title: '{{amount}} stornieren?',
@@ -88,7 +87,7 @@ export const texts: GermanTexts<typeof english.texts> = {
   receipts: {
     title: 'Belege',
     attach: 'Beleg anhängen',
-    sent: 'Beleg gesendet',
+    attached: 'Beleg angehängt',
     sentOn: 'Gesendet am {{date}}',
     deleted: 'Gesendet am {{date}}. Sie haben Ihre Kopie gelöscht.',
     explanation: 'Ein Beleg dient als Nachweis. Eine Zahlung zählt, sobald der Vermieter sie erfasst.',
@@ -98,6 +97,7 @@ export const texts: GermanTexts<typeof english.texts> = {
     title: 'Kaution',
     stages: { due: 'Kaution offen', held: 'Kaution hinterlegt', returned: 'Kaution zurückgezahlt' },
     responses: { pending: 'Abzüge vorgeschlagen', accepted: 'Abzüge akzeptiert', disputed: 'Abzügen widersprochen' },
+    stillUnpaid: '{{amount}} an Miete und Forderungen sind offen und in den Abzügen nicht enthalten.',
     steps: {
       agreed: 'Im Vertrag vereinbart',
       received: 'Bei {{ownerName}} eingegangen',
@@ -201,13 +201,13 @@ export const texts: GermanTexts<typeof english.texts> = {
     empty: 'Niemand ist im Rückstand',
   },
   home: {
-    details: 'Ihr Zuhause',
-    listing: 'Über diese Wohnung',
     others: 'Weitere Wohnungen',
     emptyTitle: 'Platz für Ihr nächstes Zuhause',
     emptyMessage: 'Nach der Unterschrift finden Sie hier Miete, Vertrag und Vermieter.',
   },
   list: {
+    moveOutRequested: 'Auszug angefragt',
+    movingOut: 'Auszug am {{date}}',
     statusFilter: 'Status',
     status: { active: 'Aktiv', ended: 'Beendet' },
     balance: { due: 'Fällig am {{date}}', overdue: 'Überfällig: {{date}}', paid: 'Alles bezahlt', credit: 'Guthaben' },

@@ -19,10 +19,18 @@ export const texts = {
     filed: 'Sealed, and kept in your Vault',
     pending: 'Being prepared. It will appear in your Vault.',
   },
+  signed: 'Signed lease',
   signedAt: 'Signed {{time}}',
   notSigned: 'Not signed',
   parties: { renter: 'Renter', owner: 'Landlord' },
-  sections: { terms: 'Terms', schedule: 'Payment schedule', text: 'Full text', signatures: 'Signatures' },
+  sections: {
+    dates: 'Dates',
+    rent: 'Rent',
+    wording: 'Wording',
+    schedule: 'Payment schedule',
+    text: 'Full text',
+    signatures: 'Signatures',
+  },
   fields: { startDate: 'Start date', endDate: 'Last day', dueDay: 'Rent due day', additionalTerms: 'Additional terms' },
   status: {
     renter: {
@@ -40,6 +48,7 @@ export const texts = {
   },
   offer: {
     title: 'Offer a lease',
+    again: 'Change and offer again',
     recipient: 'For {{name}}',
     dueDayHint: 'The day of the month, from 1 to {{limit}}.',
     noEndDateHint: 'The lease runs until one of you ends it.',
@@ -55,6 +64,7 @@ export const texts = {
     offerHint: 'Extend the lease or change the rent',
     send: 'Send renewal',
     review: 'Review the renewal',
+    signed: 'Signed renewal',
     summary: '{{rent}} a month from {{start}}',
     toSign: 'Ready for you to sign',
     waiting: 'Waiting for a signature',

@@ -1,8 +1,6 @@
 export const texts = {
   title: 'Your tenancy',
-  lease: 'Signed lease',
-  openEnded: 'From {{start}}, open-ended',
-  details: 'Tenancy',
+  menu: { title: { renter: 'Your home', owner: 'Tenancy' }, listing: 'About this home' },
   end: {
     movingOut: 'Moving out on {{date}}. Rent is charged up to that day.',
     ended: 'This tenancy ended on {{date}}. Its lease, payments and deposit stay here.',
@@ -39,6 +37,7 @@ export const texts = {
   ledger: { view: 'Show', views: { schedule: 'Schedule', history: 'History' } },
   entries: {
     kinds: { received: 'Payment received', refund: 'Refund', deposit: 'Kept from the deposit', reversal: 'Reversal' },
+    reverseLabel: 'Reverse {{amount}} of {{date}}',
     reversed: 'Reversed',
     reversal: {
       title: 'Reverse {{amount}}?',
@@ -80,7 +79,7 @@ export const texts = {
   receipts: {
     title: 'Receipts',
     attach: 'Attach a receipt',
-    sent: 'Receipt sent',
+    attached: 'Receipt attached',
     sentOn: 'Sent {{date}}',
     deleted: 'Sent {{date}}. You have deleted your copy.',
     explanation: 'A receipt is evidence. A payment counts once the landlord records it.',
@@ -90,6 +89,7 @@ export const texts = {
     title: 'Deposit',
     stages: { due: 'Deposit due', held: 'Deposit held', returned: 'Deposit returned' },
     responses: { pending: 'Deductions proposed', accepted: 'Deductions accepted', disputed: 'Deductions disputed' },
+    stillUnpaid: '{{amount}} of rent and charges is unpaid, and not among the deductions.',
     steps: {
       agreed: 'Agreed in the lease',
       received: 'Received by {{ownerName}}',
@@ -188,13 +188,13 @@ export const texts = {
     empty: 'Nobody is behind on payments',
   },
   home: {
-    details: 'Your home',
-    listing: 'About this home',
     others: 'Other homes',
     emptyTitle: 'Your next home goes here',
     emptyMessage: 'Once you sign a lease, this is where you find your rent, your lease and your landlord.',
   },
   list: {
+    moveOutRequested: 'Move-out requested',
+    movingOut: 'Moving out {{date}}',
     statusFilter: 'Status',
     status: { active: 'Active', ended: 'Ended' },
     balance: { due: 'Next due {{date}}', overdue: 'Overdue: {{date}}', paid: 'All paid', credit: 'In credit' },

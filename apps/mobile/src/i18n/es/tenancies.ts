@@ -3,9 +3,7 @@ import type { SpanishTexts } from '../translated-texts';
 
 export const texts: SpanishTexts<typeof english.texts> = {
   title: 'Tu alquiler',
-  lease: 'Contrato firmado',
-  openEnded: 'Desde el {{start}}, sin fecha de fin',
-  details: 'Alquiler',
+  menu: { title: { renter: 'Tu hogar', owner: 'Alquiler' }, listing: 'Sobre esta vivienda' },
   end: {
     movingOut: 'Salida el {{date}}. La renta se cobra hasta ese día.',
     ended: 'Este alquiler terminó el {{date}}. Su contrato, pagos y depósito siguen aquí.',
@@ -42,6 +40,7 @@ export const texts: SpanishTexts<typeof english.texts> = {
   ledger: { view: 'Mostrar', views: { schedule: 'Calendario', history: 'Historial' } },
   entries: {
     kinds: { received: 'Pago recibido', refund: 'Reembolso', deposit: 'Retenido del depósito', reversal: 'Anulación' },
+    reverseLabel: 'Anular {{amount}} del {{date}}',
     reversed: 'Anulado',
     reversal: {
       title: '¿Anular {{amount}}?',
@@ -83,7 +82,7 @@ export const texts: SpanishTexts<typeof english.texts> = {
   receipts: {
     title: 'Comprobantes',
     attach: 'Adjuntar comprobante',
-    sent: 'Comprobante enviado',
+    attached: 'Comprobante adjunto',
     sentOn: 'Enviado el {{date}}',
     deleted: 'Enviado el {{date}}. Eliminaste tu copia.',
     explanation: 'Un comprobante sirve como prueba. El pago cuenta cuando el arrendador lo registra.',
@@ -97,6 +96,7 @@ export const texts: SpanishTexts<typeof english.texts> = {
       accepted: 'Deducciones aceptadas',
       disputed: 'Deducciones objetadas',
     },
+    stillUnpaid: 'Hay {{amount}} de rentas y cargos sin pagar que no figuran en las deducciones.',
     steps: {
       agreed: 'Acordado en el contrato',
       received: 'Recibido por {{ownerName}}',
@@ -192,13 +192,13 @@ export const texts: SpanishTexts<typeof english.texts> = {
     empty: 'Nadie tiene pagos atrasados',
   },
   home: {
-    details: 'Tu hogar',
-    listing: 'Sobre esta vivienda',
     others: 'Otras viviendas',
     emptyTitle: 'Aquí irá tu próximo hogar',
     emptyMessage: 'Cuando firmes, aquí encontrarás tu renta, tu contrato y a tu arrendador.',
   },
   list: {
+    moveOutRequested: 'Petición de salida',
+    movingOut: 'Salida el {{date}}',
     statusFilter: 'Estado',
     status: { active: 'En curso', ended: 'Terminado' },
     balance: { due: 'Vence el {{date}}', overdue: 'Vencido: {{date}}', paid: 'Todo pagado', credit: 'Saldo a favor' },

@@ -1,9 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useUser } from '../../../data/use-user';
-import { ErrorState } from '../../../ui/error-state';
 import { FallbackScreen } from '../../../ui/fallback-screen';
-import { Screen } from '../../../ui/screen';
 import { useListing } from '../../listings/use-listing';
 import { getThreadKey, useConversation, useUnsentMessages } from '../thread-address';
 import { Thread } from './thread';
@@ -24,13 +22,7 @@ export function ListingConversationScreen(): ReactNode {
     return <FallbackScreen isMissing={conversation === null} />;
   }
   if (counterpartName === undefined) {
-    return error ? (
-      <Screen title="">
-        <ErrorState error={error} onRetry={refetch} />
-      </Screen>
-    ) : (
-      <FallbackScreen isMissing={listing === null} />
-    );
+    return <FallbackScreen isMissing={listing === null} error={error} onRetry={refetch} />;
   }
   return (
     <Thread

@@ -4,7 +4,6 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCommand } from '../../../data/use-command';
-import { useUser } from '../../../data/use-user';
 import { useFormat } from '../../../i18n/use-format';
 import { Button } from '../../../ui/button';
 import { ErrorBanner } from '../../../ui/error-banner';
@@ -14,6 +13,7 @@ import { Text } from '../../../ui/text';
 import { createStylesHook } from '../../../ui/theme';
 import { MIN_TARGET_SIZE, radii, spacing } from '../../../ui/tokens';
 import { Touchable } from '../../../ui/touchable';
+import { useIsOwner } from '../../leases/use-party';
 import { ListingPhoto } from '../../listings/listing-photo';
 import { VerifiedBadge } from '../../listings/verified-badge';
 import { IssueStatusChip } from '../issue-status-chip';
@@ -55,7 +55,7 @@ function IssueHeader({ issue, listingTitle }: { issue: Conversation; listingTitl
 function ListingHeader({ listing }: { listing: Listing }): ReactNode {
   const styles = useStyles();
   const { formatMoney } = useFormat();
-  const isOwner = useUser().id === listing.ownerId;
+  const isOwner = useIsOwner();
   const path = isOwner ? `/my-listings/${listing.id}` : `/listings/${listing.id}`;
   return (
     <Touchable label={listing.title} onPress={() => router.navigate(path)} style={styles.header}>

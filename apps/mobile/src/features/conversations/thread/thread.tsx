@@ -5,11 +5,11 @@ import type { Listing } from '@rental/domain/listings';
 import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useUser } from '../../../data/use-user';
 import { Banner } from '../../../ui/banner';
 import { EmptyState } from '../../../ui/empty-state';
 import { Screen } from '../../../ui/screen';
 import { spacing } from '../../../ui/tokens';
+import { useIsOwner } from '../../leases/use-party';
 import { Composer, type Destination } from './composer';
 import { ThreadHeader } from './thread-header';
 import { ThreadRow } from './thread-row';
@@ -24,7 +24,7 @@ interface ThreadProps extends Destination {
 
 function ReadOnlyBanner({ reason }: { reason: NonNullable<Conversation['readOnlyReason']> }): ReactNode {
   const { t } = useTranslation();
-  const isAboutSelf = useUser().role === 'professional' && reason === 'owner_unverified';
+  const isAboutSelf = useIsOwner() && reason === 'owner_unverified';
   const message = t(`conversations.thread.readOnly.${isAboutSelf ? 'self_unverified' : reason}`);
   return <Banner tone="warning" icon="lock-closed-outline" message={message} />;
 }

@@ -1,13 +1,13 @@
-import { getLeaseParty, type Lease, type SavedSignature, type SigningFields } from '@rental/domain/leases';
+import type { Lease, SavedSignature, SigningFields } from '@rental/domain/leases';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCommand } from '../../../data/use-command';
 import { useServices } from '../../../data/use-runtime';
-import { useUser } from '../../../data/use-user';
 import { Button } from '../../../ui/button';
 import { ErrorBanner } from '../../../ui/error-banner';
 import { Sheet } from '../../../ui/sheet';
 import { Text } from '../../../ui/text';
+import { useParty } from '../use-party';
 import { NewSignatureForm } from './new-signature-form';
 import { SignatureImage } from './signature-image';
 
@@ -20,7 +20,7 @@ interface SignSheetProps {
 export function SignSheet({ lease, savedSignature, onClose }: SignSheetProps): ReactNode {
   const { t } = useTranslation();
   const { locale, playSuccessHaptic } = useServices();
-  const party = getLeaseParty(lease, useUser().id);
+  const party = useParty();
   const [reusedSignature, setReusedSignature] = useState(savedSignature);
   const sign = useCommand((api, fields: SigningFields) => api.leases.sign({ ...fields, id: lease.id }), {
     onSuccess() {

@@ -1,7 +1,7 @@
 import { formatPlaceholder, MAX_TEMPLATE_COUNT, type OfferFields } from '@rental/domain/leases';
 import { router } from 'expo-router';
 import { useEffect, useState, type ReactNode } from 'react';
-import { useController } from 'react-hook-form';
+import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useRecords } from '../../../data/use-records';
 import { languageOptions } from '../../../i18n/display-names';
@@ -13,15 +13,10 @@ import type { FormControl } from '../../../ui/form/use-schema-form';
 import { Column } from '../../../ui/layout';
 import { matchesSearch } from '../../../ui/search-input';
 
-export function TemplateField({
-  control,
-  isOpenEnded,
-}: {
-  control: FormControl<OfferFields>;
-  isOpenEnded: boolean;
-}): ReactNode {
+export function TemplateField({ control }: { control: FormControl<OfferFields> }): ReactNode {
   const { t } = useTranslation();
   const { value: templateId, onChange } = useController({ control, name: 'templateId' }).field;
+  const isOpenEnded = useWatch({ control, name: 'endDate' }) === null;
   const [query, setQuery] = useState('');
   const templates = useRecords('leaseTemplates', { orderBy: 'name', limit: MAX_TEMPLATE_COUNT });
   const template = templates?.find(({ id }) => id === templateId);

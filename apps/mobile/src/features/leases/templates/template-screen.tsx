@@ -19,13 +19,12 @@ import { useConfirm } from '../../../ui/use-confirm';
 import { LocaleField } from './locale-field';
 import { TemplateTextField } from './template-text-field';
 
-function TemplateEditor({
-  template: { id, ...fields },
-  isNew,
-}: {
+interface TemplateEditorProps {
   template: LeaseTemplate;
   isNew?: boolean;
-}): ReactNode {
+}
+
+function TemplateEditor({ template: { id, ...fields }, isNew }: TemplateEditorProps): ReactNode {
   const { t } = useTranslation();
   const confirmAction = useConfirm();
   const form = useSchemaForm(TemplateFields, fields);

@@ -5,9 +5,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRecords } from '../../../data/use-records';
 import { useFormat } from '../../../i18n/use-format';
-import { Column } from '../../../ui/layout';
-import { ListRow } from '../../../ui/list-row';
-import { Text } from '../../../ui/text';
+import { AmountRow } from '../../../ui/amount-row';
 
 export function ArrearsRow({ tenancy, now }: { tenancy: Tenancy; now: Date }): ReactNode {
   const { id, timeZone, currency, nextDueDate } = tenancy;
@@ -17,20 +15,11 @@ export function ArrearsRow({ tenancy, now }: { tenancy: Tenancy; now: Date }): R
   const amountText = payments ? formatMoney(summarizePayments(payments, { timeZone, now }).arrears, currency) : '';
   const ageText = t('tenancies.arrears.age', { count: countDaysBetween(nextDueDate, getCalendarDate(now, timeZone)) });
   return (
-    <ListRow
+    <AmountRow
       title={tenancy.renterName}
       subtitle={tenancy.address}
-      statusText={`${amountText}, ${ageText}`}
-      trailing={
-        <Column gap="none" align="flex-end">
-          <Text variant="strong" color="danger">
-            {amountText}
-          </Text>
-          <Text variant="caption" color="neutral">
-            {ageText}
-          </Text>
-        </Column>
-      }
+      amountText={amountText}
+      status={{ label: ageText, tone: 'danger' }}
       onPress={() => router.navigate(`/tenancies/${id}`)}
     />
   );

@@ -1,4 +1,4 @@
-import { calculateReturnAmount } from '@rental/domain/tenancies';
+import { calculateReturnAmount, listDeductions } from '@rental/domain/tenancies';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../../i18n/use-format';
@@ -19,8 +19,8 @@ export function DeductionsSection({ deposit, tenancy }: DepositProps): ReactNode
   if (!responseChip) {
     return null;
   }
-  const arrears = { label: t('tenancies.deductions.arrears'), amount: deposit.arrearsDeduction };
-  const deductions = [arrears, ...deposit.deductions].filter(({ amount }) => amount > 0);
+  const deductions = listDeductions(deposit, t('tenancies.deductions.arrears'));
+
   return (
     <Section title={t('tenancies.deductions.title')}>
       <Card>

@@ -3,8 +3,6 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useRecord } from '../../../data/use-records';
 import { RowGroup } from '../../../ui/card';
-import { Icon } from '../../../ui/icon';
-import { Row } from '../../../ui/layout';
 import { ListRow } from '../../../ui/list-row';
 import { StatusChip } from '../../../ui/status-chip';
 import { Text } from '../../../ui/text';
@@ -18,16 +16,11 @@ function DepositRow({ deposit, tenancy }: DepositProps): ReactNode {
       icon="shield-checkmark-outline"
       title={label}
       statusText={[amountText, responseChip?.label].filter(Boolean).join(', ')}
-      trailing={
-        <Row gap="xs">
-          <Text variant="strong" color={isDue ? 'warning' : 'text'}>
-            {amountText}
-          </Text>
-          <Icon name="chevron-forward" size={18} />
-        </Row>
-      }
       onPress={() => router.navigate(`/deposits/${deposit.id}`)}
     >
+      <Text variant="heading" color={isDue ? 'warning' : 'text'}>
+        {amountText}
+      </Text>
       {responseChip && <StatusChip {...responseChip} />}
     </ListRow>
   );

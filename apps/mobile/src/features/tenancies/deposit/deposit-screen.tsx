@@ -3,18 +3,19 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRecord } from '../../../data/use-records';
-import { useUser } from '../../../data/use-user';
 import { Button } from '../../../ui/button';
 import { RowGroup } from '../../../ui/card';
 import { FallbackScreen } from '../../../ui/fallback-screen';
 import { ListRow } from '../../../ui/list-row';
 import { Screen } from '../../../ui/screen';
 import { MessageRow } from '../../conversations/message-row';
+import { useIsOwner } from '../../leases/use-party';
 import { DeductionsSection } from './deductions-section';
 import type { DepositProps } from './deposit-props';
-import { RecordDepositSheet, ReturnDepositSheet } from './deposit-sheets';
 import { DepositSummaryCard } from './deposit-summary-card';
+import { RecordDepositSheet } from './record-deposit-sheet';
 import { ResponseButtons } from './response-buttons';
+import { ReturnDepositSheet } from './return-deposit-sheet';
 
 function RenterDeposit(props: DepositProps): ReactNode {
   const { deposit, tenancy } = props;
@@ -74,7 +75,7 @@ function OwnerDeposit(props: DepositProps): ReactNode {
 
 export function DepositScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
-  const isOwner = useUser().role === 'professional';
+  const isOwner = useIsOwner();
   const tenancy = useRecord('tenancies', id);
   const deposit = useRecord('deposits', id);
 

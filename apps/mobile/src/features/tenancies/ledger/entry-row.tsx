@@ -2,45 +2,44 @@ import { canReverseEntry, type LedgerEntry } from '@rental/domain/tenancies';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCommand } from '../../../data/use-command';
-import { useUser } from '../../../data/use-user';
 import { useFormat } from '../../../i18n/use-format';
+import { AmountRow } from '../../../ui/amount-row';
 import { ErrorBanner } from '../../../ui/error-banner';
-import { Column } from '../../../ui/layout';
-import { ListRow } from '../../../ui/list-row';
-import { StatusChip } from '../../../ui/status-chip';
-import { Text } from '../../../ui/text';
+import { InlineButton } from '../../../ui/inline-button';
+import { Row } from '../../../ui/layout';
+import { spacing } from '../../../ui/tokens';
 import { useConfirm } from '../../../ui/use-confirm';
+import { useIsOwner } from '../../leases/use-party';
 
-/** The owner presses the row to reverse its entry. */
 export function EntryRow({ entry, currency }: { entry: LedgerEntry; currency: string }): ReactNode {
   const { t } = useTranslation();
   const { formatDate, formatMoney } = useFormat();
   const confirmAction = useConfirm();
-  const isReversible = useUser().role === 'professional' && canReverseEntry(entry);
+  const isReversible = useIsOwner() && canReverseEntry(entry);
   const reversal = useCommand((api) => api.tenancies.reverseEntry({ id: entry.id }));
   const amount = formatMoney(entry.amount, currency);
+  const date = formatDate(entry.receivedDate);
   const question = t('tenancies.entries.reversal', { returnObjects: true, amount });
   return (
     <>
-      <ListRow
+      <AmountRow
         title={t(`tenancies.entries.kinds.${entry.kind}`)}
-        subtitle={[formatDate(entry.receivedDate), entry.note].filter(Boolean).join(' · ')}
-        statusText={`${amount}, ${question.confirmLabel}`}
-        trailing={
-          <Column gap="none" align="flex-end">
-            <Text variant="strong" style={entry.isReversed && { textDecorationLine: 'line-through' }}>
-              {amount}
-            </Text>
-            {entry.isReversed && <StatusChip tone="neutral" label={t('tenancies.entries.reversed')} />}
-            {isReversible && (
-              <Text variant="label" color="accent">
-                {question.confirmLabel}
-              </Text>
-            )}
-          </Column>
-        }
-        onPress={isReversible ? () => confirmAction(question, reversal.run) : undefined}
+        subtitle={[date, entry.note].filter(Boolean).join(' · ')}
+        amountText={amount}
+        isCancelled={entry.isReversed}
+        status={entry.isReversed ? { label: t('tenancies.entries.reversed'), tone: 'neutral' } : undefined}
       />
+      {isReversible && (
+        <Row style={{ marginTop: -spacing.md }}>
+          <InlineButton
+            icon="arrow-undo-outline"
+            text={question.confirmLabel}
+            label={t('tenancies.entries.reverseLabel', { amount, date })}
+            isDisabled={reversal.isRunning}
+            onPress={() => confirmAction(question, reversal.run)}
+          />
+        </Row>
+      )}
       <ErrorBanner error={reversal.error} />
     </>
   );

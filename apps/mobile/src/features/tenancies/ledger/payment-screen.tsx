@@ -3,7 +3,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCommand } from '../../../data/use-command';
 import { useRecord, useRecords } from '../../../data/use-records';
-import { useUser } from '../../../data/use-user';
 import { Button } from '../../../ui/button';
 import { RowGroup } from '../../../ui/card';
 import { ErrorBanner } from '../../../ui/error-banner';
@@ -13,10 +12,12 @@ import { Screen } from '../../../ui/screen';
 import { Section } from '../../../ui/section';
 import { Text } from '../../../ui/text';
 import { useConfirm } from '../../../ui/use-confirm';
+import { useIsOwner } from '../../leases/use-party';
 import { useCurrentTime } from '../use-current-time';
+import { AttachReceiptButton } from './attach-receipt-button';
 import { EntryRow } from './entry-row';
 import { PaymentCard } from './payment-card';
-import { AttachReceiptButton, ReceiptsSection } from './receipts';
+import { ReceiptsSection } from './receipts-section';
 import { RecordPaymentButton } from './record-buttons';
 
 function CancelChargeButton({ paymentId }: { paymentId: string }): ReactNode {
@@ -41,7 +42,7 @@ export function PaymentScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   const { t } = useTranslation();
   const now = useCurrentTime();
-  const isOwner = useUser().role === 'professional';
+  const isOwner = useIsOwner();
   const payment = useRecord('payments', id);
   const tenancy = useRecord('tenancies', payment?.tenancyId);
   const entries = useRecords('ledgerEntries', { where: { paymentId: id }, orderBy: 'recordedAt' }) ?? [];

@@ -2,11 +2,11 @@ import type { Payment, Tenancy } from '@rental/domain/tenancies';
 import { router } from 'expo-router';
 import { Fragment, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useUser } from '../../../data/use-user';
 import { RowGroup } from '../../../ui/card';
 import { Divider } from '../../../ui/divider';
 import { ListRow } from '../../../ui/list-row';
 import { Section } from '../../../ui/section';
+import { useIsOwner } from '../../leases/use-party';
 import { ChargeSheet } from './charge-sheet';
 import { PaymentRow } from './payment-row';
 
@@ -27,7 +27,7 @@ interface PaymentsSectionProps {
 
 export function PaymentsSection({ tenancy, payments, now }: PaymentsSectionProps): ReactNode {
   const { t } = useTranslation();
-  const isOwner = useUser().role === 'professional';
+  const isOwner = useIsOwner();
   const [isAddingCharge, setIsAddingCharge] = useState(false);
   return (
     <Section title={t('tenancies.payments.title')}>

@@ -2,7 +2,6 @@ import type { Tenancy } from '@rental/domain/tenancies';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCommand } from '../../../data/use-command';
-import { useUser } from '../../../data/use-user';
 import { useFormat } from '../../../i18n/use-format';
 import { Button } from '../../../ui/button';
 import { Card } from '../../../ui/card';
@@ -10,6 +9,7 @@ import { ErrorBanner } from '../../../ui/error-banner';
 import { Row } from '../../../ui/layout';
 import { Text } from '../../../ui/text';
 import { useConfirm } from '../../../ui/use-confirm';
+import { useParty } from '../../leases/use-party';
 import { MoveOutSheet } from './move-out-sheet';
 
 export function MoveOutRequestCard({ tenancy }: { tenancy: Tenancy }): ReactNode {
@@ -17,7 +17,7 @@ export function MoveOutRequestCard({ tenancy }: { tenancy: Tenancy }): ReactNode
   const { t } = useTranslation();
   const { formatDate } = useFormat();
   const confirmAction = useConfirm();
-  const party = useUser().role === 'professional' ? 'owner' : 'renter';
+  const party = useParty();
   const [isReviewing, setIsReviewing] = useState(false);
   const closing = useCommand((api) => api.tenancies.closeMoveOutRequest({ id }));
   if (!requestedMoveOutDate) {

@@ -1,13 +1,13 @@
 import type { Tenancy } from '@rental/domain/tenancies';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useUser } from '../../../data/use-user';
 import { ListRow } from '../../../ui/list-row';
+import { useIsOwner } from '../../leases/use-party';
 import { MoveOutSheet } from './move-out-sheet';
 
 export function MoveOutRow({ tenancy }: { tenancy: Tenancy }): ReactNode {
   const { t } = useTranslation();
-  const isOwner = useUser().role === 'professional';
+  const isOwner = useIsOwner();
   const [isOpen, setIsOpen] = useState(false);
   if (!isOwner && tenancy.status === 'ended') {
     return null;

@@ -3,8 +3,6 @@ import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useCommand } from '../../../data/use-command';
-import { useRecord } from '../../../data/use-records';
-import { useUser } from '../../../data/use-user';
 import { useFormat } from '../../../i18n/use-format';
 import { Banner } from '../../../ui/banner';
 import { Button } from '../../../ui/button';
@@ -14,6 +12,8 @@ import { FormSheet } from '../../../ui/form/form-sheet';
 import { useSchemaForm } from '../../../ui/form/use-schema-form';
 import { Text } from '../../../ui/text';
 import { useConfirm } from '../../../ui/use-confirm';
+import { useIsOwner } from '../../leases/use-party';
+import { useTenancyLeases } from '../../leases/use-tenancy-leases';
 import { usePropertyDate } from '../use-property-date';
 
 interface MoveOutSheetProps {
@@ -25,9 +25,11 @@ function LastRentPreview({ tenancy, moveOutDate }: { tenancy: Tenancy; moveOutDa
   const { t } = useTranslation();
   const { formatDate, formatMoney } = useFormat();
   const today = usePropertyDate(tenancy);
-  const lease = useRecord('leases', tenancy.leaseId);
-  const isWithinLease = lease && moveOutDate <= getMaxMoveOutDate(lease, today);
-  const lastRent = isWithinLease && createTenancySchedule({ leases: [lease], moveOutDate, today }).at(-1);
+  const leases = useTenancyLeases(tenancy).filter(({ status }) => status === 'fully_signed');
+  const latestLease = leases.at(-1);
+  const isWithinLease = latestLease && moveOutDate <= getMaxMoveOutDate(latestLease, today);
+  const lastRent = isWithinLease && createTenancySchedule({ leases, moveOutDate, today }).at(-1);
+
   if (!lastRent) {
     return null;
   }
@@ -63,7 +65,7 @@ function CancelMoveOutButton({ tenancy, onClose }: MoveOutSheetProps): ReactNode
 /** The owner records or corrects the date. The renter asks for one. */
 export function MoveOutSheet({ tenancy, onClose }: MoveOutSheetProps): ReactNode {
   const { t } = useTranslation();
-  const isOwner = useUser().role === 'professional';
+  const isOwner = useIsOwner();
   const texts = t(isOwner ? 'tenancies.moveOut.record' : 'tenancies.moveOut.request', { returnObjects: true });
   const form = useSchemaForm(MoveOutFields, { moveOutDate: tenancy.requestedMoveOutDate ?? tenancy.moveOutDate });
   const moveOutDate = useWatch({ control: form.control, name: 'moveOutDate' });

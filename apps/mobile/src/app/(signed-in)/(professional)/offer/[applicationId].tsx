@@ -1,1 +1,1 @@
-export { OfferScreen as default } from '../../../../features/leases/offer-screen';
+export { OfferScreen as default } from '../../../../features/leases/offer/offer-screen';

@@ -1,1 +1,1 @@
-export { RenewalScreen as default } from '../../../../features/leases/renewal-screen';
+export { RenewalScreen as default } from '../../../../features/leases/offer/renewal-screen';

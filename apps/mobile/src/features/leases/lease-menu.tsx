@@ -1,4 +1,4 @@
-import { canApplyLeaseEvent, type Lease, type LeaseParty } from '@rental/domain/leases';
+import { canApplyLeaseEvent, type Lease } from '@rental/domain/leases';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,11 +9,13 @@ import { ListRow } from '../../ui/list-row';
 import { useConfirm } from '../../ui/use-confirm';
 import { MessageRow } from '../conversations/message-row';
 import { LeasePdfRow } from './pdf-row';
+import { useCounterpartName, useIsOwner } from './use-party';
 
-export function LeaseActions({ lease, party }: { lease: Lease; party: LeaseParty }): ReactNode {
+export function LeaseMenu({ lease }: { lease: Lease }): ReactNode {
   const { t } = useTranslation();
   const confirmAction = useConfirm();
-  const cancelAction = party === 'renter' ? 'decline' : 'void';
+  const counterpartName = useCounterpartName(lease);
+  const cancelAction = useIsOwner() ? 'void' : 'decline';
   const cancel = useCommand((api) => api.leases[cancelAction]({ id: lease.id }));
   const question = t(lease.previousLeaseId ? `leases.renewal.${cancelAction}` : `leases.${cancelAction}`, {
     returnObjects: true,
@@ -29,7 +31,7 @@ export function LeaseActions({ lease, party }: { lease: Lease; party: LeaseParty
             onPress={() => router.push(`/leases/${lease.previousLeaseId}`)}
           />
         )}
-        <MessageRow thread={lease} recipientName={party === 'renter' ? lease.ownerName : lease.renterName} />
+        <MessageRow thread={lease} recipientName={counterpartName} />
         {canApplyLeaseEvent(lease.status, 'void') && (
           <ListRow
             isDestructive

@@ -4,18 +4,22 @@ import type { Listing } from '@rental/domain/listings';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useCommand } from '../../data/use-command';
-import { useRecords } from '../../data/use-records';
-import { useServices } from '../../data/use-runtime';
-import { Banner } from '../../ui/banner';
-import { RowGroup } from '../../ui/card';
-import { SubmitButton } from '../../ui/form/submit-button';
-import { useLeaveGuard } from '../../ui/form/use-leave-guard';
-import { useSchemaForm } from '../../ui/form/use-schema-form';
-import { Screen } from '../../ui/screen';
-import { ListingRow } from '../listings/listing-row';
+import { useCommand } from '../../../data/use-command';
+import { useRecords } from '../../../data/use-records';
+import { useServices } from '../../../data/use-runtime';
+import { Banner } from '../../../ui/banner';
+import { RowGroup } from '../../../ui/card';
+import { SubmitButton } from '../../../ui/form/submit-button';
+import { TextField } from '../../../ui/form/text-field';
+import { useLeaveGuard } from '../../../ui/form/use-leave-guard';
+import { useSchemaForm } from '../../../ui/form/use-schema-form';
+import { Screen } from '../../../ui/screen';
+import { Section } from '../../../ui/section';
+import { ListingRow } from '../../listings/listing-row';
+import { TemplateField } from '../templates/template-field';
+import { OfferDatesSection } from './offer-dates-section';
 import { OfferPreviewSection } from './offer-preview-section';
-import { OfferTermsSection } from './offer-terms-section';
+import { OfferRentSection } from './offer-rent-section';
 
 interface OfferFormProps {
   listing: Listing;
@@ -34,6 +38,8 @@ export function OfferForm({ listing, facts, suggestedOffer, sendOffer }: OfferFo
     limit: 1,
   })?.[0];
   const form = useSchemaForm(OfferFields, suggestedOffer);
+  const { control } = form;
+  const isRenewal = facts.previousLeaseId !== null;
   const allowLeaving = useLeaveGuard(form.formState.isDirty);
   const send = useCommand((api, offer: OfferFields) => sendOffer(api, { id, offer }), {
     onSuccess() {
@@ -44,13 +50,9 @@ export function OfferForm({ listing, facts, suggestedOffer, sendOffer }: OfferFo
 
   return (
     <Screen
-      title={t(facts.previousLeaseId ? 'leases.renewal.offer' : 'leases.offer.title')}
+      title={t(isRenewal ? 'leases.renewal.offer' : 'leases.offer.title')}
       footer={
-        <SubmitButton
-          label={t(facts.previousLeaseId ? 'leases.renewal.send' : 'leases.offer.send')}
-          form={form}
-          command={send}
-        />
+        <SubmitButton label={t(isRenewal ? 'leases.renewal.send' : 'leases.offer.send')} form={form} command={send} />
       }
     >
       {pendingLease && pendingLease.id !== id && (
@@ -63,8 +65,19 @@ export function OfferForm({ listing, facts, suggestedOffer, sendOffer }: OfferFo
       <RowGroup>
         <ListingRow listing={listing} subtitle={t('leases.offer.recipient', { name: facts.renterName })} />
       </RowGroup>
-      <OfferTermsSection form={form} facts={facts} />
-      <OfferPreviewSection control={form.control} facts={facts} />
+      <OfferDatesSection form={form} isRenewal={isRenewal} />
+      <OfferRentSection control={control} facts={facts} />
+      <Section title={t('leases.sections.wording')}>
+        <TemplateField control={control} />
+        <TextField
+          control={control}
+          name="additionalTerms"
+          label={t('leases.fields.additionalTerms')}
+          isOptional
+          multiline
+        />
+      </Section>
+      <OfferPreviewSection control={control} facts={facts} />
     </Screen>
   );
 }

@@ -3,14 +3,14 @@ import { type } from '@rental/domain/values';
 import { useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useRecord } from '../../data/use-records';
-import { Banner } from '../../ui/banner';
-import { Button } from '../../ui/button';
-import type { FormControl } from '../../ui/form/use-schema-form';
-import { Section } from '../../ui/section';
-import { Sheet } from '../../ui/sheet';
-import { LeaseTextCard } from './lease-text-card';
-import { ScheduleCard } from './schedule-card';
+import { useRecord } from '../../../data/use-records';
+import { Banner } from '../../../ui/banner';
+import { Button } from '../../../ui/button';
+import type { FormControl } from '../../../ui/form/use-schema-form';
+import { Section } from '../../../ui/section';
+import { Sheet } from '../../../ui/sheet';
+import { LeaseTextCard } from '../lease-text-card';
+import { ScheduleCard } from '../schedule-card';
 
 interface OfferPreviewSectionProps {
   control: FormControl<OfferFields>;

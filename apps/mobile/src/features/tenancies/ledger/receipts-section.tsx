@@ -1,17 +1,13 @@
 import type { Receipt } from '@rental/domain/tenancies';
 import { router } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useCommand } from '../../../data/use-command';
 import { useRecord, useRecords } from '../../../data/use-records';
 import { useFormat } from '../../../i18n/use-format';
-import { Button } from '../../../ui/button';
 import { RowGroup } from '../../../ui/card';
-import { ErrorBanner } from '../../../ui/error-banner';
 import { ListRow } from '../../../ui/list-row';
 import { Section } from '../../../ui/section';
 import { Text } from '../../../ui/text';
-import { DocumentPickerSheet } from '../../documents/document-picker-sheet';
 
 function ReceiptRow({ receipt }: { receipt: Receipt }): ReactNode {
   const { t } = useTranslation();
@@ -45,25 +41,5 @@ export function ReceiptsSection({ paymentId }: { paymentId: string }): ReactNode
         {t('tenancies.receipts.explanation')}
       </Text>
     </Section>
-  );
-}
-
-export function AttachReceiptButton({ paymentId }: { paymentId: string }): ReactNode {
-  const { t } = useTranslation();
-  const [isPicking, setIsPicking] = useState(false);
-  const attachment = useCommand((api, documentId: string) => api.tenancies.attachReceipt({ paymentId, documentId }));
-  const label = t('tenancies.receipts.attach');
-  return (
-    <>
-      <ErrorBanner error={attachment.error} />
-      <Button icon="attach" label={label} isBusy={attachment.isRunning} onPress={() => setIsPicking(true)} />
-      {isPicking && (
-        <DocumentPickerSheet
-          title={label}
-          onPick={({ id }) => attachment.run(id)}
-          onClose={() => setIsPicking(false)}
-        />
-      )}
-    </>
   );
 }
