@@ -26,7 +26,7 @@ export async function upsertNotifications(
     SELECT gen_random_uuid(), "userId", type, subject, path, ${createdAt}
     FROM jsonb_to_recordset(${JSON.stringify(notifications)}::jsonb)
       AS input ("userId" uuid, type text, subject text, path text)
-    JOIN "user" ON "user".id = "userId" AND deleted_at IS NULL
+    WHERE (SELECT deleted_at IS NULL FROM "user" WHERE id = "userId")
     ON CONFLICT (user_id, path) WHERE type = 'message'
     DO UPDATE SET subject = excluded.subject, created_at = excluded.created_at, read_at = NULL
     RETURNING id, user_id
