@@ -19,7 +19,7 @@ export function NumericField<Values extends FieldValues>(props: NumericFieldProp
   const { field, fieldState } = useController({ control, name });
   const { ref, onChange, onBlur } = field;
   const value: number | null = field.value ?? null;
-  const formattedValue = value === null ? '' : formatValue(value);
+  const formattedValue = value === null || Number.isNaN(value) ? '' : formatValue(value);
   const [text, setText] = useState(formattedValue);
 
   function convertToValue(typedText: string): number | null {
@@ -45,7 +45,9 @@ export function NumericField<Values extends FieldValues>(props: NumericFieldProp
   // The same digits are another value in another unit, as 1400 is in euros and in yen.
   const previousUnitRef = useRef(unit);
   useEffect(() => {
-    if (previousUnitRef.current !== unit) {
+    // Text that is not a number is lost when the field unmounts.
+    const hasLostText = Number.isNaN(value) && text === '';
+    if (previousUnitRef.current !== unit || hasLostText) {
       previousUnitRef.current = unit;
       onChange(convertToValue(text));
     }
