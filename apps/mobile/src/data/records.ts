@@ -6,12 +6,19 @@ export interface RecordQuery<Record> {
   where?: { [Field in keyof Record]?: Record[Field] | readonly Record[Field][] };
   orderBy?: keyof Record & string;
   direction?: 'asc' | 'desc';
+  /** Keeps only the records whose `orderBy` field is greater than this. */
+  startAfter?: string;
   limit?: number;
 }
 
 // Collection and field names come from the code, never from input. SQLite matches an index only to literals.
 function getFieldExpression(field: string): string {
   return `data ->> '$.${field}'`;
+}
+
+/** The id breaks ties, so that a record keeps its position when it changes. */
+function getSortFields(orderBy: string | undefined): string[] {
+  return orderBy ? [orderBy, 'id'] : [];
 }
 
 function convertToParameter(value: unknown): SqliteValue {
@@ -22,7 +29,7 @@ function convertToParameter(value: unknown): SqliteValue {
 async function prepareFilter<Record>(
   database: SqliteConnection,
   collection: CollectionName,
-  { where = {}, orderBy }: RecordQuery<Record>,
+  { where = {}, orderBy, startAfter }: RecordQuery<Record>,
 ): Promise<{ clauses: string; parameters: SqliteValue[] }> {
   const filters = Object.entries<unknown>(where).filter(([, value]) => value !== undefined);
   const conditions = filters.map(([field, value]) =>
@@ -31,7 +38,13 @@ async function prepareFilter<Record>(
       : `${getFieldExpression(field)} IS ?`,
   );
 
-  const indexedFields = [...filters.map(([field]) => field), ...(orderBy ? [orderBy] : [])];
+  const parameters = filters.flatMap(([, value]) => value).map(convertToParameter);
+  if (orderBy && startAfter !== undefined) {
+    conditions.push(`${getFieldExpression(orderBy)} > ?`);
+    parameters.push(startAfter);
+  }
+
+  const indexedFields = [...filters.map(([field]) => field), ...getSortFields(orderBy)];
   if (indexedFields.length > 0) {
     await database.query(
       `CREATE INDEX IF NOT EXISTS ${collection}_by_${indexedFields.join('_')}
@@ -40,7 +53,7 @@ async function prepareFilter<Record>(
   }
   return {
     clauses: `FROM record WHERE ${[`collection = '${collection}'`, ...conditions].join(' AND ')}`,
-    parameters: filters.flatMap(([, value]) => value).map(convertToParameter),
+    parameters,
   };
 }
 
@@ -50,7 +63,10 @@ export async function queryRecords<Name extends CollectionName>(
   query: RecordQuery<CollectionRecord<Name>> = {},
 ): Promise<CollectionRecord<Name>[]> {
   const { clauses, parameters } = await prepareFilter(database, collection, query);
-  const order = query.orderBy ? `ORDER BY ${getFieldExpression(query.orderBy)} ${query.direction ?? 'asc'}` : '';
+  const sortTerms = getSortFields(query.orderBy).map(
+    (field) => `${getFieldExpression(field)} ${query.direction ?? 'asc'}`,
+  );
+  const order = sortTerms.length > 0 ? `ORDER BY ${sortTerms.join()}` : '';
   const statement = `SELECT data ${clauses} ${order} LIMIT ${query.limit ?? -1}`;
   const rows = await database.query<{ data: string }>(statement, parameters);
   return rows.map((row) => JSON.parse(row.data));

@@ -9,7 +9,7 @@ import { waitFor } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import { isOnline, NetworkError } from './connection';
 import { reloadQueries } from './query-keys';
-import { countRecords } from './records';
+import { applyChanges, countRecords, queryRecords } from './records';
 
 const { clock, context } = getTestServer();
 let user, device, runtime, createWebSocket;
@@ -227,4 +227,27 @@ test('a pull leaves a breadcrumb with its number of changes', async () => {
 
   const data = { changeCount: 1, isReset: false };
   expect(addBreadcrumb).toHaveBeenCalledWith({ category: 'sync', message: 'completed', data });
+});
+
+describe('a local query', () => {
+  function storeViewings(...records) {
+    const changes = records.map((record) => ({ collection: 'viewings', id: record.id, record }));
+    return applyChanges(runtime.localDatabase, changes);
+  }
+
+  async function queryViewingIds(query) {
+    return (await queryRecords(runtime.localDatabase, 'viewings', query)).map(({ id }) => id);
+  }
+
+  test('orders records with equal values by id', async () => {
+    await storeViewings({ id: 'b', endsAt: '2027-01-08' }, { id: 'a', endsAt: '2027-01-08' });
+
+    expect(await queryViewingIds({ orderBy: 'endsAt' })).toEqual(['a', 'b']);
+  });
+
+  test('leaves out the records up to startAfter', async () => {
+    await storeViewings({ id: 'a', endsAt: '2027-01-08' }, { id: 'b', endsAt: '2027-01-09' });
+
+    expect(await queryViewingIds({ orderBy: 'endsAt', startAfter: '2027-01-08' })).toEqual(['b']);
+  });
 });
