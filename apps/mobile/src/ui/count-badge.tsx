@@ -6,6 +6,10 @@ import { radii, textVariants } from './tokens';
 
 const MAX_SHOWN_COUNT = 99;
 
+export function formatBadgeCount(count: number): string {
+  return count > MAX_SHOWN_COUNT ? `${MAX_SHOWN_COUNT}+` : String(count);
+}
+
 /** Shows nothing for a count of 0. The control that holds it must say the count to screen readers. */
 export function CountBadge({ count, style }: { count: number; style?: StyleProp<ViewStyle> }): ReactNode {
   const styles = useStyles();
@@ -15,7 +19,7 @@ export function CountBadge({ count, style }: { count: number; style?: StyleProp<
   return (
     <View aria-hidden style={[styles.badge, style]}>
       <Text variant="label" color="onAccent" align="center" maxFontSizeMultiplier={1.4}>
-        {count > MAX_SHOWN_COUNT ? `${MAX_SHOWN_COUNT}+` : count}
+        {formatBadgeCount(count)}
       </Text>
     </View>
   );

@@ -14,7 +14,7 @@ export function Text({ variant = 'body', color = 'text', align, style, ...props 
   return (
     <NativeText
       {...props}
-      style={[textVariants[variant], { color: colors[color], textAlign: align, flexShrink: 1 }, style]}
+      style={[textVariants[variant], { color: colors[color], textAlign: align, flexShrink: 1, minWidth: 0 }, style]}
     />
   );
 }

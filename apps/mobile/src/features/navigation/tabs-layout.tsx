@@ -4,9 +4,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useUser } from '../../data/use-user';
+import { formatBadgeCount } from '../../ui/count-badge';
 import { Icon, type IconName } from '../../ui/icon';
 import { useColors } from '../../ui/theme';
-import { spacing, textVariants } from '../../ui/tokens';
+import { MIN_TARGET_SIZE, spacing, textVariants } from '../../ui/tokens';
 import { useApplicationBadgeCount } from '../applications/use-application-badge-count';
 import { useUnreadConversationCount } from '../conversations/use-unread-conversation-count';
 
@@ -49,7 +50,7 @@ export function TabsLayout(): ReactNode {
         headerRightContainerStyle: { paddingRight: spacing.sm },
         tabBarInactiveTintColor: colors.neutral,
         tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom, backgroundColor: colors.surface },
-        tabBarBadgeStyle: { color: colors.onAccent },
+        tabBarBadgeStyle: { color: colors.onAccent, maxWidth: MIN_TARGET_SIZE },
       }}
     >
       <Tabs.Screen name="index" options={{ href: null, title: '' }} />
@@ -63,7 +64,7 @@ export function TabsLayout(): ReactNode {
               options={{
                 title,
                 tabBarLabel: title,
-                tabBarBadge: badgeCount,
+                tabBarBadge: badgeCount && formatBadgeCount(badgeCount),
                 tabBarAccessibilityLabel: badgeCount ? t('navigation.tabWithBadge', { title, badgeCount }) : title,
                 tabBarIcon: ({ focused }) => (
                   <Icon name={focused ? icon : `${icon}-outline`} color={focused ? 'accent' : 'neutral'} size={24} />
