@@ -6,6 +6,7 @@ import {
   Language,
   Password,
   PasswordChange,
+  PasswordCredentials,
   Registration,
   SessionTokens,
   SignInResult,
@@ -23,7 +24,7 @@ export const routes = {
     .output(NoContent),
   signInWithCode: defineRoute('POST', '/sessions/code').input(CodeSignIn).output(SignInResult),
   signInWithPassword: defineRoute('POST', '/sessions/password')
-    .input(type({ email: Email, password: 'string <= 128', deviceName: DeviceName }))
+    .input(PasswordCredentials.merge({ deviceName: DeviceName }))
     .output(SignInResult),
   resetPassword: defineRoute('POST', '/sessions/password-reset')
     .input(CodeSignIn.merge({ password: Password }))

@@ -28,6 +28,12 @@ export const EmailCodePurpose = type("'sign_in' | 'set_password' | 'delete_accou
 export type EmailCodePurpose = typeof EmailCodePurpose.infer;
 
 export const Password = type('8 <= string <= 128');
+/** A password that is being checked, not set. One that breaks the rules of `Password` is simply wrong. */
+export const PasswordAttempt = type('1 <= string <= 128');
+
+export const PasswordCredentials = type({ email: Email, password: PasswordAttempt });
+export type PasswordCredentials = typeof PasswordCredentials.infer;
+
 export const PersonName = createTextSchema(1, 120);
 
 export const SignInMethod = type("'code' | 'password'");

@@ -1,3 +1,4 @@
+import { PasswordAttempt } from '../accounts/index.ts';
 import { createTextSchema, Id, Instant, type } from '../values/index.ts';
 
 export const MAX_FILE_BYTES = 15 * 1024 * 1024;
@@ -17,7 +18,7 @@ export type DocumentFields = typeof DocumentFields.infer;
 
 export const PdfPassword = type('1 <= string <= 128');
 
-export const VaultCredentials = type({ password: '1 <= string <= 128' });
+export const VaultCredentials = type({ password: PasswordAttempt });
 
 export const Document = type({
   id: Id,

@@ -11,14 +11,14 @@ import { calculateHmac } from '../../infrastructure/hashing.ts';
 const CODE_LIFETIME_MS = 10 * MINUTE_MS;
 const MAX_ATTEMPT_COUNT = 5;
 
-interface EmailCode {
+interface AddressedCode {
   email: string;
   purpose: EmailCodePurpose;
   code: string;
 }
 
 // A plain hash of 6 digits could be reversed by trying them all, so the hash is keyed.
-function hashCode(context: AppContext, { email, purpose, code }: EmailCode): string {
+function hashCode(context: AppContext, { email, purpose, code }: AddressedCode): string {
   return calculateHmac(context.signingSecret, purpose, `${email}:${code}`);
 }
 
@@ -27,7 +27,7 @@ export function generateCode(): string {
 }
 
 /** Makes a code valid. It replaces any earlier code for the same address and purpose. */
-export async function storeEmailCode(context: AppContext, { email, purpose, code }: EmailCode): Promise<void> {
+export async function storeEmailCode(context: AppContext, { email, purpose, code }: AddressedCode): Promise<void> {
   const columns = {
     codeHash: hashCode(context, { email, purpose, code }),
     failedAttemptCount: 0,
@@ -43,7 +43,7 @@ export async function storeEmailCode(context: AppContext, { email, purpose, code
 /** Runs `action` in a transaction that uses up the code. If `action` throws, the code stays valid. */
 export async function redeemEmailCode<Result>(
   context: AppContext,
-  emailCode: EmailCode,
+  emailCode: AddressedCode,
   action: (transaction: Transaction) => Promise<Result>,
 ): Promise<Result> {
   const { email, purpose } = emailCode;

@@ -6,11 +6,18 @@ import {
   setPassword,
   signIn,
 } from '@rental/server/testing/factories/accounts';
+import { getTestServer } from '@rental/server/testing/test-server';
+import { waitUntil } from '@rental/server/testing/wait-until';
 
 const PASSWORD = 'café by the canal';
 
 function signInWithPassword(email, password) {
   return createClient().accounts.signInWithPassword({ email, password, deviceName: 'Test phone' });
+}
+
+async function isQueryBlocked() {
+  const statement = "SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'";
+  return (await getTestServer().context.pool.query(statement)).rowCount > 0;
 }
 
 test('signs in with the password that was set', async () => {
@@ -22,7 +29,9 @@ test('signs in with the password that was set', async () => {
 test('accepts the password in another Unicode normal form', async () => {
   const renter = await setPassword(await createRenter(), PASSWORD);
 
-  await expect(signInWithPassword(renter.email, PASSWORD.normalize('NFD'))).resolves.toBeDefined();
+  await expect(signInWithPassword(renter.email, PASSWORD.normalize('NFD'))).resolves.toMatchObject({
+    user: { id: renter.id },
+  });
 });
 
 test('an unknown address gets the same error as a wrong password', async () => {
@@ -64,6 +73,18 @@ test('changing the password keeps only the current device signed in', async () =
   await renter.api.accounts.changePassword({ code, password: PASSWORD });
 
   expect(await renter.api.accounts.listDevices()).toMatchObject([{ isCurrent: true }]);
+});
+
+test('a sign-in with the old password fails if the password changes while it is checked', async () => {
+  const renter = await setPassword(await createRenter(), PASSWORD);
+  const transaction = await getTestServer().context.database.startTransaction().execute();
+  await transaction.updateTable('user').set({ passwordHash: 'new hash' }).where('id', '=', renter.id).execute();
+
+  const signInPromise = signInWithPassword(renter.email, PASSWORD);
+  await waitUntil('the sign-in waits for the lock', isQueryBlocked);
+  await transaction.commit().execute();
+
+  await expect(signInPromise).rejects.toMatchObject({ code: 'CREDENTIALS_INVALID' });
 });
 
 describe('after 10 wrong passwords', () => {

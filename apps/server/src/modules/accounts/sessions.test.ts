@@ -19,7 +19,7 @@ test('a refresh whose response was lost can be repeated', async () => {
 
   const { accessToken } = await refreshSession(tokens);
 
-  await expect(createClient(accessToken).sync.pull({})).resolves.toBeDefined();
+  await expect(createClient(accessToken).accounts.listDevices()).resolves.toMatchObject([{ isCurrent: true }]);
 });
 
 test('a refresh token is refused once its successor has been used', async () => {

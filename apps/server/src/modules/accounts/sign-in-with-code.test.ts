@@ -52,7 +52,9 @@ test('accepts a code pasted with spaces', async () => {
   const email = createEmail();
   const code = await requestCode(email);
 
-  await expect(signInWithCode({ email, code: ` ${code.slice(0, 3)} ${code.slice(3)}\n` })).resolves.toBeDefined();
+  await expect(signInWithCode({ email, code: ` ${code.slice(0, 3)} ${code.slice(3)}\n` })).resolves.toMatchObject({
+    user: { email },
+  });
 });
 
 test('concurrent requests redeem a code once', async () => {
@@ -77,7 +79,7 @@ test('a code works on the fifth attempt', async () => {
   const code = await requestCode(email);
   await sendWrongCodes(email, code, 4);
 
-  await expect(signInWithCode({ email, code })).resolves.toBeDefined();
+  await expect(signInWithCode({ email, code })).resolves.toMatchObject({ user: { email } });
 });
 
 test('a code is refused after 5 wrong attempts', async () => {

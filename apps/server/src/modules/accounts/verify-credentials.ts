@@ -8,14 +8,19 @@ import { findPasswordHash, findUserByEmail } from './queries.ts';
 
 const passwordLimit: RateLimit = { errorCode: 'PASSWORD_LIMIT_REACHED', maxAttemptCount: 10, windowMs: 15 * MINUTE_MS };
 
-export async function verifyCredentials(context: AppContext, email: string, password: string): Promise<User> {
+export async function verifyCredentials(
+  context: AppContext,
+  email: string,
+  password: string,
+): Promise<{ user: User; passwordHash: string }> {
   // The attempt is counted before it is checked, so that parallel guesses cannot pass the limit.
   await consumeRateLimit(context, passwordLimit, email);
   const user = await findUserByEmail(context.database, email);
-  const isCorrect = await isPasswordCorrect(password, user && (await findPasswordHash(context.database, user.id)));
-  if (!user || !isCorrect) {
+  const passwordHash = user && (await findPasswordHash(context.database, user.id));
+  const isCorrect = await isPasswordCorrect(password, passwordHash);
+  if (!user || !passwordHash || !isCorrect) {
     throw new ApiError('CREDENTIALS_INVALID', 'email or password is wrong');
   }
   await refundRateLimit(context, passwordLimit, email);
-  return user;
+  return { user, passwordHash };
 }
