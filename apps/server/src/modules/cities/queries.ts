@@ -4,6 +4,7 @@ import { ApiError } from '../../infrastructure/api-error.ts';
 import type { Database } from '../../infrastructure/database/connection.ts';
 import { createSearchKey } from './search-key.ts';
 
+const LARGEST_CITY_COUNT = 8;
 const MAX_RESULT_COUNT = 40;
 const EXACT_MATCH_WEIGHT = 100;
 
@@ -19,6 +20,16 @@ export async function assertCityExists(database: Database, cityId: number): Prom
   if (!(await database.selectFrom('city').select('id').where('id', '=', cityId).executeTakeFirst())) {
     throw new ApiError('BAD_REQUEST', `cityId must be the GeoNames id of a city, received ${cityId}`);
   }
+}
+
+export function findLargestCities(database: Database, country: string): Promise<City[]> {
+  return database
+    .selectFrom('city')
+    .selectAll()
+    .where('country', '=', country)
+    .orderBy('population', 'desc')
+    .limit(LARGEST_CITY_COUNT)
+    .execute();
 }
 
 /** Finds the cities that have a name starting with `query`, in any language. A region may follow a comma. */

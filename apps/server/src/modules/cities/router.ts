@@ -1,8 +1,10 @@
 import { userApi } from '../accounts/authorize.ts';
-import { searchCities } from './queries.ts';
+import { findLargestCities, searchCities } from './queries.ts';
 
 export const router = {
   search: userApi.cities.search.handler(({ context, input }) =>
-    searchCities(context.database, input.country, input.query),
+    input.query === ''
+      ? findLargestCities(context.database, input.country)
+      : searchCities(context.database, input.country, input.query),
   ),
 };

@@ -37,3 +37,9 @@ test('a region after a comma comes first', async () => {
 test('a SQL wildcard matches nothing', async () => {
   expect(await renter.api.cities.search({ country: 'DE', query: '%' })).toEqual([]);
 });
+
+test("a blank query lists the country's largest cities", async () => {
+  const cities = await renter.api.cities.search({ country: 'DE', query: ' ' });
+
+  expect(cities.slice(0, 3).map((city) => city.name)).toEqual(['Berlin', 'Hamburg', 'Munich']);
+});

@@ -6,7 +6,7 @@ import { MATCH_CONDITION } from '../matches/match-condition.ts';
 
 const MAX_SUMMARY_COUNT = 50;
 
-/** The opted-in renters whom the listing matches, except those who hid it or whom its owner already knows. */
+/** The opted-in renters whom the listing matches, except those who are suspended, hid it, or are known to its owner. */
 function selectCandidates(listingId: string): RawBuilder<unknown> {
   return sql`(
     SELECT md5(summary_salt::text || listing.id)::uuid AS id, preference.id AS renter_id, move_in, pets,
@@ -15,6 +15,7 @@ function selectCandidates(listingId: string): RawBuilder<unknown> {
     FROM listing, search_preference AS preference
     WHERE listing.id = ${listingId}
       AND is_discoverable AND is_searching
+      AND NOT EXISTS (SELECT FROM "user" WHERE "user".id = preference.id AND suspended_at IS NOT NULL)
       AND ${sql.raw(MATCH_CONDITION)}
       AND NOT EXISTS (SELECT FROM listing_mark WHERE listing_id = ${listingId} AND user_id = preference.id AND kind = 'hidden')
       AND NOT EXISTS (SELECT FROM conversation WHERE listing_id = ${listingId} AND renter_id = preference.id)

@@ -4,6 +4,7 @@ import { buildPreferenceFields, createRenterWithPreference } from '@rental/serve
 import { prepareRenter } from '@rental/server/testing/factories/profiles';
 import { createVerifiedProfessional } from '@rental/server/testing/factories/verifications';
 import { pullRecords } from '@rental/server/testing/pull-records';
+import { getTestServer } from '@rental/server/testing/test-server';
 
 let cityId;
 let owner;
@@ -41,10 +42,10 @@ test('a summary holds nothing that identifies the renter', async () => {
 });
 
 test("a renter's summary has another id for each listing", async () => {
-  const [[summary], [otherSummary]] = [
-    await listRenters(),
-    await listRenters(await createActiveListing(owner, { cityId })),
-  ];
+  const otherListing = await createActiveListing(owner, { cityId });
+
+  const [summary] = await listRenters();
+  const [otherSummary] = await listRenters(otherListing);
 
   expect(summary.id).not.toBe(otherSummary.id);
 });
@@ -64,6 +65,14 @@ describe('a renter who has opted out', () => {
   test('cannot be invited through an earlier summary', async () => {
     await expect(inviteRenter(summary)).rejects.toMatchObject({ code: 'NOT_FOUND' });
   });
+});
+
+test('a suspended renter does not appear', async () => {
+  const { context, clock } = getTestServer();
+  const suspendedAt = clock.now().toISOString();
+  await context.database.updateTable('user').set({ suspendedAt }).where('id', '=', renter.id).execute();
+
+  expect(await listRenters()).toEqual([]);
 });
 
 test('a draft reveals no renters', async () => {

@@ -10,6 +10,7 @@ interface PendingAlerts {
 
 /** Adds an alert for each renter whom the listing matches and whose budget is below `previousRent`, if that is given. */
 export async function insertAlerts(transaction: Transaction, listingId: string, previousRent?: number): Promise<void> {
+  const wasOverBudget = previousRent === undefined ? sql`true` : sql`max_rent < ${previousRent}`;
   await sql`
     INSERT INTO listing_alert (user_id, listing_id)
     SELECT preference.id, listing.id
@@ -17,7 +18,7 @@ export async function insertAlerts(transaction: Transaction, listingId: string, 
     WHERE listing.id = ${listingId}
       AND is_searching
       AND ${sql.raw(MATCH_CONDITION)}
-      AND (max_rent < ${previousRent ?? null}) IS NOT FALSE
+      AND ${wasOverBudget}
       AND NOT EXISTS (SELECT FROM listing_mark WHERE user_id = preference.id AND listing_id = listing.id AND kind = 'hidden')
     ORDER BY preference.id
     -- Waits for an account deletion, which would otherwise miss the new row.

@@ -78,6 +78,7 @@ test('a later email is sent before the alert emails that are waiting', async () 
   await createRenterWithPreference({ cityId });
   await createActiveListing(owner, { cityId });
   const sendSpy = jest.spyOn(mailer, 'send');
+  // The application, which emails the owner, arrives while the first of the two alert emails is being sent.
   sendSpy.mockImplementationOnce(() => createApplicationScenario({ renter, professional: owner }));
 
   await runQueuedJobs();

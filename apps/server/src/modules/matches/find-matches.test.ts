@@ -35,15 +35,26 @@ const preferenceFields = fc.record({
   furnished: fc.constantFrom('any', 'any', 'yes', 'no'),
 });
 
+function compareMatches(left, right) {
+  if (left.score !== right.score) {
+    return right.score - left.score;
+  }
+  if (left.score === 0 && left.rent !== right.rent) {
+    return left.rent - right.rent;
+  }
+  return left.id < right.id ? -1 : 1;
+}
+
 function rankListings(listings, preference) {
   return listings
     .filter((listing) => isListingMatch(listing, preference))
     .map((listing) => ({ ...listing, score: calculateMatchScore(listing, preference) }))
-    .sort((a, b) => b.score - a.score || (a.score === 0 && a.rent - b.rent) || (a.id < b.id ? -1 : 1));
+    .sort(compareMatches);
 }
 
 test('paging through Matches equals the domain rules applied to every listing', async () => {
-  const [owner, renter] = [await createVerifiedProfessional(), await createRenter()];
+  const owner = await createVerifiedProfessional();
+  const renter = await createRenter();
   const listings = [await createDraftListing(owner, { rent: 1 })];
   for (const fields of await fc.sample(listingFields, { seed: 1, numRuns: 200 })) {
     listings.push(await createActiveListing(owner, fields));
