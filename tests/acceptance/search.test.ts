@@ -90,6 +90,15 @@ test('the filter sheet changes the matches', async () => {
   expect(await screen.findByText('€1,600')).toBeOnTheScreen();
 });
 
+test('a country with another currency clears the budget', async () => {
+  await renderApp({ user: renter });
+  await pressControl('Filters');
+
+  await pickOption('Country', 'Japan');
+
+  expect(await screen.findByLabelText('Maximum rent')).toHaveDisplayValue('');
+});
+
 test('a suggestion widens the search in one tap', async () => {
   await createActiveListing(owner, { cityId, rent: 155_000 });
   await renderApp({ user: renter });
@@ -114,7 +123,7 @@ test('a saved listing shows that its rent dropped', async () => {
   const listing = await createActiveListing(owner, { cityId, title: 'Canal flat', rent: 140_000 });
   await renderApp({ user: renter });
   await pressControl('Save Canal flat');
-  await screen.findByRole('checkbox', { checked: true });
+  await screen.findByRole('checkbox', { checked: true, disabled: false });
 
   await owner.api.listings.update({ ...listing, rent: 130_000 });
   await pressControl('Saved and hidden');

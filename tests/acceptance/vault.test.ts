@@ -73,7 +73,8 @@ describe('the lock', () => {
   });
 
   test('leaves the add sheet open when it closes', async () => {
-    await renderApp({ user: renter, path: '/vault?add=id' });
+    await renderApp({ user: renter, path: '/vault' });
+    await pressControl('Add a document');
     await screen.findByText('Take a photo');
 
     resumeAfterTimeout();
@@ -103,10 +104,16 @@ describe('the lock', () => {
     expect(await screen.findByText("That password isn't right.")).toBeOnTheScreen();
   });
 
-  test('asks a user without a password to set one', async () => {
+  test('opens once a user without a password has set one', async () => {
     await openWithoutBiometrics(renter);
 
-    expect(await screen.findByRole('button', { name: 'Set a password' })).toBeOnTheScreen();
+    await pressControl('Set a password');
+    await pressControl('Email me a code');
+    await fillField('New password', PASSWORD);
+    await fillField('Code', getTestServer().mailer.getLatestCode(renter.email));
+    await pressControl('Save password');
+
+    expect(await screen.findByText('No documents here yet')).toBeOnTheScreen();
   });
 
   test('erases the password hash on sign-out', async () => {
@@ -145,7 +152,9 @@ describe('adding a document', () => {
   let device;
 
   beforeEach(async () => {
-    device = await renderApp({ user: renter, path: '/vault?add=income' });
+    device = await renderApp({ user: renter, path: '/vault' });
+    await pressControl('Income');
+    await pressControl('Add a document');
     await screen.findByText('Choose a file');
   });
 

@@ -30,3 +30,8 @@ export function canApplyApplicationEvent(status: ApplicationStatus, event: Appli
 export function getNextApplicationStatus(status: ApplicationStatus, event: ApplicationEvent): ApplicationStatus {
   return getNextStatus(applicationMachine, status, event);
 }
+
+/** Tells whether the application closed without a lease, which ends the owner's access to the renter's details. */
+export function isUnsuccessfulStatus(status: ApplicationStatus): status is 'declined' | 'withdrawn' {
+  return status === 'declined' || status === 'withdrawn';
+}

@@ -1,4 +1,4 @@
-import { calculateIncomeMultiple } from './income.ts';
+import { calculateIncomeMultiple, findSupportDocument } from './income.ts';
 
 const listing = { rent: 100_000, currency: 'EUR' };
 
@@ -8,4 +8,16 @@ test('an income just under 3 times the rent is not rounded up', () => {
 
 test('an income in another currency has no multiple', () => {
   expect(calculateIncomeMultiple({ monthlyIncome: 300_000, incomeCurrency: 'USD' }, listing)).toBeNull();
+});
+
+test.each([
+  [0, 'Grant notice'],
+  [1, undefined],
+])('with an income of %d the support document is %s', (monthlyIncome, expectedName) => {
+  const documents = [
+    { category: 'id', name: 'Passport' },
+    { category: 'income', name: 'Grant notice' },
+  ];
+
+  expect(findSupportDocument({ profileSnapshot: { monthlyIncome }, documents })?.name).toBe(expectedName);
 });

@@ -1,4 +1,5 @@
 import type { ProfileFacts } from '../profiles/index.ts';
+import type { Application, AttachedDocument } from './schemas.ts';
 
 type Income = Pick<ProfileFacts, 'monthlyIncome' | 'incomeCurrency'>;
 
@@ -11,4 +12,9 @@ export function getComparableIncome({ monthlyIncome, incomeCurrency }: Income, c
 export function calculateIncomeMultiple(income: Income, listing: { rent: number; currency: string }): number | null {
   const comparableIncome = getComparableIncome(income, listing.currency);
   return comparableIncome === null ? null : Math.floor((10 * comparableIncome) / listing.rent) / 10;
+}
+
+/** Returns the income document of an applicant without an income, such as a grant notice or a guarantor's letter. */
+export function findSupportDocument({ profileSnapshot, documents }: Application): AttachedDocument | undefined {
+  return profileSnapshot?.monthlyIncome === 0 ? documents.find(({ category }) => category === 'income') : undefined;
 }

@@ -1,3 +1,4 @@
+import { isUnsuccessfulStatus } from './application-machine.ts';
 import type { Application } from './schemas.ts';
 
 interface TimelineEntry {
@@ -16,7 +17,7 @@ function getDecisionEntries({ status, offeredAt, closedAt }: ApplicationTimes): 
   }
   return [
     { milestone: 'offered', reachedAt: offeredAt },
-    { milestone: status === 'declined' || status === 'withdrawn' ? status : 'leased', reachedAt: closedAt },
+    { milestone: isUnsuccessfulStatus(status) ? status : 'leased', reachedAt: closedAt },
   ];
 }
 
@@ -30,4 +31,8 @@ export function getApplicationTimeline(application: ApplicationTimes): TimelineE
   ];
   const lastReachedIndex = entries.findLastIndex((entry) => entry.reachedAt);
   return entries.filter((entry, index) => entry.reachedAt || index > lastReachedIndex);
+}
+
+export function isUnviewedApplication({ status, viewedAt }: ApplicationTimes): boolean {
+  return status === 'submitted' && viewedAt === null;
 }

@@ -7,19 +7,27 @@ import { useServices } from '../../data/use-runtime';
 import { EmptyState } from '../../ui/empty-state';
 import { SubmitButton } from '../../ui/form/submit-button';
 import { useSchemaForm } from '../../ui/form/use-schema-form';
+import { useApplyNewPassword } from '../documents/lock/use-apply-new-password';
 import { CodeConfirmationScreen } from './code-confirmation-screen';
-import { CodeField, PasswordField } from './credential-fields';
+import { CodeField, NewPasswordField } from './credential-fields';
 
 export function ChangePasswordScreen(): ReactNode {
   const { t } = useTranslation();
   const { playSuccessHaptic } = useServices();
+  const applyNewPassword = useApplyNewPassword();
   const form = useSchemaForm(PasswordChange, { code: '', password: '' });
-  const save = useCommand((api, fields: PasswordChange) => api.accounts.changePassword(fields), {
-    onSuccess() {
-      playSuccessHaptic();
-      router.back();
+  const save = useCommand(
+    async (api, fields: PasswordChange) => {
+      await api.accounts.changePassword(fields);
+      await applyNewPassword(fields.password);
     },
-  });
+    {
+      onSuccess() {
+        playSuccessHaptic();
+        router.back();
+      },
+    },
+  );
   return (
     <CodeConfirmationScreen
       title={t('accounts.password')}
@@ -34,7 +42,7 @@ export function ChangePasswordScreen(): ReactNode {
       submitButton={<SubmitButton label={t('accounts.changePassword.submit')} form={form} command={save} />}
     >
       <CodeField control={form.control} name="code" />
-      <PasswordField isNew control={form.control} name="password" onSubmit={form.handleSubmit(save.run)} />
+      <NewPasswordField control={form.control} name="password" onSubmit={form.handleSubmit(save.run)} />
     </CodeConfirmationScreen>
   );
 }

@@ -8,6 +8,7 @@ import { Button } from '../../ui/button';
 import { ErrorBanner } from '../../ui/error-banner';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
+import { ResendCodeButton } from './resend-code-button';
 
 interface CodeConfirmationScreenProps {
   title: string;
@@ -47,13 +48,7 @@ export function CodeConfirmationScreen(props: CodeConfirmationScreenProps): Reac
     <Screen title={title} footer={submitButton}>
       <Text color="neutral">{t('accounts.code.sent', { email })}</Text>
       {children}
-      <ErrorBanner error={requestCode.error} />
-      <Button
-        variant="plain"
-        label={t('accounts.code.resend')}
-        isBusy={requestCode.isRunning}
-        onPress={requestCode.run}
-      />
+      <ResendCodeButton email={email} purpose={purpose} />
     </Screen>
   );
 }

@@ -3,6 +3,8 @@ import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { FieldProps } from '../../ui/form/field';
 import { TextField } from '../../ui/form/text-field';
+import { spacing, textVariants } from '../../ui/tokens';
+import { PasswordField } from './password-field';
 
 type CredentialFieldProps<Values extends FieldValues> = Pick<FieldProps<Values>, 'control' | 'name'>;
 
@@ -16,25 +18,21 @@ export function CodeField<Values extends FieldValues>(props: CredentialFieldProp
       invalidMessage={t('accounts.code.invalid')}
       inputMode="numeric"
       autoComplete="one-time-code"
+      style={{ fontSize: textVariants.title.fontSize, letterSpacing: spacing.sm, textAlign: 'center' }}
     />
   );
 }
 
-export function PasswordField<Values extends FieldValues>(
-  props: CredentialFieldProps<Values> & { isNew?: boolean; onSubmit(): void },
+export function NewPasswordField<Values extends FieldValues>(
+  props: CredentialFieldProps<Values> & { onSubmit(): void },
 ): ReactNode {
-  const { isNew, onSubmit, ...fieldProps } = props;
   const { t } = useTranslation();
   return (
-    <TextField
-      {...fieldProps}
-      secureTextEntry
-      label={t(isNew ? 'accounts.newPassword' : 'accounts.password')}
-      hint={isNew ? t('accounts.newPasswordHint') : undefined}
-      autoCapitalize="none"
-      autoComplete={isNew ? 'new-password' : 'current-password'}
-      returnKeyType="go"
-      onSubmitEditing={() => onSubmit()}
+    <PasswordField
+      {...props}
+      label={t('accounts.newPassword')}
+      hint={t('accounts.newPasswordHint')}
+      autoComplete="new-password"
     />
   );
 }

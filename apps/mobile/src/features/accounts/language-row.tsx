@@ -9,6 +9,7 @@ import {
   writeLanguageSetting,
   type LanguageSetting,
 } from '../../i18n/language-setting';
+import { useLanguage } from '../../i18n/use-language';
 import { ErrorBanner } from '../../ui/error-banner';
 import { Column } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
@@ -53,10 +54,18 @@ function LanguageSheet({ onClose }: { onClose(): void }): ReactNode {
 
 export function LanguageRow(): ReactNode {
   const { t } = useTranslation();
+  const language = useLanguage();
+  const languageName = languageOptions.find(({ value }) => value === language)?.label;
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
-      <ListRow icon="language-outline" title={t('accounts.language.title')} onPress={() => setIsOpen(true)} />
+      <ListRow
+        icon="language-outline"
+        title={t('accounts.language.title')}
+        statusText={languageName}
+        trailing={<Text color="neutral">{languageName}</Text>}
+        onPress={() => setIsOpen(true)}
+      />
       {isOpen && <LanguageSheet onClose={() => setIsOpen(false)} />}
     </>
   );

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { Circle, G, Path, Rect, Svg } from 'react-native-svg';
 import { useColors } from '../../ui/theme';
+import { lightColors } from '../../ui/tokens';
 
 interface WindowGridProps {
   x: number;
@@ -28,7 +29,7 @@ export function WelcomeIllustration({ height }: { height: number }): ReactNode {
   const colors = useColors();
   return (
     <Svg aria-hidden width="100%" height={height} viewBox="0 0 390 200" preserveAspectRatio="xMidYMax meet">
-      <Circle cx={308} cy={48} r={26} fill={colors.warningTint} />
+      <Circle cx={308} cy={48} r={26} fill={lightColors.warningTint} />
       <G opacity={0.3}>
         <Path d="M8 200V112l34-26 34 26v88zM314 200V96h68v104z" fill={colors.accent} />
       </G>

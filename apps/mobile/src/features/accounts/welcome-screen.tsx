@@ -1,10 +1,7 @@
-import { Email, type EmailCodePurpose } from '@rental/domain/accounts';
-import { type } from '@rental/domain/values';
+import { Email, PasswordCredentials, type EmailCodePurpose } from '@rental/domain/accounts';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useCommand } from '../../data/use-command';
 import { useRuntime } from '../../data/use-runtime';
 import { useLanguage } from '../../i18n/use-language';
@@ -13,54 +10,40 @@ import { TextField } from '../../ui/form/text-field';
 import { useSchemaForm } from '../../ui/form/use-schema-form';
 import { Column } from '../../ui/layout';
 import { Screen } from '../../ui/screen';
-import { Text } from '../../ui/text';
-import { useColors } from '../../ui/theme';
-import { spacing } from '../../ui/tokens';
-import { PasswordField } from './credential-fields';
+import { PasswordField } from './password-field';
 import { SignInErrorBanner } from './sign-in-error-banner';
-import { WelcomeIllustration } from './welcome-illustration';
-
-const SignInFields = type({ email: Email, password: 'string <= 128' });
-
-function WelcomeHeader(): ReactNode {
-  const { t } = useTranslation();
-  return (
-    <>
-      <View style={{ paddingTop: useSafeAreaInsets().top + spacing.lg, backgroundColor: useColors().accentTint }}>
-        <WelcomeIllustration height={useWindowDimensions().height / 4} />
-      </View>
-      <Column gap="sm" padding="lg" style={{ paddingTop: spacing.xl }}>
-        <Text variant="label" color="accent">
-          {t('common.appName')}
-        </Text>
-        <Text role="heading" variant="display">
-          {t('accounts.welcome.headline')}
-        </Text>
-        <Text color="neutral">{t('accounts.welcome.subline')}</Text>
-      </Column>
-    </>
-  );
-}
+import { WelcomeHeader } from './welcome-header';
 
 export function WelcomeScreen(): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
   const { session, services } = useRuntime();
   const [isUsingPassword, setIsUsingPassword] = useState(false);
-  const { control, handleSubmit } = useSchemaForm(SignInFields, { email: '', password: '' });
+  const form = useSchemaForm(PasswordCredentials, { email: '', password: '' });
+  const { control } = form;
 
   const requestCode = useCommand(
     (api, input: { email: string; purpose: EmailCodePurpose }) => api.accounts.requestCode({ ...input, language }),
     { onSuccess: (_output, params) => router.navigate({ pathname: '/code', params }) },
   );
   const signIn = useCommand(
-    (api, fields: typeof SignInFields.infer) =>
+    (api, fields: PasswordCredentials) =>
       api.accounts.signInWithPassword({ ...fields, deviceName: services.deviceName }),
     { onSuccess: session.start },
   );
-  const submitEmail = handleSubmit(({ email }) => requestCode.run({ email, purpose: 'sign_in' }));
-  const submitPassword = handleSubmit((fields) => signIn.run(fields));
-  const submitReset = handleSubmit(({ email }) => requestCode.run({ email, purpose: 'set_password' }));
+
+  async function sendCode(purpose: EmailCodePurpose): Promise<void> {
+    if (await form.trigger('email', { shouldFocus: true })) {
+      signIn.reset();
+      requestCode.run({ email: Email.assert(form.getValues('email')), purpose });
+    }
+  }
+
+  const submitEmail = (): Promise<void> => sendCode('sign_in');
+  const submitPassword = form.handleSubmit((credentials) => {
+    requestCode.reset();
+    signIn.run(credentials);
+  });
 
   const footer = (
     <>
@@ -75,7 +58,11 @@ export function WelcomeScreen(): ReactNode {
 
   return (
     <Screen title={t('common.appName')} layout="edge-to-edge" footer={footer}>
-      <WelcomeHeader />
+      {isUsingPassword ? (
+        <WelcomeHeader title={t('accounts.welcome.welcomeBack')} />
+      ) : (
+        <WelcomeHeader title={t('accounts.welcome.headline')} message={t('accounts.welcome.subline')} />
+      )}
       <Column padding="lg">
         <TextField
           control={control}
@@ -86,16 +73,24 @@ export function WelcomeScreen(): ReactNode {
           autoComplete="email"
           autoCapitalize="none"
           autoCorrect={false}
-          {...(!isUsingPassword && { returnKeyType: 'send', onSubmitEditing: () => submitEmail() })}
+          {...(!isUsingPassword && { returnKeyType: 'send', onSubmitEditing: submitEmail })}
         />
-        {isUsingPassword && <PasswordField control={control} name="password" onSubmit={submitPassword} />}
+        {isUsingPassword && (
+          <PasswordField
+            control={control}
+            name="password"
+            label={t('accounts.password')}
+            autoComplete="current-password"
+            onSubmit={submitPassword}
+          />
+        )}
         <Column gap="none">
           {isUsingPassword && (
             <Button
               variant="plain"
               label={t('accounts.welcome.resetPassword')}
               isBusy={requestCode.isRunning}
-              onPress={submitReset}
+              onPress={() => sendCode('set_password')}
             />
           )}
           <Button

@@ -17,9 +17,6 @@ export function ApplicationContents({ application }: { application: Application 
   }
   return (
     <>
-      <Section title={t('applications.snapshot')}>
-        <ProfileFactsCard facts={application.profileSnapshot} />
-      </Section>
       <Section title={t('applications.documents.title')}>
         <RowGroup>
           {application.documents.map((document) => (
@@ -30,6 +27,9 @@ export function ApplicationContents({ application }: { application: Application 
             />
           ))}
         </RowGroup>
+      </Section>
+      <Section title={t('applications.snapshot')}>
+        <ProfileFactsCard facts={application.profileSnapshot} />
       </Section>
     </>
   );

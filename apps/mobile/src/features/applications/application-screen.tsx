@@ -5,12 +5,14 @@ import { useUser } from '../../data/use-user';
 import { FallbackScreen } from '../../ui/fallback-screen';
 import { RenterApplication } from './renter-application';
 import { ApplicantReview } from './review/applicant-review';
+import { useApplicantIds } from './review/use-applicant-ids';
 
 export function ApplicationScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   const { role } = useUser();
   const application = useRecord('applications', id);
   const listing = useRecord('listings', application?.listingId);
+  const applicantIds = useApplicantIds();
 
   if (!application || !listing) {
     return <FallbackScreen isMissing={application === null} />;
@@ -18,6 +20,6 @@ export function ApplicationScreen(): ReactNode {
   return role === 'renter' ? (
     <RenterApplication application={application} listing={listing} />
   ) : (
-    <ApplicantReview application={application} listing={listing} />
+    <ApplicantReview key={id} application={application} listing={listing} applicantIds={applicantIds} />
   );
 }

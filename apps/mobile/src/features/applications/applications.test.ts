@@ -28,6 +28,16 @@ async function createApplicant(facts) {
 }
 
 describe('a renter', () => {
+  test('with a complete profile applies in 2 taps from Listing detail', async () => {
+    await renderApp({ user: await createReadyRenter(), path: `/listings/${listing.id}` });
+
+    await pressControl('Apply');
+    await pressControl('Submit');
+
+    await screen.findByText('Submitted');
+    expect(await pullRecords(owner, 'applications')).toMatchObject([{ status: 'submitted' }]);
+  });
+
   test("saves a national phone number with the device's country code", async () => {
     const renter = await createRenter();
     await renderApp({ user: renter, path: '/edit-profile' });
@@ -61,6 +71,30 @@ describe('a renter', () => {
     await pressControl('Choose a file');
 
     expect(await screen.findByRole('button', { name: 'Submit', disabled: false })).toBeOnTheScreen();
+  });
+
+  test("uses a guarantor's letter from the Vault as proof of income", async () => {
+    const renter = await createRenter();
+    await createDocument(renter, { category: 'reference', name: 'Guarantor letter' });
+    await pressApply(renter);
+
+    await pressControl('Proof of income');
+    await pressControl('Guarantor letter');
+
+    await waitUntilTextIsGone('Proof of income');
+    expect(await pullRecords(renter, 'documents')).toMatchObject([{ category: 'income' }]);
+  });
+
+  test('finds the documents of the previous application attached', async () => {
+    const renter = await createReadyRenter();
+    const { id } = await createDocument(renter, { name: 'Credit report' });
+    await createSubmittedApplication(renter, await createActiveListing(owner), {
+      documentIds: [...renter.documentIds, id],
+    });
+
+    await pressApply(renter);
+
+    expect(await screen.findByText('Credit report')).toBeOnTheScreen();
   });
 
   test('finds the latest income document attached', async () => {
@@ -180,21 +214,43 @@ describe('a professional', () => {
   test('sorts applicants by income, with other currencies last', async () => {
     await openApplicantList();
 
+    await pressControl('Sort by');
     await pressControl('Income');
 
     await waitFor(() => {
-      const incomeTexts = screen.getAllByText(/ · From /).map((text) => text.props.children.split(' · ')[0]);
+      const incomeTexts = screen.getAllByText(/(× the rent|JP¥900,000)$/).map((text) => text.props.children);
       expect(incomeTexts).toEqual(['4× the rent', '2.5× the rent', 'JP¥900,000']);
     });
+  });
+
+  test('steps to the next applicant after declining one', async () => {
+    await openApplicantList();
+    await pressControl('Cem Silva');
+    await pressControl('Decline');
+    await screen.findByText('Declined');
+
+    await pressControl('Next applicant');
+
+    expect(await screen.findByRole('heading', { name: 'Ben Silva' })).toBeOnTheScreen();
+  });
+
+  test('shortlists all applicants at once', async () => {
+    await openApplicantList();
+
+    await pressControl('Select');
+    await pressControl('Select all');
+    await pressControl('Shortlist');
+
+    expect(await screen.findByRole('radio', { name: 'Shortlist (3)' })).toBeOnTheScreen();
   });
 
   test('declines several applicants at once', async () => {
     await openApplicantList();
 
-    await pressControl('Decline several');
+    await pressControl('Select');
     await pressControl('Ben Silva');
     await pressControl('Cem Silva');
-    await pressControl('Decline (2)');
+    await pressControl('Decline');
     await waitUntilTextIsGone(/(Ben|Cem) Silva/);
 
     expect(await screen.findByRole('button', { name: 'Ana Silva' })).toBeOnTheScreen();

@@ -1,28 +1,24 @@
-import { CLOSED_APPLICATION_STATUSES, OPEN_APPLICATION_STATUSES } from '@rental/domain/applications';
 import type { Listing } from '@rental/domain/listings';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useRecordCount, useRecords } from '../../data/use-records';
+import { useRecords } from '../../data/use-records';
 import { RowGroup } from '../../ui/card';
 import { ListRow } from '../../ui/list-row';
 import { Section } from '../../ui/section';
 import { Text } from '../../ui/text';
+import { createApplicantQuery } from './review/applicant-query';
 import { ApplicantRow } from './review/applicant-row';
+import { openApplicant } from './review/open-applicant';
+import { useApplicantCounts } from './review/use-applicant-counts';
 
 const PREVIEW_COUNT = 3;
 
 export function ListingApplicantsSection({ listing }: { listing: Listing }): ReactNode {
   const { t } = useTranslation();
-  const where = { listingId: listing.id, status: OPEN_APPLICATION_STATUSES };
-  const applications = useRecords('applications', {
-    where,
-    orderBy: 'submittedAt',
-    direction: 'desc',
-    limit: PREVIEW_COUNT,
-  });
-  const openCount = useRecordCount('applications', where) ?? 0;
-  const closedCount = useRecordCount('applications', { ...where, status: CLOSED_APPLICATION_STATUSES }) ?? 0;
+  const options = { listingId: listing.id, filter: 'open', sortField: 'submittedAt' } as const;
+  const applications = useRecords('applications', { ...createApplicantQuery(options), limit: PREVIEW_COUNT });
+  const { open: openCount, closed: closedCount } = useApplicantCounts(listing.id);
   const listPath = `/my-listings/${listing.id}/applicants`;
 
   if (listing.status === 'draft' || !applications) {
@@ -31,11 +27,16 @@ export function ListingApplicantsSection({ listing }: { listing: Listing }): Rea
   return (
     <Section title={t('applications.list.title')}>
       {openCount + closedCount === 0 ? (
-        <Text color="neutral">{t('applications.list.emptyMessage')}</Text>
+        <Text color="neutral">{t('applications.list.empty.open.message')}</Text>
       ) : (
         <RowGroup>
           {applications.map((application) => (
-            <ApplicantRow key={application.id} application={application} listing={listing} />
+            <ApplicantRow
+              key={application.id}
+              application={application}
+              listing={listing}
+              onPress={() => openApplicant(application.id, options)}
+            />
           ))}
           {openCount > 0 && (
             <ListRow

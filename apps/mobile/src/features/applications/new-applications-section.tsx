@@ -5,7 +5,8 @@ import { useRecordCount, useRecords } from '../../data/use-records';
 import { RowGroup } from '../../ui/card';
 import { ListRow } from '../../ui/list-row';
 import { Section } from '../../ui/section';
-import { NEW_APPLICATIONS_QUERY, NewApplicationRow } from './review/new-applications-screen';
+import { NEW_APPLICATIONS_QUERY } from './review/applicant-query';
+import { NewApplicationRow } from './review/new-application-row';
 
 const PREVIEW_COUNT = 5;
 

@@ -1,10 +1,11 @@
 import type { City } from '@rental/domain/cities';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
-import { useState, type ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRuntime } from '../../data/use-runtime';
 import { ErrorState } from '../../ui/error-state';
 import { SearchPicker } from '../../ui/form/search-picker';
+import { LoadingState } from '../../ui/loading-state';
 import { Text } from '../../ui/text';
 import { spacing } from '../../ui/tokens';
 
@@ -23,13 +24,21 @@ export function CityPicker({ country, city, error, onChange }: CityPickerProps):
   const { t } = useTranslation();
   const { api } = useRuntime();
   const [query, setQuery] = useState('');
-  const search = useQuery<City[]>({
+  const search = useQuery({
     queryKey: ['cities', country, query],
-    queryFn: () => (query.trim() ? api.cities.search({ country, query }) : []),
+    queryFn: () => api.cities.search({ country, query }),
     placeholderData: keepPreviousData,
   });
-  const options = (search.data ?? []).map((result) => ({ ...result, title: formatCity(result) }));
-  const hasSearched = query.trim() !== '' && !search.isFetching;
+  // The previous results stay while the next ones load, unless they are from another country.
+  const cities = search.data?.filter((result) => result.country === country) ?? [];
+  const options = cities.map((result) => ({ ...result, title: formatCity(result) }));
+
+  function renderEmptyState(): ReactElement | undefined {
+    if (search.error) {
+      return <ErrorState error={search.error} onRetry={search.refetch} />;
+    }
+    return search.isFetching ? <LoadingState /> : undefined;
+  }
 
   return (
     <SearchPicker<City & { title: string }>
@@ -40,16 +49,10 @@ export function CityPicker({ country, city, error, onChange }: CityPickerProps):
       onQueryChange={setQuery}
       options={options}
       onSelect={onChange}
-      emptyState={
-        search.error ? (
-          <ErrorState error={search.error} onRetry={search.refetch} />
-        ) : (
-          <Text color="neutral">{t(hasSearched ? 'common.noResults' : 'cities.typeCity')}</Text>
-        )
-      }
+      emptyState={renderEmptyState()}
       footer={
         <Text variant="caption" color="neutral" style={{ paddingTop: spacing.lg }}>
-          {t('cities.credit')}
+          {`${t('cities.typeCity')}\n${t('cities.credit')}`}
         </Text>
       }
     />

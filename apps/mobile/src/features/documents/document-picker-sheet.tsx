@@ -1,13 +1,16 @@
 import type { Document, DocumentCategory } from '@rental/domain/documents';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useCommand } from '../../data/use-command';
 import { usePagedRecords } from '../../data/use-records';
+import { ErrorBanner } from '../../ui/error-banner';
 import { Column } from '../../ui/layout';
 import { List } from '../../ui/list';
 import { Sheet } from '../../ui/sheet';
 import { Text } from '../../ui/text';
 import { DocumentRow } from './document-row';
-import { DOCUMENT_MIME_TYPES, FileSources } from './file-source-sheet';
+import { DOCUMENT_MIME_TYPES } from './file-source-sheet';
+import { FileSources } from './file-sources';
 import { ProtectedView } from './lock/screen-protection';
 import { UnlockPanel } from './lock/unlock-panel';
 import { useHasBeenUnlocked } from './lock/use-has-been-unlocked';
@@ -15,11 +18,14 @@ import { useVaultLock } from './lock/vault-lock-provider';
 import { UploadList } from './upload-list';
 import { useDocumentUploads } from './use-document-uploads';
 
+/** Where a user may have put a document before knowing what it is needed for, such as a guarantor's letter. */
+const GENERAL_CATEGORIES = ['reference', 'other'] as const;
+
 interface DocumentPickerSheetProps {
   title: string;
-  /** Limits the list to this category, and gives it to a new file. */
+  /** The category that the picked or added document gets. */
   category?: DocumentCategory;
-  onPick(document: Document): void;
+  onPick?(document: Document): void;
   /** Also runs just before `onPick`. */
   onClose(): void;
 }
@@ -29,16 +35,27 @@ export function DocumentPickerSheet({ title, category, onPick, onClose }: Docume
   const { t } = useTranslation();
   const { isUnlocked } = useVaultLock();
   const hasBeenUnlocked = useHasBeenUnlocked();
-  const { uploads, addFiles } = useDocumentUploads(pickDocument);
+  const { uploads, addFiles } = useDocumentUploads(finishPicking);
+  const changeCategory = useCommand((api, document: Document) => api.documents.update(document), {
+    onSuccess: finishPicking,
+  });
   const { records, loadMore } = usePagedRecords('documents', {
-    where: { category },
+    where: { category: category && [category, ...GENERAL_CATEGORIES] },
     orderBy: 'createdAt',
     direction: 'desc',
   });
 
-  function pickDocument(document: Document): void {
+  function finishPicking(document: Document): void {
     onClose();
-    onPick(document);
+    onPick?.(document);
+  }
+
+  function pickDocument(document: Document): void {
+    if (category && document.category !== category) {
+      changeCategory.run({ ...document, category });
+    } else {
+      finishPicking(document);
+    }
   }
 
   const isUploading = uploads.items.length > 0;
@@ -50,6 +67,25 @@ export function DocumentPickerSheet({ title, category, onPick, onClose }: Docume
       onPick={(files) => addFiles(files, category ?? 'other')}
     />
   );
+  const listHeader = (
+    <Column gap="xl">
+      {fileSources}
+      {isUnlocked && (
+        <Column gap="xs">
+          <Text role="heading" variant="heading">
+            {t('documents.picker.fromVault')}
+          </Text>
+          {category && (
+            <Text variant="caption" color="neutral">
+              {t('documents.picker.categoryHint', { category: t(`documents.categories.${category}`) })}
+            </Text>
+          )}
+          <ErrorBanner error={changeCategory.error} />
+        </Column>
+      )}
+    </Column>
+  );
+
   return (
     <ProtectedView>
       <Sheet title={title} layout={hasList ? 'fixed' : 'padded'} onClose={onClose}>
@@ -59,17 +95,8 @@ export function DocumentPickerSheet({ title, category, onPick, onClose }: Docume
           <List
             items={isUnlocked ? records : []}
             onEndReached={loadMore}
-            header={
-              <Column gap="xl">
-                {fileSources}
-                {isUnlocked && (
-                  <Text role="heading" variant="heading">
-                    {t('documents.picker.fromVault')}
-                  </Text>
-                )}
-              </Column>
-            }
-            emptyState={<UnlockPanel shouldPrompt={!hasBeenUnlocked} onNavigate={onClose} />}
+            header={listHeader}
+            emptyState={<UnlockPanel isCompact shouldPrompt={!hasBeenUnlocked} onNavigate={onClose} />}
             renderItem={(document) => <DocumentRow document={document} onPress={() => pickDocument(document)} />}
           />
         )}

@@ -10,7 +10,7 @@ import { Banner } from '../../ui/banner';
 import { IconButton } from '../../ui/button';
 import { ErrorBanner } from '../../ui/error-banner';
 import { FallbackScreen } from '../../ui/fallback-screen';
-import { Row } from '../../ui/layout';
+import { Column, Row } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
 import { Screen } from '../../ui/screen';
 import { useConfirm } from '../../ui/use-confirm';
@@ -36,33 +36,43 @@ function DocumentDetail({ document }: { document: Document }): ReactNode {
   const deletion = useCommand(() => api.documents.delete({ id }), {
     onSuccess: () => (router.canGoBack() ? router.back() : router.replace('/vault')),
   });
-  const confirmDeletion = (): void => confirmAction(t('documents.deletion', { returnObjects: true }), deletion.run);
+
+  function shareCopy(): void {
+    deletion.reset();
+    sharing.run();
+  }
+
+  function confirmDeletion(): void {
+    sharing.reset();
+    confirmAction(t('documents.deletion', { returnObjects: true }), deletion.run);
+  }
+
+  const footer = (
+    <>
+      {sharing.isRunning && <Banner tone="neutral" icon="share-outline" message={t('documents.preparingCopy')} />}
+      <ErrorBanner error={sharing.error ?? deletion.error} />
+      <Row gap="none">
+        <Column flex={1}>
+          <ListRow
+            icon={access ? 'eye-outline' : 'lock-closed-outline'}
+            title={t('documents.access.title')}
+            subtitle={access ? t('documents.access.count', { count: grants.length }) : t('documents.access.onlyYou')}
+            trailing={null}
+            onPress={() => setOpenSheet('access')}
+          />
+        </Column>
+        <IconButton icon="create-outline" label={t('common.edit')} onPress={() => setOpenSheet('edit')} />
+        <IconButton icon="trash-outline" label={t('common.delete')} onPress={confirmDeletion} />
+      </Row>
+    </>
+  );
 
   return (
     <Screen
       title={document.name}
       layout="fixed"
-      headerAction={
-        <Row gap="none">
-          <IconButton icon="create-outline" label={t('common.edit')} onPress={() => setOpenSheet('edit')} />
-          <IconButton icon="share-outline" label={t('documents.share')} onPress={sharing.run} />
-          <IconButton icon="trash-outline" label={t('common.delete')} onPress={confirmDeletion} />
-        </Row>
-      }
-      footer={
-        access !== undefined && (
-          <>
-            {sharing.isRunning && <Banner tone="neutral" icon="share-outline" message={t('documents.preparingCopy')} />}
-            <ErrorBanner error={sharing.error ?? deletion.error} />
-            <ListRow
-              icon={access ? 'eye-outline' : 'lock-closed-outline'}
-              title={t('documents.access.title')}
-              subtitle={access ? t('documents.access.count', { count: grants.length }) : t('documents.access.onlyYou')}
-              onPress={() => setOpenSheet('access')}
-            />
-          </>
-        )
-      }
+      headerAction={<IconButton icon="share-outline" label={t('documents.share')} onPress={shareCopy} />}
+      footer={access !== undefined && footer}
     >
       <PageViewer pages={pages} />
       {openSheet === 'edit' && <EditDocumentSheet document={document} onClose={() => setOpenSheet(undefined)} />}

@@ -4,52 +4,14 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { ResumableZoom } from 'react-native-zoom-toolkit';
-import { IconButton } from '../../ui/button';
 import { ErrorState } from '../../ui/error-state';
-import { Row } from '../../ui/layout';
-import { Text } from '../../ui/text';
+import { Pager } from '../../ui/pager';
 import { createStylesHook, useColors } from '../../ui/theme';
-import { MIN_TARGET_SIZE } from '../../ui/tokens';
 import { PrivateImage } from './private-image';
 
 const MAX_ZOOM = 4;
 
 const pageOffsetsBySwipe = { left: 1, up: 1, right: -1, down: -1 };
-
-interface PageControlsProps {
-  label: string;
-  pageIndex: number;
-  pageCount: number;
-  onChange(pageIndex: number): void;
-}
-
-function PageControls({ label, pageIndex, pageCount, onChange }: PageControlsProps): ReactNode {
-  const { t } = useTranslation();
-  const styles = useStyles();
-  return (
-    <Row justify="center">
-      <View style={styles.buttonSlot}>
-        {pageIndex > 0 && (
-          <IconButton
-            icon="chevron-back"
-            label={t('documents.viewer.previous')}
-            onPress={() => onChange(pageIndex - 1)}
-          />
-        )}
-      </View>
-      <Text variant="label">{label}</Text>
-      <View style={styles.buttonSlot}>
-        {pageIndex < pageCount - 1 && (
-          <IconButton
-            icon="chevron-forward"
-            label={t('documents.viewer.next')}
-            onPress={() => onChange(pageIndex + 1)}
-          />
-        )}
-      </View>
-    </Row>
-  );
-}
 
 /** Shows one page at a time. A pinch or a double tap zooms, and a swipe or the buttons turn the page. */
 export function PageViewer({ pages }: { pages: UseQueryResult<ApiOutputs['documents']['getPages']> }): ReactNode {
@@ -105,7 +67,12 @@ export function PageViewer({ pages }: { pages: UseQueryResult<ApiOutputs['docume
         )}
       </View>
       {pageUrls.length > 1 && (
-        <PageControls label={label} pageIndex={pageIndex} pageCount={pageUrls.length} onChange={showPage} />
+        <Pager
+          labels={{ position: label, previous: t('documents.viewer.previous'), next: t('documents.viewer.next') }}
+          index={pageIndex}
+          itemCount={pageUrls.length}
+          onChange={showPage}
+        />
       )}
     </>
   );
@@ -113,5 +80,4 @@ export function PageViewer({ pages }: { pages: UseQueryResult<ApiOutputs['docume
 
 const useStyles = createStylesHook((colors) => ({
   viewport: { flex: 1, overflow: 'hidden', backgroundColor: colors.neutralTint },
-  buttonSlot: { width: MIN_TARGET_SIZE, height: MIN_TARGET_SIZE },
 }));

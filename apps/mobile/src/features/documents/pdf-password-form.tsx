@@ -3,8 +3,8 @@ import { type } from '@rental/domain/values';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../ui/button';
-import { TextField } from '../../ui/form/text-field';
 import { useSchemaForm } from '../../ui/form/use-schema-form';
+import { PasswordField } from '../accounts/password-field';
 
 const PasswordFields = type({ password: PdfPassword });
 
@@ -14,16 +14,13 @@ export function PdfPasswordForm({ onSubmit }: { onSubmit(password: string): void
   const submitPassword = form.handleSubmit(({ password }) => onSubmit(password));
   return (
     <>
-      <TextField
+      <PasswordField
         control={form.control}
         name="password"
         label={t('documents.upload.password')}
         hint={t('documents.upload.passwordHint')}
-        secureTextEntry
-        autoCapitalize="none"
         autoComplete="off"
-        returnKeyType="go"
-        onSubmitEditing={() => submitPassword()}
+        onSubmit={submitPassword}
       />
       <Button variant="secondary" label={t('documents.upload.openPdf')} onPress={submitPassword} />
     </>

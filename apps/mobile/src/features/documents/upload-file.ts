@@ -23,6 +23,17 @@ async function sendContent({ api, services }: Runtime, { id, file, ...options }:
   }
 }
 
+async function sendWithUrlRefresh(runtime: Runtime, upload: Upload): Promise<void> {
+  try {
+    await sendContent(runtime, upload);
+  } catch (error) {
+    if (getErrorCode(error) !== 'URL_EXPIRED') {
+      throw error;
+    }
+    await sendContent(runtime, upload);
+  }
+}
+
 /** Sends a file's content to the server. The caller then confirms it, as a document or as a photo. */
 export async function uploadFile(runtime: Runtime, upload: Upload): Promise<void> {
   if (upload.file.sizeBytes > MAX_FILE_BYTES) {
@@ -31,9 +42,7 @@ export async function uploadFile(runtime: Runtime, upload: Upload): Promise<void
   const { monitoring } = runtime.services;
   monitoring.addBreadcrumb({ category: 'upload', message: 'started', data: { sizeBytes: upload.file.sizeBytes } });
   try {
-    await sendContent(runtime, upload).catch((error: unknown) =>
-      getErrorCode(error) === 'URL_EXPIRED' ? sendContent(runtime, upload) : Promise.reject(error),
-    );
+    await sendWithUrlRefresh(runtime, upload);
   } catch (error) {
     // That code means that an earlier attempt arrived and only its response was lost.
     if (getErrorCode(error) !== 'UPLOAD_ALREADY_RECEIVED') {

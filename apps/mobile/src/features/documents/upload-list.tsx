@@ -8,11 +8,23 @@ import { Row } from '../../ui/layout';
 import { ProgressBar } from '../../ui/progress-bar';
 import { Text } from '../../ui/text';
 import { PdfPasswordForm } from './pdf-password-form';
-import type { Uploads } from './use-uploads';
+import type { Uploads, UploadState } from './use-uploads';
 
-function isPasswordNeeded(error: unknown): boolean {
-  const code = getErrorCode(error);
-  return code === 'PDF_PASSWORD_REQUIRED' || code === 'PDF_PASSWORD_INVALID';
+/** Offers what can make a failed upload succeed, and nothing if the file itself was refused. */
+function RetryControl({ upload, onRetry }: { upload: UploadState; onRetry(upload: UploadState): void }): ReactNode {
+  const { t } = useTranslation();
+  switch (getErrorCode(upload.error)) {
+    case 'FILE_DAMAGED':
+    case 'FILE_NOT_ALLOWED':
+    case 'IMAGE_TOO_LARGE':
+    case 'PDF_TOO_LONG':
+      return null;
+    case 'PDF_PASSWORD_INVALID':
+    case 'PDF_PASSWORD_REQUIRED':
+      return <PdfPasswordForm onSubmit={(password) => onRetry({ ...upload, password })} />;
+    default:
+      return <Button variant="secondary" label={t('common.retry')} onPress={() => onRetry(upload)} />;
+  }
 }
 
 export function UploadList({ uploads }: { uploads: Uploads }): ReactNode {
@@ -32,11 +44,7 @@ export function UploadList({ uploads }: { uploads: Uploads }): ReactNode {
         {upload.error ? (
           <>
             <ErrorBanner error={upload.error} />
-            {isPasswordNeeded(upload.error) ? (
-              <PdfPasswordForm onSubmit={(password) => uploads.retry({ ...upload, password })} />
-            ) : (
-              <Button variant="secondary" label={t('common.retry')} onPress={() => uploads.retry(upload)} />
-            )}
+            <RetryControl upload={upload} onRetry={uploads.retry} />
           </>
         ) : (
           <ProgressBar label={t('documents.upload.progress', { name })} fraction={upload.progress} />

@@ -38,10 +38,11 @@ export function useUploads(confirmUpload: (upload: UploadState) => Promise<void>
   const lastUploadRef = useRef(Promise.resolve());
   const [unfinishedUploads] = useState(() => new Map<string, UploadState>());
 
-  useEffect(
-    () => () => unfinishedUploads.forEach((upload) => discardUpload(runtime, upload)),
-    [runtime, unfinishedUploads],
-  );
+  useEffect(() => {
+    return function discardUnfinishedUploads() {
+      unfinishedUploads.forEach((upload) => discardUpload(runtime, upload));
+    };
+  }, [runtime, unfinishedUploads]);
 
   function updateItem(id: string, fields: Partial<UploadState>): void {
     setItems((current) => current.map((item) => (item.id === id ? { ...item, ...fields } : item)));

@@ -1,18 +1,17 @@
-import { DOCUMENT_CATEGORIES, type DocumentCategory } from '@rental/domain/documents';
-import { router, useLocalSearchParams } from 'expo-router';
+import type { Document, DocumentCategory } from '@rental/domain/documents';
+import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
 import { usePagedRecords } from '../../data/use-records';
 import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
+import { FilterBar } from '../../ui/filter-bar';
 import { Field } from '../../ui/form/field';
 import { useLeaveGuard } from '../../ui/form/use-leave-guard';
 import { Column } from '../../ui/layout';
 import { List } from '../../ui/list';
 import { Screen } from '../../ui/screen';
 import { ChipGroup } from '../../ui/toggle-chip';
-import { spacing } from '../../ui/tokens';
 import { DocumentRow } from './document-row';
 import { DOCUMENT_MIME_TYPES, FileSourceSheet } from './file-source-sheet';
 import { useHasBeenUnlocked } from './lock/use-has-been-unlocked';
@@ -24,23 +23,25 @@ import { useDocumentUploads } from './use-document-uploads';
 const MAX_PICK_COUNT = 20;
 
 export function VaultScreen(): ReactNode {
-  const { add } = useLocalSearchParams<{ add?: string }>();
   const { t } = useTranslation();
   const categoryOptions = useCategoryOptions();
   const hasBeenUnlocked = useHasBeenUnlocked();
   const [category, setCategory] = useState<DocumentCategory>();
   // The add sheet is open while this has a value.
-  const [uploadCategory, setUploadCategory] = useState(DOCUMENT_CATEGORIES.find((value) => value === add));
+  const [uploadCategory, setUploadCategory] = useState<DocumentCategory>();
   // The uploads are outside the gate, so that they continue when the Vault locks.
-  const { uploads, addFiles } = useDocumentUploads((document) =>
-    setCategory((current) => (current === document.category ? current : undefined)),
-  );
+  const { uploads, addFiles } = useDocumentUploads(revealDocument);
   const { records, loadMore } = usePagedRecords('documents', {
     where: { category },
     orderBy: 'createdAt',
     direction: 'desc',
   });
   useLeaveGuard(uploads.items.some((upload) => !upload.error));
+
+  /** Clears the filter if it would hide a document that was just added. */
+  function revealDocument(document: Document): void {
+    setCategory((currentCategory) => (currentCategory === document.category ? currentCategory : undefined));
+  }
 
   return (
     <>
@@ -56,20 +57,13 @@ export function VaultScreen(): ReactNode {
             />
           }
         >
-          <Column>
-            <ScrollView
-              horizontal
-              showsHorizontalScrollIndicator={false}
-              contentContainerStyle={{ paddingHorizontal: spacing.lg, paddingVertical: spacing.sm }}
-            >
-              <ChipGroup
-                label={t('documents.vault.filter')}
-                options={[{ value: undefined, label: t('documents.vault.all') }, ...categoryOptions]}
-                value={category}
-                onChange={setCategory}
-              />
-            </ScrollView>
-          </Column>
+          <FilterBar
+            label={t('documents.vault.filter')}
+            options={[{ value: undefined, label: t('documents.vault.all') }, ...categoryOptions]}
+            value={category}
+            onChange={setCategory}
+          />
+
           <List
             items={records}
             onEndReached={loadMore}

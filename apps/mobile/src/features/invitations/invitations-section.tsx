@@ -4,10 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { useCommand } from '../../data/use-command';
 import { useRecord, useRecords } from '../../data/use-records';
 import { useFormat } from '../../i18n/use-format';
-import { IconButton } from '../../ui/button';
+import { ActionRow } from '../../ui/action-row';
 import { RowGroup } from '../../ui/card';
 import { ErrorBanner } from '../../ui/error-banner';
-import { Column, Row } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
 import { Section } from '../../ui/section';
 import { ListingPhoto } from '../listings/listing-photo';
@@ -23,20 +22,19 @@ function InvitationRow({ id }: { id: string }): ReactNode {
     return null;
   }
   return (
-    <Row gap="none">
-      <Column flex={1}>
-        <ListRow
-          title={listing.title}
-          subtitle={`${formatMoney(listing.rent, listing.currency)} · ${listing.district || listing.cityName}`}
-          leading={<ListingPhoto photoId={listing.coverPhotoId} thumbhash={listing.coverThumbhash} size="thumbnail" />}
-          trailing={null}
-          onPress={() => router.navigate(`/listings/${id}`)}
-        >
-          <ErrorBanner error={dismiss.error} />
-        </ListRow>
-      </Column>
-      <IconButton icon="close" label={t('invitations.dismiss', { title: listing.title })} onPress={dismiss.run} />
-    </Row>
+    <ActionRow
+      action={{ icon: 'close', label: t('invitations.dismiss', { title: listing.title }), onPress: dismiss.run }}
+    >
+      <ListRow
+        title={listing.title}
+        subtitle={`${formatMoney(listing.rent, listing.currency)} · ${listing.district || listing.cityName}`}
+        leading={<ListingPhoto photoId={listing.coverPhotoId} thumbhash={listing.coverThumbhash} size="thumbnail" />}
+        trailing={null}
+        onPress={() => router.navigate(`/listings/${id}`)}
+      >
+        <ErrorBanner error={dismiss.error} />
+      </ListRow>
+    </ActionRow>
   );
 }
 

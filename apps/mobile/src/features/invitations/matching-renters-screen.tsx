@@ -10,11 +10,13 @@ import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
 import { ErrorBanner } from '../../ui/error-banner';
 import { FallbackScreen } from '../../ui/fallback-screen';
+import { joinFacts } from '../../ui/join-facts';
 import { List } from '../../ui/list';
 import { ListRow } from '../../ui/list-row';
 import { Screen } from '../../ui/screen';
 import { StatusChip } from '../../ui/status-chip';
 import { Text } from '../../ui/text';
+import { useHouseholdFacts } from '../profiles/use-household-facts';
 
 function RenterRow({ listingId, summary }: { listingId: string; summary: RenterSummary }): ReactNode {
   const { t } = useTranslation();
@@ -24,15 +26,12 @@ function RenterRow({ listingId, summary }: { listingId: string; summary: RenterS
   const invite = useCommand((api) => api.invitations.send({ listingId, summaryId: summary.id }), {
     onSuccess: () => setIsSent(true),
   });
-  const facts = [
-    summary.occupants && t('invitations.renters.occupants', { count: summary.occupants }),
-    t(summary.pets ? 'invitations.renters.pets' : 'invitations.renters.noPets'),
-  ];
+  const householdFacts = useHouseholdFacts(summary);
   return (
     <ListRow
       icon="person-outline"
       title={t('invitations.renters.moveIn', { date: formatDate(summary.moveIn) })}
-      subtitle={facts.filter(Boolean).join(' · ')}
+      subtitle={joinFacts(householdFacts)}
       trailing={
         summary.isInvited || isSent ? (
           <StatusChip tone="neutral" icon="checkmark" label={t('invitations.renters.invited')} />

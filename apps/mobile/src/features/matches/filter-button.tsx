@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../i18n/use-format';
 import { RowGroup } from '../../ui/card';
 import { Icon } from '../../ui/icon';
+import { joinFacts } from '../../ui/join-facts';
 import { ListRow } from '../../ui/list-row';
 import { spacing } from '../../ui/tokens';
 import { Touchable } from '../../ui/touchable';
@@ -12,13 +13,11 @@ export function FilterButton({ preference, onPress }: { preference: SearchPrefer
   const { t } = useTranslation();
   const { formatMoney, formatDate } = useFormat();
   const { city, maxRent, currency, minBeds, moveIn } = preference;
-  const summary = [
+  const summary = joinFacts([
     t('matches.upTo', { amount: formatMoney(maxRent, currency) }),
-    minBeds > 0 && t('matches.minBeds', { bedCount: minBeds }),
+    ...(minBeds > 0 ? [t('matches.minBeds', { bedCount: minBeds })] : []),
     formatDate(moveIn, { day: 'numeric', month: 'short' }),
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  ]);
   return (
     <Touchable
       label={t('matches.filters')}

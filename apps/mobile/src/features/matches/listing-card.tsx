@@ -19,13 +19,12 @@ import { VerifiedBadge } from '../listings/verified-badge';
 import { SaveButton } from './save-button';
 import type { MarkActions } from './use-mark-actions';
 
-export function ListingCard({
-  listing,
-  markActions,
-}: {
+interface ListingCardProps {
   listing: ListingSummary;
   markActions: MarkActions;
-}): ReactNode {
+}
+
+export function ListingCard({ listing, markActions }: ListingCardProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const { clock, locale } = useServices();
@@ -46,12 +45,12 @@ export function ListingCard({
         onPress={() => router.navigate(`/listings/${listing.id}`)}
       >
         <ListingPhoto photoId={listing.coverPhotoId} thumbhash={listing.coverThumbhash} size="card" />
+        {/* Only verified professionals have active listings. */}
+        <View style={styles.badge}>
+          <VerifiedBadge />
+        </View>
         <Column gap="none" style={styles.text}>
-          <Row justify="space-between">
-            <RentText rent={rent} currency={currency} />
-            {/* Only verified professionals have active listings. */}
-            <VerifiedBadge />
-          </Row>
+          <RentText rent={rent} currency={currency} />
           <Text variant="strong">{rooms}</Text>
           <Text color="neutral" numberOfLines={1}>
             {title}
@@ -76,6 +75,7 @@ export function ListingCard({
 const useStyles = createStylesHook((colors) => ({
   card: { marginVertical: spacing.md },
   text: { paddingTop: spacing.sm },
+  badge: { position: 'absolute', top: spacing.md, left: spacing.md },
   actions: {
     position: 'absolute',
     top: spacing.md,

@@ -4,14 +4,13 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePagedRecords, useRecord } from '../../data/use-records';
 import { useFormat } from '../../i18n/use-format';
-import { IconButton } from '../../ui/button';
+import { ActionRow } from '../../ui/action-row';
 import { EmptyState } from '../../ui/empty-state';
-import { Column, Row } from '../../ui/layout';
+import { FilterBar } from '../../ui/filter-bar';
 import { List } from '../../ui/list';
 import { ListRow } from '../../ui/list-row';
 import { Screen } from '../../ui/screen';
 import { StatusChip } from '../../ui/status-chip';
-import { ChipGroup } from '../../ui/toggle-chip';
 import { ListingPhoto } from '../listings/listing-photo';
 import { useListingFormat } from '../listings/use-listing-format';
 import { useMarkActions, type MarkActions } from './use-mark-actions';
@@ -34,29 +33,26 @@ function MarkedListingRow({ mark, markActions }: { mark: ListingMark; markAction
     : '';
   const statusText = summary ? rentDropText : t(status === 'let' ? 'matches.marks.let' : 'matches.marks.gone');
   return (
-    <Row gap="none">
-      <Column flex={1}>
-        <ListRow
-          title={title}
-          leading={
-            <ListingPhoto photoId={summary?.coverPhotoId} thumbhash={summary?.coverThumbhash} size="thumbnail" />
-          }
-          trailing={null}
-          statusText={statusText}
-          {...(summary && {
-            subtitle: `${formatMoney(summary.rent, summary.currency)} · ${formatRooms(summary, summary.country)}`,
-            onPress: () => router.navigate(`/listings/${mark.id}`),
-          })}
-        >
-          {statusText !== '' && <StatusChip tone={summary ? 'accent' : 'neutral'} label={statusText} />}
-        </ListRow>
-      </Column>
-      <IconButton
-        icon={mark.kind === 'saved' ? 'close' : 'eye-outline'}
-        label={t(`matches.marks.${mark.kind}.remove`, { title })}
-        onPress={() => markActions.setMark(preview, null)}
-      />
-    </Row>
+    <ActionRow
+      action={{
+        icon: mark.kind === 'saved' ? 'close' : 'eye-outline',
+        label: t(`matches.marks.${mark.kind}.remove`, { title }),
+        onPress: () => markActions.setMark(preview, null),
+      }}
+    >
+      <ListRow
+        title={title}
+        leading={<ListingPhoto photoId={summary?.coverPhotoId} thumbhash={summary?.coverThumbhash} size="thumbnail" />}
+        trailing={null}
+        statusText={statusText}
+        {...(summary && {
+          subtitle: `${formatMoney(summary.rent, summary.currency)} · ${summary.cityName}\n${formatRooms(summary, summary.country)}`,
+          onPress: () => router.navigate(`/listings/${mark.id}`),
+        })}
+      >
+        {statusText !== '' && <StatusChip tone={summary ? 'accent' : 'neutral'} label={statusText} />}
+      </ListRow>
+    </ActionRow>
   );
 }
 
@@ -72,9 +68,7 @@ export function MarkedListingsScreen(): ReactNode {
   const kindOptions = MARK_KINDS.map((value) => ({ value, label: t(`matches.marks.${value}.label`) }));
   return (
     <Screen title={t('matches.marks.title')} layout="fixed" footer={markActions.notice}>
-      <Column padding="lg">
-        <ChipGroup label={t('matches.marks.title')} options={kindOptions} value={kind} onChange={setKind} />
-      </Column>
+      <FilterBar label={t('matches.marks.title')} options={kindOptions} value={kind} onChange={setKind} />
       <List
         items={records}
         renderItem={(mark) => <MarkedListingRow mark={mark} markActions={markActions} />}

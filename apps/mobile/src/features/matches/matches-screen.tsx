@@ -10,6 +10,7 @@ import { ErrorState } from '../../ui/error-state';
 import { FallbackScreen } from '../../ui/fallback-screen';
 import { Row } from '../../ui/layout';
 import { List } from '../../ui/list';
+import { LoadingState } from '../../ui/loading-state';
 import { Screen } from '../../ui/screen';
 import { NotificationsButton } from '../notifications/notifications-button';
 import { FilterButton } from './filter-button';
@@ -30,6 +31,16 @@ function MatchResultsScreen({ preference }: { preference: SearchPreference }): R
   const hiddenIds = new Set(useRecords('listingMarks', { where: { kind: 'hidden' } })?.map(({ id }) => id));
   const listings = matches.listings?.filter(({ id }) => !hiddenIds.has(id));
   const hasFewMatches = matches.isComplete && (listings?.length ?? 0) < FEW_MATCHES_COUNT;
+  const hasFailed = listings === undefined && matches.error !== null;
+
+  const noMatchesState = (
+    <EmptyState
+      icon="search-outline"
+      title={t('matches.empty')}
+      message={t('matches.emptyHint')}
+      action={{ label: t('matches.editFilters'), onPress: () => setIsFiltering(true) }}
+    />
+  );
 
   const headerAction = (
     <Row gap="none">
@@ -39,28 +50,22 @@ function MatchResultsScreen({ preference }: { preference: SearchPreference }): R
   );
   return (
     <Screen title={t('navigation.tabs.matches')} layout="fixed" headerAction={headerAction} footer={markActions.notice}>
-      {!listings && matches.error ? (
-        <ErrorState error={matches.error} onRetry={matches.refetch} />
-      ) : (
-        <List
-          items={listings}
-          renderItem={(listing) => <ListingCard listing={listing} markActions={markActions} />}
-          estimatedItemSize={380}
-          hasDividers={false}
-          header={<FilterButton preference={preference} onPress={() => setIsFiltering(true)} />}
-          footer={hasFewMatches ? <SuggestionsSection preference={preference} /> : undefined}
-          emptyState={
-            <EmptyState
-              icon="search-outline"
-              title={t('matches.empty')}
-              message={t('matches.emptyHint')}
-              action={{ label: t('matches.editFilters'), onPress: () => setIsFiltering(true) }}
-            />
-          }
-          onEndReached={matches.loadMore}
-          onRefresh={matches.refetch}
-        />
-      )}
+      <List
+        items={hasFailed ? [] : listings}
+        renderItem={(listing) => <ListingCard listing={listing} markActions={markActions} />}
+        estimatedItemSize={380}
+        hasDividers={false}
+        header={<FilterButton preference={preference} onPress={() => setIsFiltering(true)} />}
+        footer={
+          <>
+            {matches.isLoadingMore && <LoadingState />}
+            {hasFewMatches && <SuggestionsSection preference={preference} />}
+          </>
+        }
+        emptyState={hasFailed ? <ErrorState error={matches.error} onRetry={matches.refetch} /> : noMatchesState}
+        onEndReached={matches.loadMore}
+        onRefresh={matches.refetch}
+      />
       {isFiltering && <FilterSheet preference={preference} onClose={() => setIsFiltering(false)} />}
     </Screen>
   );

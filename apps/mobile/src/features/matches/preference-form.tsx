@@ -4,12 +4,14 @@ import { getCountryCurrency } from '@rental/domain/values';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { Card } from '../../ui/card';
 import { AmountField } from '../../ui/form/amount-field';
 import { ChoiceField } from '../../ui/form/choice-field';
 import { DateField } from '../../ui/form/date-field';
 import { SwitchField } from '../../ui/form/switch-field';
 import type { Form } from '../../ui/form/use-schema-form';
 import { Column } from '../../ui/layout';
+import { Section } from '../../ui/section';
 import { CityField } from '../cities/city-field';
 import { CurrencyField } from '../cities/currency-field';
 
@@ -25,31 +27,43 @@ export function PreferenceForm({ form, initialCity }: { form: Form<PreferenceFie
   }));
   const furnishedOptions = FURNISHED_OPTIONS.map((value) => ({ value, label: t(`matches.furnishedOptions.${value}`) }));
 
+  function applyCountryCurrency(country: string): void {
+    const countryCurrency = getCountryCurrency(country);
+    if (countryCurrency !== currency) {
+      // Otherwise a budget of 1,500 euros would become one of 1,500 yen.
+      form.setValue('maxRent', null);
+      form.setValue('currency', countryCurrency);
+    }
+  }
+
   return (
-    <Column gap="lg">
-      <CityField
-        control={control}
-        name="cityId"
-        initialCity={initialCity}
-        onCountryChange={(country) => form.setValue('currency', getCountryCurrency(country))}
-      />
-      <AmountField control={control} name="maxRent" label={t('matches.fields.maxRent')} currency={currency} />
-      <CurrencyField control={control} name="currency" />
-      <ChoiceField control={control} name="minBeds" label={t('matches.fields.minBeds')} options={bedOptions} />
-      <DateField control={control} name="moveIn" label={t('matches.fields.moveIn')} />
-      <ChoiceField
-        control={control}
-        name="furnished"
-        label={t('matches.fields.furnished')}
-        options={furnishedOptions}
-      />
-      <SwitchField control={control} name="pets" label={t('matches.fields.pets')} />
-      <SwitchField
-        control={control}
-        name="isDiscoverable"
-        label={t('invitations.optIn')}
-        hint={t('invitations.optInHint')}
-      />
+    <Column gap="xl">
+      <Section title={t('matches.sections.location')}>
+        <CityField control={control} name="cityId" initialCity={initialCity} onCountryChange={applyCountryCurrency} />
+      </Section>
+      <Section title={t('matches.sections.budget')}>
+        <AmountField control={control} name="maxRent" label={t('matches.fields.maxRent')} currency={currency} />
+        <CurrencyField control={control} name="currency" />
+      </Section>
+      <Section title={t('matches.sections.home')} gap="lg">
+        <DateField control={control} name="moveIn" label={t('matches.fields.moveIn')} />
+        <ChoiceField control={control} name="minBeds" label={t('matches.fields.minBeds')} options={bedOptions} />
+        <ChoiceField
+          control={control}
+          name="furnished"
+          label={t('matches.fields.furnished')}
+          options={furnishedOptions}
+        />
+        <SwitchField control={control} name="pets" label={t('matches.fields.pets')} />
+      </Section>
+      <Card>
+        <SwitchField
+          control={control}
+          name="isDiscoverable"
+          label={t('invitations.optIn')}
+          hint={t('invitations.optInHint')}
+        />
+      </Card>
     </Column>
   );
 }

@@ -8,8 +8,10 @@ import { useFormat } from '../../i18n/use-format';
 import { RowGroup } from '../../ui/card';
 import { ErrorBanner } from '../../ui/error-banner';
 import type { IconName } from '../../ui/icon';
+import { Column } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
 import { Section } from '../../ui/section';
+import { spacing } from '../../ui/tokens';
 
 const suggestionIcons: Record<Suggestion['kind'], IconName> = {
   rent: 'trending-up',
@@ -32,23 +34,25 @@ export function SuggestionsSection({ preference }: { preference: SearchPreferenc
     return null;
   }
   return (
-    <Section title={t('matches.suggestions.title')}>
-      <RowGroup>
-        {suggestions.map(({ kind, addedCount, preference: fields }) => (
-          <ListRow
-            key={kind}
-            icon={suggestionIcons[kind]}
-            title={t(`matches.suggestions.${kind}`, {
-              count: addedCount,
-              extraRent: formatMoney(fields.maxRent - preference.maxRent, fields.currency),
-              maxRent: formatMoney(fields.maxRent, fields.currency),
-              date: formatDate(fields.moveIn),
-            })}
-            onPress={() => save.run(fields)}
-          />
-        ))}
-      </RowGroup>
-      <ErrorBanner error={save.error} />
-    </Section>
+    <Column style={{ paddingTop: spacing.md }}>
+      <Section title={t('matches.suggestions.title')}>
+        <RowGroup>
+          {suggestions.map(({ kind, addedCount, preference: fields }) => (
+            <ListRow
+              key={kind}
+              icon={suggestionIcons[kind]}
+              title={t(`matches.suggestions.${kind}`, {
+                count: addedCount,
+                extraRent: formatMoney(fields.maxRent - preference.maxRent, fields.currency),
+                maxRent: formatMoney(fields.maxRent, fields.currency),
+                date: formatDate(fields.moveIn),
+              })}
+              onPress={() => save.run(fields)}
+            />
+          ))}
+        </RowGroup>
+        <ErrorBanner error={save.error} />
+      </Section>
+    </Column>
   );
 }

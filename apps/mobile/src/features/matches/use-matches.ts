@@ -12,6 +12,7 @@ import { useIsOnline, useRuntime } from '../../data/use-runtime';
 import { updateStoredValue, useStoredValue } from '../../data/use-stored-value';
 import { prefetchListings } from '../listings/use-listing';
 
+export const MATCHES_QUERY_KEY = ['matches'];
 const CACHE_KEY = 'matches';
 const LONG_LIST_STALE_TIME_MS = 5 * MINUTE_MS;
 
@@ -25,6 +26,7 @@ interface Matches {
   listings: ListingSummary[] | undefined;
   /** The server has sent the last page. */
   isComplete: boolean;
+  isLoadingMore: boolean;
   error: Error | null;
   loadMore(): void;
   refetch(): Promise<unknown>;
@@ -59,7 +61,7 @@ export function useMatches(preference: SearchPreference): Matches {
   const preferenceKey = JSON.stringify(preference);
   const cache = useStoredValue<CachedMatches>(CACHE_KEY);
   const query = useInfiniteQuery({
-    queryKey: ['matches', preferenceKey, isOnline],
+    queryKey: [...MATCHES_QUERY_KEY, preferenceKey, isOnline],
     queryFn: ({ pageParam }) => fetchPage(runtime, preferenceKey, pageParam || undefined),
     initialPageParam: '',
     getNextPageParam: (page) => page.nextCursor,
@@ -74,8 +76,13 @@ export function useMatches(preference: SearchPreference): Matches {
     // A listing whose rent rises between two requests can be on both pages.
     listings: listings && [...new Map(listings.map((listing) => [listing.id, listing])).values()],
     isComplete: query.isSuccess && !query.hasNextPage,
+    isLoadingMore: query.isFetchingNextPage,
     error: cache === undefined ? null : query.error,
-    loadMore: () => query.hasNextPage && void query.fetchNextPage({ cancelRefetch: false }),
+    loadMore() {
+      if (query.hasNextPage) {
+        void query.fetchNextPage({ cancelRefetch: false });
+      }
+    },
     refetch: query.refetch,
   };
 }

@@ -10,7 +10,7 @@ export function CompletenessCard({ facts, children }: { facts: ProfileFacts; chi
   const percentage = calculateCompleteness(facts);
   return (
     <Card>
-      <Text variant="title">{t('profiles.completeness.value', { percentage })}</Text>
+      <Text variant="heading">{t('profiles.completeness.value', { percentage })}</Text>
       <ProgressBar label={t('profiles.completeness.label')} fraction={percentage / 100} />
       {children}
     </Card>

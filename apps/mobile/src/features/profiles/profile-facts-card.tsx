@@ -13,7 +13,7 @@ function FactRow({ icon, label, value }: { icon: IconName; label: string; value:
     return null;
   }
   return (
-    <Row accessible aria-label={`${label}: ${value}`}>
+    <Row accessible aria-label={`${label}: ${value}`} align="flex-start">
       <Icon name={icon} />
       <Column gap="none" flex={1}>
         <Text variant="caption" color="neutral">

@@ -55,7 +55,13 @@ export function ProfileFields({ isApplication = false }: { isApplication?: boole
           hint={t('profiles.hints.employer')}
           isOptional={isApplication}
         />
-        <AmountField control={control} name="monthlyIncome" label={labels.monthlyIncome} currency={currency} />
+        <AmountField
+          control={control}
+          name="monthlyIncome"
+          label={labels.monthlyIncome}
+          hint={t('profiles.hints.monthlyIncome')}
+          currency={currency}
+        />
         <CurrencyField control={control} name="incomeCurrency" />
       </Section>
       <Section title={t('profiles.sections.household')}>

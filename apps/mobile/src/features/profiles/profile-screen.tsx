@@ -10,6 +10,7 @@ import { Sheet } from '../../ui/sheet';
 import { Text } from '../../ui/text';
 import { AccountHeader } from '../accounts/account-header';
 import { AccountMenu } from '../accounts/account-menu';
+import { MissingDocumentsSection } from '../applications/form/missing-documents-section';
 import { CompletenessCard } from './completeness-card';
 import { ProfileFactsCard } from './profile-facts-card';
 import { useProfileFacts } from './use-profile-facts';
@@ -49,6 +50,7 @@ export function ProfileScreen(): ReactNode {
     <Screen title={t('navigation.tabs.profile')}>
       <AccountHeader />
       {facts && <ProfileSummary facts={facts} />}
+      <MissingDocumentsSection />
       <AccountMenu />
     </Screen>
   );

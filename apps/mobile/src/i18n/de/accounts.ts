@@ -5,6 +5,7 @@ export const texts: GermanTexts<typeof english.texts> = {
   welcome: {
     headline: 'Mieten mit Vertrauen',
     subline: 'Suchen, bewerben, unterschreiben. Wer hier vermietet, ist verifiziert und lizenziert.',
+    welcomeBack: 'Willkommen zurück',
     sendCode: 'Code per E-Mail senden',
     usePassword: 'Passwort verwenden',
     useCode: 'E-Mail-Code verwenden',
@@ -14,6 +15,8 @@ export const texts: GermanTexts<typeof english.texts> = {
   email: 'E-Mail',
   emailInvalid: 'Geben Sie eine Adresse wie name@example.com ein',
   password: 'Passwort',
+  showPassword: 'Passwort anzeigen',
+  hidePassword: 'Passwort verbergen',
   newPassword: 'Neues Passwort',
   newPasswordHint: 'Mindestens 8 Zeichen. Ihre anderen Geräte werden abgemeldet.',
   code: {
@@ -34,7 +37,12 @@ export const texts: GermanTexts<typeof english.texts> = {
     name: 'Vor- und Nachname',
     submit: 'Konto erstellen',
   },
-  menu: { vault: 'Tresor', verification: 'Verifizierung', notifications: 'Mitteilungen' },
+  menu: {
+    settings: 'Einstellungen',
+    security: 'Sicherheit und Datenschutz',
+    verification: 'Verifizierung',
+    notifications: 'Mitteilungen',
+  },
   language: {
     title: 'Sprache',
     device: 'Wie auf dem Handy',

@@ -27,7 +27,10 @@ export const texts: GermanTexts<typeof english.texts> = {
     passwordHint: 'Es wird einmal verwendet und nicht gespeichert.',
     openPdf: 'PDF öffnen',
   },
-  picker: { fromVault: 'Aus Ihrem Tresor' },
+  picker: {
+    categoryHint: 'Ihre Auswahl wird unter {{category}} abgelegt.',
+    fromVault: 'Aus Ihrem Tresor',
+  },
   vault: {
     title: 'Tresor',
     add: 'Dokument hinzufügen',
@@ -38,7 +41,7 @@ export const texts: GermanTexts<typeof english.texts> = {
     emptyMessages: {
       all: 'Einmal hinzufügen, immer wieder verwenden. Niemand sieht ein Dokument, bevor Sie es teilen.',
       id: 'Fügen Sie Reisepass, Personalausweis oder Aufenthaltstitel hinzu.',
-      income: 'Fügen Sie aktuelle Gehaltsabrechnungen, einen Arbeitsvertrag oder einen Kontoauszug hinzu.',
+      income: 'Fügen Sie Gehaltsabrechnungen, einen Kontoauszug, einen Förderbescheid oder eine Bürgschaft hinzu.',
       reference: 'Fügen Sie ein Schreiben von einem Vermieter oder Arbeitgeber hinzu.',
       lease: 'Bewahren Sie hier aktuelle und frühere Mietverträge auf.',
       other: 'Fügen Sie alles Weitere hinzu, etwa eine Bonitätsauskunft oder eine Versicherungspolice.',
@@ -53,6 +56,7 @@ export const texts: GermanTexts<typeof english.texts> = {
     wrongPassword: 'Das Passwort stimmt nicht.',
     noPassword:
       'Auf diesem Handy ist weder Gesicht noch Fingerabdruck eingerichtet. Ihr Tresor braucht daher ein Passwort.',
+    forgotPassword: 'Passwort vergessen?',
     setPassword: 'Passwort festlegen',
   },
   viewer: {

@@ -6,6 +6,7 @@ export const texts: GermanTexts<typeof english.texts> = {
     title: 'Was suchen Sie?',
     message: 'Sie sehen nur passende Wohnungen. Das können Sie jederzeit ändern.',
   },
+  sections: { location: 'Wo', budget: 'Budget pro Monat', home: 'Die Wohnung' },
   fields: {
     maxRent: 'Höchstmiete',
     minBeds: 'Schlafzimmer',

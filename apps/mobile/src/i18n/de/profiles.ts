@@ -27,10 +27,17 @@ export const texts: GermanTexts<typeof english.texts> = {
     bio: 'Über Sie',
   },
   hints: {
+    monthlyIncome: 'Stipendien und regelmäßige Unterstützung zählen mit. Ohne Einkommen geben Sie 0 ein.',
     legalName: 'So steht er auch in Ihrem Vertrag.',
     employer: 'Auch Studium, Selbstständigkeit oder Rente zählen.',
     occupants: 'Alle, die dort wohnen werden, Sie eingeschlossen.',
     bio: 'Stellen Sie sich in bis zu {{limit}} Zeichen vor.',
+  },
+  household: {
+    occupants_one: '{{count}} Person',
+    occupants_other: '{{count}} Personen',
+    pets: 'Mit Tieren',
+    noPets: 'Keine Tiere',
   },
   references: {
     title: 'Referenzen',

@@ -2,6 +2,7 @@ export const texts = {
   welcome: {
     headline: 'Rent with people you can trust',
     subline: 'Find a home, apply and sign in one place. Every landlord and agent is verified and licensed.',
+    welcomeBack: 'Welcome back',
     sendCode: 'Email me a code',
     usePassword: 'Use a password',
     useCode: 'Use an emailed code',
@@ -11,6 +12,8 @@ export const texts = {
   email: 'Email',
   emailInvalid: 'Enter an email address like name@example.com',
   password: 'Password',
+  showPassword: 'Show password',
+  hidePassword: 'Hide password',
   newPassword: 'New password',
   newPasswordHint: 'At least 8 characters. Your other devices will be signed out.',
   code: {
@@ -31,7 +34,12 @@ export const texts = {
     name: 'Full name',
     submit: 'Create account',
   },
-  menu: { vault: 'Vault', verification: 'Verification', notifications: 'Notification settings' },
+  menu: {
+    settings: 'Settings',
+    security: 'Security and privacy',
+    verification: 'Verification',
+    notifications: 'Notification settings',
+  },
   language: { title: 'Language', device: 'Same as phone', hint: 'Emails and notifications use the same language.' },
   changePassword: {
     title: 'Set a new password',

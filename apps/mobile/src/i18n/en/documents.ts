@@ -23,7 +23,10 @@ export const texts = {
     passwordHint: "It's used once and isn't stored.",
     openPdf: 'Open PDF',
   },
-  picker: { fromVault: 'From your Vault' },
+  picker: {
+    categoryHint: 'The one you choose is filed under {{category}}.',
+    fromVault: 'From your Vault',
+  },
   vault: {
     title: 'Vault',
     add: 'Add a document',
@@ -34,7 +37,7 @@ export const texts = {
     emptyMessages: {
       all: 'Add a document once and use it whenever you need it. Nobody sees it until you share it.',
       id: 'Add your passport, ID card or residence permit.',
-      income: 'Add recent payslips, a work contract or a bank statement.',
+      income: "Add recent payslips, a bank statement, a grant notice or a guarantor's letter.",
       reference: 'Add a letter from a landlord or an employer.',
       lease: 'Keep your current and earlier leases here.',
       other: 'Add anything else, such as a credit report or an insurance policy.',
@@ -48,6 +51,7 @@ export const texts = {
     password: 'App password',
     wrongPassword: "That password isn't right.",
     noPassword: 'This phone has no face or fingerprint set up, so your Vault needs a password.',
+    forgotPassword: 'Forgot your password?',
     setPassword: 'Set a password',
   },
   viewer: {

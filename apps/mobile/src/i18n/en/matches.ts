@@ -3,6 +3,7 @@ export const texts = {
     title: 'What are you looking for?',
     message: "You'll only see homes that fit. You can change this at any time.",
   },
+  sections: { location: 'Where', budget: 'Monthly budget', home: 'The home' },
   fields: {
     maxRent: 'Maximum rent',
     minBeds: 'Bedrooms',

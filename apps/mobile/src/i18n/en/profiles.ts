@@ -23,10 +23,17 @@ export const texts = {
     bio: 'About you',
   },
   hints: {
+    monthlyIncome: 'Include grants and regular support. Enter 0 if you have none.',
     legalName: 'As it appears on your ID. It goes on your lease.',
     employer: 'Student, self-employed and retired all count.',
     occupants: 'Everyone who will live there, including you.',
     bio: 'Introduce yourself in up to {{limit}} characters.',
+  },
+  household: {
+    occupants_one: '{{count}} person',
+    occupants_other: '{{count}} people',
+    pets: 'Has pets',
+    noPets: 'No pets',
   },
   references: {
     title: 'References',

@@ -6,6 +6,7 @@ export const texts: SpanishTexts<typeof english.texts> = {
     headline: 'Alquila con gente de confianza',
     subline:
       'Encuentra vivienda, solicítala y firma en un solo lugar. Cada arrendador y agente está verificado y tiene licencia.',
+    welcomeBack: 'Hola de nuevo',
     sendCode: 'Enviarme un código',
     usePassword: 'Usar contraseña',
     useCode: 'Usar un código por correo',
@@ -15,6 +16,8 @@ export const texts: SpanishTexts<typeof english.texts> = {
   email: 'Correo',
   emailInvalid: 'Escribe un correo como nombre@example.com',
   password: 'Contraseña',
+  showPassword: 'Mostrar contraseña',
+  hidePassword: 'Ocultar contraseña',
   newPassword: 'Nueva contraseña',
   newPasswordHint: 'Al menos 8 caracteres. Se cerrará la sesión en tus otros dispositivos.',
   code: {
@@ -35,7 +38,12 @@ export const texts: SpanishTexts<typeof english.texts> = {
     name: 'Nombre completo',
     submit: 'Crear cuenta',
   },
-  menu: { vault: 'Bóveda', verification: 'Verificación', notifications: 'Notificaciones' },
+  menu: {
+    settings: 'Ajustes',
+    security: 'Seguridad y privacidad',
+    verification: 'Verificación',
+    notifications: 'Notificaciones',
+  },
   language: {
     title: 'Idioma',
     device: 'El del teléfono',

@@ -27,7 +27,10 @@ export const texts: SpanishTexts<typeof english.texts> = {
     passwordHint: 'Se usa una vez y no se guarda.',
     openPdf: 'Abrir PDF',
   },
-  picker: { fromVault: 'De tu Bóveda' },
+  picker: {
+    categoryHint: 'El que elijas se guardará en {{category}}.',
+    fromVault: 'De tu Bóveda',
+  },
   vault: {
     title: 'Bóveda',
     add: 'Añadir documento',
@@ -38,7 +41,7 @@ export const texts: SpanishTexts<typeof english.texts> = {
     emptyMessages: {
       all: 'Añade un documento una vez y úsalo cuando lo necesites. Nadie lo ve hasta que lo compartes.',
       id: 'Añade tu pasaporte, documento de identidad o permiso de residencia.',
-      income: 'Añade recibos de sueldo recientes, un contrato de trabajo o un extracto bancario.',
+      income: 'Añade recibos de sueldo recientes, un extracto bancario, una constancia de beca o una carta de aval.',
       reference: 'Añade una carta de un arrendador o empleador.',
       lease: 'Guarda aquí tu contrato actual y los anteriores.',
       other: 'Añade cualquier otra cosa, como un informe de crédito o una póliza de seguro.',
@@ -52,6 +55,7 @@ export const texts: SpanishTexts<typeof english.texts> = {
     password: 'Contraseña de la app',
     wrongPassword: 'La contraseña no es correcta.',
     noPassword: 'Este teléfono no tiene rostro ni huella configurados, así que tu Bóveda necesita una contraseña.',
+    forgotPassword: '¿Olvidaste tu contraseña?',
     setPassword: 'Crear contraseña',
   },
   viewer: {

@@ -3,6 +3,7 @@ import type { SpanishTexts } from '../translated-texts';
 
 export const texts: SpanishTexts<typeof english.texts> = {
   onboarding: { title: '¿Qué buscas?', message: 'Solo verás viviendas que encajen. Puedes cambiarlo cuando quieras.' },
+  sections: { location: 'Dónde', budget: 'Presupuesto mensual', home: 'La vivienda' },
   fields: {
     maxRent: 'Renta máxima',
     minBeds: 'Dormitorios',

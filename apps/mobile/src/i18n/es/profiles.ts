@@ -26,10 +26,18 @@ export const texts: SpanishTexts<typeof english.texts> = {
     bio: 'Sobre ti',
   },
   hints: {
+    monthlyIncome: 'Incluye becas y ayudas regulares. Escribe 0 si no tienes.',
     legalName: 'Como aparece en tu identificación. Irá en tu contrato.',
     employer: 'También vale estudiar, trabajar por cuenta propia o la jubilación.',
     occupants: 'Todas las personas que vivirán allí, contándote a ti.',
     bio: 'Preséntate en un máximo de {{limit}} caracteres.',
+  },
+  household: {
+    occupants_one: '{{count}} persona',
+    occupants_many: '{{count}} de personas',
+    occupants_other: '{{count}} personas',
+    pets: 'Con mascotas',
+    noPets: 'Sin mascotas',
   },
   references: {
     title: 'Referencias',

@@ -79,26 +79,26 @@ export function ApplicationForm({ listing, initialValues }: ApplicationFormProps
       <RowGroup>
         <ListingRow listing={listing} />
       </RowGroup>
+      {!hasBeenUnlocked && (
+        <Card>
+          <UnlockPanel isCompact shouldPrompt />
+        </Card>
+      )}
       <Banner
         tone="accent"
         icon="shield-checkmark-outline"
         message={t('applications.form.sharing', { name: listing.ownerName })}
       />
       <DateField control={control} name="moveIn" label={t('applications.moveIn')} />
-      <Section title={t('applications.documents.title')}>
-        {hasBeenUnlocked ? (
-          documents && (
-            <AttachmentsField
-              documents={documents}
-              onChange={(ids) => form.setValue('documentIds', ids, { shouldDirty: true })}
-            />
-          )
-        ) : (
-          <Card>
-            <UnlockPanel shouldPrompt />
-          </Card>
-        )}
-      </Section>
+      {hasBeenUnlocked && documents && (
+        <Section title={t('applications.documents.title')}>
+          <AttachmentsField
+            documents={documents}
+            onChange={(ids) => form.setValue('documentIds', ids, { shouldDirty: true })}
+          />
+        </Section>
+      )}
+      <Banner tone="neutral" icon="person-circle-outline" message={t('applications.form.prefilled')} />
       <FormProvider {...form}>
         <ProfileFields isApplication />
       </FormProvider>

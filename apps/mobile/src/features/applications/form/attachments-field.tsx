@@ -7,9 +7,8 @@ import type { Document } from '@rental/domain/documents';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { IconButton } from '../../../ui/button';
+import { ActionRow } from '../../../ui/action-row';
 import { RowGroup } from '../../../ui/card';
-import { Column, Row } from '../../../ui/layout';
 import { ListRow } from '../../../ui/list-row';
 import { DocumentPickerSheet } from '../../documents/document-picker-sheet';
 import { AttachmentRow } from '../attachment-row';
@@ -38,20 +37,16 @@ export function AttachmentsField({ documents, onChange }: AttachmentsFieldProps)
   return (
     <RowGroup>
       {documents.map((document) => (
-        <Row key={document.id} gap="none">
-          <Column flex={1}>
-            <AttachmentRow
-              document={document}
-              trailing={null}
-              onPress={() => router.navigate(`/vault/${document.id}`)}
-            />
-          </Column>
-          <IconButton
-            icon="close"
-            label={t('applications.form.detach', { name: document.name })}
-            onPress={() => onChange(documentIds.filter((id) => id !== document.id))}
-          />
-        </Row>
+        <ActionRow
+          key={document.id}
+          action={{
+            icon: 'close',
+            label: t('applications.form.detach', { name: document.name }),
+            onPress: () => onChange(documentIds.filter((id) => id !== document.id)),
+          }}
+        >
+          <AttachmentRow document={document} trailing={null} onPress={() => router.navigate(`/vault/${document.id}`)} />
+        </ActionRow>
       ))}
       {documentIds.length < MAX_ATTACHMENT_COUNT &&
         pickers.map((picker) => (

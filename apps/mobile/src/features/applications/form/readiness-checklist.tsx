@@ -1,11 +1,7 @@
-import {
-  isProfileReadyToApply,
-  MIN_COMPLETENESS_TO_APPLY,
-  type RequiredDocumentCategory,
-} from '@rental/domain/applications';
+import { isProfileReadyToApply, MIN_COMPLETENESS_TO_APPLY } from '@rental/domain/applications';
 import { findMissingProfileFields, type ProfileFacts } from '@rental/domain/profiles';
 import { router } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../ui/button';
 import { RowGroup } from '../../../ui/card';
@@ -14,19 +10,12 @@ import { OfflineNotice } from '../../../ui/offline-notice';
 import { Screen } from '../../../ui/screen';
 import { Section } from '../../../ui/section';
 import { Text } from '../../../ui/text';
-import { DocumentPickerSheet } from '../../documents/document-picker-sheet';
 import { CompletenessCard } from '../../profiles/completeness-card';
+import { MissingDocumentsSection } from './missing-documents-section';
 
-interface ReadinessChecklistProps {
-  facts: ProfileFacts;
-  missingCategories: RequiredDocumentCategory[];
-}
-
-export function ReadinessChecklist({ facts, missingCategories }: ReadinessChecklistProps): ReactNode {
+export function ReadinessChecklist({ facts }: { facts: ProfileFacts }): ReactNode {
   const { t } = useTranslation();
-  const [pickerCategory, setPickerCategory] = useState<RequiredDocumentCategory>();
   const isProfileReady = isProfileReadyToApply(facts);
-  const closePicker = (): void => setPickerCategory(undefined);
 
   return (
     <Screen
@@ -53,28 +42,7 @@ export function ReadinessChecklist({ facts, missingCategories }: ReadinessCheckl
           </RowGroup>
         </Section>
       )}
-      {missingCategories.length > 0 && (
-        <Section title={t('applications.readiness.documents')}>
-          <RowGroup>
-            {missingCategories.map((category) => (
-              <ListRow
-                key={category}
-                icon="add-circle-outline"
-                title={t(`applications.documents.${category}`)}
-                onPress={() => setPickerCategory(category)}
-              />
-            ))}
-          </RowGroup>
-        </Section>
-      )}
-      {pickerCategory && (
-        <DocumentPickerSheet
-          title={t(`applications.documents.${pickerCategory}`)}
-          category={pickerCategory}
-          onPick={closePicker}
-          onClose={closePicker}
-        />
-      )}
+      <MissingDocumentsSection />
     </Screen>
   );
 }

@@ -1,13 +1,14 @@
 import { MAX_DECLINE_COUNT, type Application } from '@rental/domain/applications';
 import type { Listing } from '@rental/domain/listings';
 import type { ReactNode } from 'react';
-import type { RecordQuery } from '../../../data/records';
 import { usePagedRecords } from '../../../data/use-records';
 import { Icon } from '../../../ui/icon';
 import { List } from '../../../ui/list';
 import { Touchable } from '../../../ui/touchable';
+import { createApplicantQuery, type ApplicantListOptions } from './applicant-query';
 import { ApplicantRow } from './applicant-row';
 import { NoApplicantsState } from './no-applicants-state';
+import { openApplicant } from './open-applicant';
 
 interface SelectableRowProps {
   application: Application;
@@ -32,7 +33,6 @@ function SelectableRow({ application, listing, selectedIds, onChange }: Selectab
         application={application}
         listing={listing}
         trailing={<Icon name={isSelected ? 'checkmark-circle' : 'ellipse-outline'} color="accent" size={28} />}
-        onPress={undefined}
       />
     </Touchable>
   );
@@ -40,21 +40,21 @@ function SelectableRow({ application, listing, selectedIds, onChange }: Selectab
 
 interface ApplicantListProps {
   listing: Listing;
-  query: RecordQuery<Application>;
+  options: ApplicantListOptions;
   /** Null outside selection mode. */
   selectedIds: string[] | null;
   onSelectionChange(selectedIds: string[]): void;
 }
 
-export function ApplicantList({ listing, query, selectedIds, onSelectionChange }: ApplicantListProps): ReactNode {
-  const { records, loadMore } = usePagedRecords('applications', query);
+export function ApplicantList({ listing, options, selectedIds, onSelectionChange }: ApplicantListProps): ReactNode {
+  const { records, loadMore } = usePagedRecords('applications', createApplicantQuery(options));
   return (
     <List
       items={records}
       extraData={[selectedIds, listing]}
       estimatedItemSize={96}
       onEndReached={loadMore}
-      emptyState={<NoApplicantsState />}
+      emptyState={<NoApplicantsState filter={options.filter} />}
       renderItem={(application) =>
         selectedIds ? (
           <SelectableRow
@@ -64,7 +64,11 @@ export function ApplicantList({ listing, query, selectedIds, onSelectionChange }
             onChange={onSelectionChange}
           />
         ) : (
-          <ApplicantRow application={application} listing={listing} />
+          <ApplicantRow
+            application={application}
+            listing={listing}
+            onPress={() => openApplicant(application.id, options)}
+          />
         )
       }
     />

@@ -1,37 +1,57 @@
-import type { Application } from '@rental/domain/applications';
+import { findSupportDocument, isUnviewedApplication, type Application } from '@rental/domain/applications';
 import type { Listing } from '@rental/domain/listings';
-import { router } from 'expo-router';
 import type { ComponentProps, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRecord } from '../../../data/use-records';
 import { useFormat } from '../../../i18n/use-format';
 import { Avatar } from '../../../ui/avatar';
 import { Icon } from '../../../ui/icon';
+import { joinFacts } from '../../../ui/join-facts';
 import { Row } from '../../../ui/layout';
 import { ListRow } from '../../../ui/list-row';
 import { Text } from '../../../ui/text';
+import { useHouseholdFacts } from '../../profiles/use-household-facts';
 import { ApplicationStatusChip } from '../application-status-chip';
 import { useIncomeText } from './use-income-text';
 
-type ApplicantRowProps = { application: Application; listing: Listing } & Partial<ComponentProps<typeof ListRow>>;
+interface ApplicantRowProps extends Pick<ComponentProps<typeof ListRow>, 'trailing' | 'onPress'> {
+  application: Application;
+  listing: Listing;
+  /** In a list that spans listings, the row names its listing and always shows its status. */
+  isStandalone?: boolean;
+}
 
-export function ApplicantRow({ application, listing, ...rowProps }: ApplicantRowProps): ReactNode {
-  const { id, renterName, status, moveIn } = application;
+/** Shows the facts by which applicants are compared. */
+export function ApplicantRow({ application, listing, isStandalone, ...rowProps }: ApplicantRowProps): ReactNode {
+  const { id, renterName, status, moveIn, profileSnapshot } = application;
   const { t } = useTranslation();
   const { formatDate } = useFormat();
   const noteText = useRecord('applicationNotes', id)?.text;
   const incomeText = useIncomeText(application, listing);
-  const moveInText = t('applications.review.moveInFrom', { date: formatDate(moveIn) });
+  const householdFacts = useHouseholdFacts(profileSnapshot);
+  const moveInText = t('applications.review.moveInFrom', {
+    date: formatDate(moveIn, { day: 'numeric', month: 'short' }),
+  });
+  const incomeSource = profileSnapshot?.employer || findSupportDocument(application)?.name;
+  const isNew = isUnviewedApplication(application);
+  const statusText = t(isNew ? 'applications.list.unviewed' : `applications.status.${status}`);
+
   return (
     <ListRow
       title={renterName}
-      subtitle={[incomeText, moveInText].filter(Boolean).join(' · ')}
+      subtitle={isStandalone ? listing.title : joinFacts([moveInText, ...householdFacts])}
       leading={<Avatar name={renterName} />}
-      statusText={[t(`applications.status.${status}`), noteText].filter(Boolean).join(', ')}
-      onPress={() => router.navigate(`/applications/${id}`)}
+      trailing={isNew ? <Icon name="ellipse" color="accent" size={12} /> : undefined}
+      statusText={[incomeText, incomeSource, statusText, noteText].filter(Boolean).join(', ')}
       {...rowProps}
     >
-      <ApplicationStatusChip status={status} />
+      {profileSnapshot && (
+        <Text variant="caption" color="neutral" numberOfLines={1}>
+          <Text variant="label">{incomeText}</Text>
+          {incomeSource !== undefined && ` · ${incomeSource}`}
+        </Text>
+      )}
+      {(isStandalone || status !== 'submitted') && <ApplicationStatusChip status={status} />}
       {Boolean(noteText) && (
         <Row gap="xs">
           <Icon name="lock-closed-outline" size={14} />

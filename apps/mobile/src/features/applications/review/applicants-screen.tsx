@@ -1,80 +1,91 @@
-import { OPEN_APPLICATION_STATUSES, CLOSED_APPLICATION_STATUSES } from '@rental/domain/applications';
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useRecord, useRecordCount } from '../../../data/use-records';
-import { Button } from '../../../ui/button';
-import { ErrorBanner } from '../../../ui/error-banner';
+import { useRecord } from '../../../data/use-records';
+import { useRuntime } from '../../../data/use-runtime';
 import { FallbackScreen } from '../../../ui/fallback-screen';
-import { Column, Row } from '../../../ui/layout';
+import { FilterBar } from '../../../ui/filter-bar';
+import { Row } from '../../../ui/layout';
 import { Screen } from '../../../ui/screen';
 import { Text } from '../../../ui/text';
-import { ChipGroup } from '../../../ui/toggle-chip';
+import { TextButton } from '../../../ui/text-button';
 import { spacing } from '../../../ui/tokens';
 import { ApplicantList } from './applicant-list';
-import { useDeclineCommand } from './use-decline-command';
-
-const SORT_ORDERS = [
-  { orderBy: 'submittedAt', direction: 'desc' },
-  { orderBy: 'comparableIncome', direction: 'desc' },
-  { orderBy: 'moveIn', direction: 'asc' },
-] as const;
+import { APPLICANT_FILTERS, queryApplicantIds, type ApplicantFilter, type ApplicantSortField } from './applicant-query';
+import { SelectionFooter } from './selection-footer';
+import { SortButton } from './sort-button';
+import { useApplicantCounts } from './use-applicant-counts';
 
 export function ApplicantsScreen(): ReactNode {
-  const { id: listingId, filter } = useLocalSearchParams<{ id: string; filter?: 'closed' }>();
+  const { id: listingId, filter: initialFilter } = useLocalSearchParams<{ id: string; filter?: string }>();
   const { t } = useTranslation();
-  const isClosed = filter === 'closed';
-  const [sortOrder, setSortOrder] = useState<(typeof SORT_ORDERS)[number]>(SORT_ORDERS[0]);
+  const { localDatabase } = useRuntime();
+  const [filter, setFilter] = useState<ApplicantFilter>(initialFilter === 'closed' ? 'closed' : 'open');
+  const [sortField, setSortField] = useState<ApplicantSortField>('submittedAt');
   // Null outside selection mode.
   const [selectedIds, setSelectedIds] = useState<string[] | null>(null);
   const listing = useRecord('listings', listingId);
-  const where = { listingId, status: isClosed ? CLOSED_APPLICATION_STATUSES : OPEN_APPLICATION_STATUSES };
-  const applicationCount = useRecordCount('applications', where) ?? 0;
-  const decline = useDeclineCommand(listingId, () => setSelectedIds(null));
+  const counts = useApplicantCounts(listingId);
 
   if (!listing) {
     return <FallbackScreen isMissing={listing === null} />;
   }
-  const footer = selectedIds ? (
-    <>
-      <ErrorBanner error={decline.error} />
-      <Row gap="sm">
-        <Button flex={1} variant="secondary" label={t('common.cancel')} onPress={() => setSelectedIds(null)} />
-        <Button
-          flex={1}
-          variant="danger"
-          label={t('applications.decline.selected', { count: selectedIds.length })}
-          isBusy={decline.isRunning}
-          isDisabled={selectedIds.length === 0}
-          onPress={() => decline.run(selectedIds)}
-        />
-      </Row>
-    </>
+
+  const options = { listingId, filter, sortField };
+  const filterOptions = APPLICANT_FILTERS.map((value) => ({
+    value,
+    label: t(`applications.list.filters.${value}`, { count: counts[value] }),
+  }));
+  const canSelect = filter !== 'closed' && counts[filter] > 0;
+  const endSelection = (): void => setSelectedIds(null);
+  const selectAll = async (): Promise<void> => setSelectedIds(await queryApplicantIds(localDatabase, options));
+
+  function changeFilter(nextFilter: ApplicantFilter): void {
+    setFilter(nextFilter);
+    endSelection();
+  }
+
+  const headerAction = selectedIds ? (
+    <TextButton label={t('common.cancel')} onPress={endSelection} />
   ) : (
-    <Button variant="secondary" label={t('applications.decline.several')} onPress={() => setSelectedIds([])} />
+    canSelect && <TextButton label={t('applications.list.select')} onPress={() => setSelectedIds([])} />
   );
+
   return (
     <Screen
-      title={t(isClosed ? 'applications.list.closedTitle' : 'applications.list.title')}
+      title={t('applications.list.title')}
       layout="fixed"
-      footer={!isClosed && applicationCount > 0 && footer}
+      headerAction={headerAction}
+      footer={
+        selectedIds && <SelectionFooter listingId={listingId} selectedIds={selectedIds} onDecided={endSelection} />
+      }
     >
-      <Column gap="sm" padding="lg" style={{ paddingVertical: spacing.sm }}>
-        <Text color="neutral" numberOfLines={1}>
-          {listing.title}
-        </Text>
-        <ChipGroup
-          label={t('applications.list.sortLabel')}
-          options={SORT_ORDERS.map((value) => ({ value, label: t(`applications.list.sort.${value.orderBy}`) }))}
-          value={sortOrder}
-          onChange={setSortOrder}
-        />
-      </Column>
-      {/* A new order starts again from the top of the list. */}
+      <Row justify="space-between" style={{ paddingLeft: spacing.lg, paddingRight: spacing.sm }}>
+        {selectedIds ? (
+          <>
+            <Text variant="strong">{t('applications.list.selected', { count: selectedIds.length })}</Text>
+            <TextButton label={t('applications.list.selectAll')} onPress={selectAll} />
+          </>
+        ) : (
+          <>
+            <Text color="neutral" numberOfLines={1}>
+              {listing.title}
+            </Text>
+            <SortButton value={sortField} onChange={setSortField} />
+          </>
+        )}
+      </Row>
+      <FilterBar
+        label={t('applications.list.filterLabel')}
+        options={filterOptions}
+        value={filter}
+        onChange={changeFilter}
+      />
+      {/* Another filter or order starts again from the top of the list. */}
       <ApplicantList
-        key={sortOrder.orderBy}
+        key={`${filter}:${sortField}`}
         listing={listing}
-        query={{ where, ...sortOrder }}
+        options={options}
         selectedIds={selectedIds}
         onSelectionChange={setSelectedIds}
       />

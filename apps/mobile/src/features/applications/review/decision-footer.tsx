@@ -3,13 +3,33 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCommand } from '../../../data/use-command';
+import { useRecords } from '../../../data/use-records';
 import { Button } from '../../../ui/button';
 import { ErrorBanner } from '../../../ui/error-banner';
 import { Row } from '../../../ui/layout';
+import { ListRow } from '../../../ui/list-row';
 import { OpenLeaseButton } from '../../leases/open-lease-button';
 import { useDeclineCommand } from './use-decline-command';
 
-export function DecisionFooter({ application: { id, listingId, status } }: { application: Application }): ReactNode {
+/** A listing has one pending lease at most. While another applicant has it, this leads to them instead. */
+function OfferButton({ application: { id, listingId } }: { application: Application }): ReactNode {
+  const { t } = useTranslation();
+  const offeredApplication = useRecords('applications', { where: { listingId, status: 'offered' }, limit: 1 })?.[0];
+
+  if (offeredApplication) {
+    return (
+      <ListRow
+        icon="time-outline"
+        title={t('applications.review.offeredToOther', { name: offeredApplication.renterName })}
+        onPress={() => router.navigate(`/applications/${offeredApplication.id}`)}
+      />
+    );
+  }
+  return <Button label={t('applications.review.offer')} onPress={() => router.navigate(`/offer/${id}`)} />;
+}
+
+export function DecisionFooter({ application }: { application: Application }): ReactNode {
+  const { id, listingId, status } = application;
   const { t } = useTranslation();
   const shortlist = useCommand((api) => api.applications.shortlist({ id }));
   const decline = useDeclineCommand(listingId);
@@ -28,17 +48,17 @@ export function DecisionFooter({ application: { id, listingId, status } }: { app
           isBusy={decline.isRunning}
           onPress={() => decline.run([id])}
         />
-        {canApplyApplicationEvent(status, 'shortlist') && (
-          <Button
-            flex={1}
-            variant="secondary"
-            label={t('applications.review.shortlist')}
-            isBusy={shortlist.isRunning}
-            onPress={shortlist.run}
-          />
-        )}
+        {/* It stays when it is disabled, so that Decline never moves under a second tap. */}
+        <Button
+          flex={1}
+          variant="secondary"
+          label={t('applications.review.shortlist')}
+          isBusy={shortlist.isRunning}
+          isDisabled={!canApplyApplicationEvent(status, 'shortlist')}
+          onPress={shortlist.run}
+        />
       </Row>
-      <Button label={t('applications.review.offer')} onPress={() => router.navigate(`/offer/${id}`)} />
+      <OfferButton application={application} />
     </>
   );
 }

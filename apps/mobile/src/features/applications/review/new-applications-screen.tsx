@@ -1,23 +1,11 @@
-import type { Application } from '@rental/domain/applications';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { RecordQuery } from '../../../data/records';
-import { usePagedRecords, useRecord } from '../../../data/use-records';
+import { usePagedRecords } from '../../../data/use-records';
 import { List } from '../../../ui/list';
 import { Screen } from '../../../ui/screen';
-import { ApplicantRow } from './applicant-row';
+import { NEW_APPLICATIONS_QUERY } from './applicant-query';
+import { NewApplicationRow } from './new-application-row';
 import { NoApplicantsState } from './no-applicants-state';
-
-export const NEW_APPLICATIONS_QUERY: RecordQuery<Application> = {
-  where: { status: 'submitted' },
-  orderBy: 'submittedAt',
-  direction: 'desc',
-};
-
-export function NewApplicationRow({ application }: { application: Application }): ReactNode {
-  const listing = useRecord('listings', application.listingId);
-  return listing ? <ApplicantRow application={application} listing={listing} subtitle={listing.title} /> : null;
-}
 
 export function NewApplicationsScreen(): ReactNode {
   const { t } = useTranslation();
@@ -28,7 +16,7 @@ export function NewApplicationsScreen(): ReactNode {
         items={records}
         estimatedItemSize={96}
         onEndReached={loadMore}
-        emptyState={<NoApplicantsState />}
+        emptyState={<NoApplicantsState filter="undecided" />}
         renderItem={(application) => <NewApplicationRow application={application} />}
       />
     </Screen>

@@ -10,6 +10,9 @@ export function useIncomeText({ profileSnapshot }: Application, listing: Listing
   if (!profileSnapshot) {
     return undefined;
   }
+  if (profileSnapshot.monthlyIncome === 0) {
+    return t('applications.review.noIncome');
+  }
   const multiple = calculateIncomeMultiple(profileSnapshot, listing);
   return multiple === null
     ? formatMoney(profileSnapshot.monthlyIncome, profileSnapshot.incomeCurrency)

@@ -10,8 +10,8 @@ import { useUser } from '../../../data/use-user';
 import { Banner } from '../../../ui/banner';
 import { Button } from '../../../ui/button';
 import { ErrorBanner } from '../../../ui/error-banner';
-import { TextField } from '../../../ui/form/text-field';
 import { useSchemaForm } from '../../../ui/form/use-schema-form';
+import { PasswordField } from '../../accounts/password-field';
 import { useVaultLock } from './vault-lock-provider';
 import { verifyVaultPassword } from './vault-password';
 
@@ -20,12 +20,17 @@ export function PasswordUnlock({ onNavigate }: { onNavigate?(): void }): ReactNo
   const runtime = useRuntime();
   const userId = useUser().id;
   const user = useRecord('users', userId);
+  const { unlock } = useVaultLock();
   const form = useSchemaForm(VaultCredentials, { password: '' });
   const check = useMutation({
     mutationFn: (password: string) => verifyVaultPassword(runtime, userId, password),
-    onSuccess: useVaultLock().unlock,
+    onSuccess: unlock,
   });
-  const submitPassword = form.handleSubmit(({ password }) => check.isPending || check.mutate(password));
+  const submitPassword = form.handleSubmit(({ password }) => {
+    if (!check.isPending) {
+      check.mutate(password);
+    }
+  });
 
   function openPasswordScreen(): void {
     onNavigate?.();
@@ -42,15 +47,12 @@ export function PasswordUnlock({ onNavigate }: { onNavigate?(): void }): ReactNo
   }
   return (
     <>
-      <TextField
+      <PasswordField
         control={form.control}
         name="password"
         label={t('documents.lock.password')}
-        secureTextEntry
-        autoCapitalize="none"
         autoComplete="current-password"
-        returnKeyType="go"
-        onSubmitEditing={() => submitPassword()}
+        onSubmit={submitPassword}
       />
       {getErrorCode(check.error) === 'CREDENTIALS_INVALID' ? (
         <Banner tone="danger" message={t('documents.lock.wrongPassword')} />
@@ -58,6 +60,7 @@ export function PasswordUnlock({ onNavigate }: { onNavigate?(): void }): ReactNo
         <ErrorBanner error={check.error} />
       )}
       <Button label={t('documents.lock.unlock')} isBusy={check.isPending} onPress={submitPassword} />
+      <Button variant="plain" label={t('documents.lock.forgotPassword')} onPress={openPasswordScreen} />
     </>
   );
 }

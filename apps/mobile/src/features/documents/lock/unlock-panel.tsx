@@ -6,6 +6,7 @@ import { Button } from '../../../ui/button';
 import { EmptyState } from '../../../ui/empty-state';
 import { ErrorBanner } from '../../../ui/error-banner';
 import { Column } from '../../../ui/layout';
+import { ListRow } from '../../../ui/list-row';
 import { PasswordUnlock } from './password-unlock';
 import { useVaultLock } from './vault-lock-provider';
 
@@ -37,20 +38,28 @@ function BiometricUnlock({ shouldPrompt }: { shouldPrompt: boolean }): ReactNode
 interface UnlockPanelProps {
   /** Shows the system prompt without a tap. */
   shouldPrompt: boolean;
+  /** For a panel that shares its screen with other content. */
+  isCompact?: boolean;
   /** Runs before another screen opens, so that a sheet can close itself. */
   onNavigate?(): void;
 }
 
-export function UnlockPanel({ shouldPrompt, onNavigate }: UnlockPanelProps): ReactNode {
+export function UnlockPanel({ shouldPrompt, isCompact, onNavigate }: UnlockPanelProps): ReactNode {
   const { t } = useTranslation();
   const { biometrics } = useServices();
   const { data: isEnrolled, isPending } = useQuery({
     queryKey: ['biometrics'],
     queryFn: () => biometrics.isEnrolled(),
   });
+  const title = t('documents.lock.title');
+  const message = t('documents.lock.message');
   return (
     <Column>
-      <EmptyState icon="lock-closed-outline" title={t('documents.lock.title')} message={t('documents.lock.message')} />
+      {isCompact ? (
+        <ListRow icon="lock-closed-outline" title={title} subtitle={message} />
+      ) : (
+        <EmptyState icon="lock-closed-outline" title={title} message={message} />
+      )}
       {isEnrolled && <BiometricUnlock shouldPrompt={shouldPrompt} />}
       {!isEnrolled && !isPending && <PasswordUnlock onNavigate={onNavigate} />}
     </Column>

@@ -5,6 +5,7 @@ import { ORPCError } from '@orpc/client';
 import { getErrorCode } from '@rental/contract';
 import { NetworkError } from '../../../data/connection';
 import type { Runtime } from '../../../data/runtime';
+import type { DeviceServices } from '../../../device/device-services';
 import type { SecureStorage } from '../../../device/secure-storage';
 
 const STORAGE_KEY = 'vault-password';
@@ -32,6 +33,12 @@ function writePasswordHash(storage: SecureStorage, storedHash: StoredHash): Prom
   return storage.set(STORAGE_KEY, JSON.stringify(storedHash));
 }
 
+export async function storePasswordHash(services: DeviceServices, userId: string, password: string): Promise<void> {
+  const salt = services.createId();
+  const hash = await calculateHash(password, salt);
+  await writePasswordHash(services.secureStorage, { userId, salt, hash, failureCount: 0 });
+}
+
 export function erasePasswordHash(storage: SecureStorage): Promise<void> {
   return storage.delete(STORAGE_KEY);
 }
@@ -53,8 +60,7 @@ export async function verifyVaultPassword(
   const storedHash = await readPasswordHash(storage, userId);
   try {
     await api.documents.verifyVaultPassword({ password });
-    const salt = services.createId();
-    await writePasswordHash(storage, { userId, salt, hash: await calculateHash(password, salt), failureCount: 0 });
+    await storePasswordHash(services, userId, password);
   } catch (error) {
     if (storedHash && error instanceof NetworkError) {
       return verifyOffline(storage, storedHash, password);
