@@ -40,6 +40,7 @@ export function List<Item extends { id: string | number }>(props: ListProps<Item
       ListFooterComponent={props.footer}
       ListEmptyComponent={items ? emptyState : <LoadingState />}
       onEndReached={props.onEndReached}
+      automaticallyAdjustKeyboardInsets
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       style={{ flex: 1 }}
