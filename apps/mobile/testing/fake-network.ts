@@ -20,6 +20,16 @@ export function createFakeNetwork(): FakeNetwork {
   const interceptors = new Map<string, Interceptor>();
   const disconnectHandlers: (() => void)[] = [];
   let state: NetworkState = 'online';
+  /** A response that is still in transit when the network fails is lost. */
+  async function sendRequest(url: string, init: RequestInit): Promise<Response> {
+    const response = await fetch(url, init);
+    await response.clone().arrayBuffer();
+    if (state !== 'online') {
+      throw new TypeError('Network request failed');
+    }
+    return response;
+  }
+
   return {
     fetch(url, init) {
       if (state === 'unresponsive') {
@@ -33,7 +43,7 @@ export function createFakeNetwork(): FakeNetwork {
         return Promise.reject(new TypeError('Network request failed'));
       }
       const interceptor = interceptors.get(new URL(url).pathname);
-      return interceptor ? interceptor(() => fetch(url, init)) : fetch(url, init);
+      return interceptor ? interceptor(() => sendRequest(url, init)) : sendRequest(url, init);
     },
     createWebSocket(url) {
       const socket = new WebSocket(url);
