@@ -63,7 +63,7 @@ program
 
 program
   .command('suspend-user <email>')
-  .description("end an account's sessions, block its sign-in and archive its active listings")
+  .description("end an account's sessions, block its sign-in and close its listings, applications and viewings")
   .option('--undo', 'allow the account to sign in again')
   .action((email: string, { undo }: { undo?: boolean }) =>
     runWithContext(async (context) => {

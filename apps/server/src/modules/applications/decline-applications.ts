@@ -1,4 +1,5 @@
 import type { ApiInputs } from '@rental/contract';
+import { isUnsuccessfulStatus } from '@rental/domain/applications';
 import { requireFound } from '../../infrastructure/api-error.ts';
 import { appendSyncChanges } from '../../infrastructure/change-log.ts';
 import type { UserContext } from '../../infrastructure/context.ts';
@@ -19,7 +20,7 @@ export function declineApplications(
       const application = listingApplications.find((candidate) => candidate.id === id);
       requireFound(application, 'Application', id);
     }
-    const remainingApplications = applications.filter(({ status }) => status !== 'declined' && status !== 'withdrawn');
+    const remainingApplications = applications.filter(({ status }) => !isUnsuccessfulStatus(status));
     const changes = await closeApplications(transaction, context.clock, remainingApplications, 'not_selected');
     await appendSyncChanges(transaction, changes);
   });

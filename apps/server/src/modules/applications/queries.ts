@@ -1,4 +1,4 @@
-import type { Application } from '@rental/domain/applications';
+import { isUnsuccessfulStatus, type Application } from '@rental/domain/applications';
 import type { Listing } from '@rental/domain/listings';
 import { sql, type Insertable, type Updateable } from 'kysely';
 import { requireFound } from '../../infrastructure/api-error.ts';
@@ -11,7 +11,7 @@ export type ClosedApplication = Application & { listingTitle: string };
 
 /** A decline or withdrawal ends the owner's access to everything about the renter but the name. */
 function redactApplication(application: Application, userId: string): Application {
-  const hasAccessEnded = userId === application.ownerId && ['declined', 'withdrawn'].includes(application.status);
+  const hasAccessEnded = userId === application.ownerId && isUnsuccessfulStatus(application.status);
   return hasAccessEnded
     ? { ...application, profileSnapshot: null, comparableIncome: null, documents: [] }
     : application;

@@ -3,6 +3,7 @@ import { createActiveListing } from '@rental/server/testing/factories/listings';
 import { createReadyRenter } from '@rental/server/testing/factories/profiles';
 import { createVerifiedProfessional } from '@rental/server/testing/factories/verifications';
 import { pullRecords } from '@rental/server/testing/pull-records';
+import { getTestServer } from '@rental/server/testing/test-server';
 
 let owner;
 let renter;
@@ -89,6 +90,20 @@ test('a renter can apply again after withdrawing', async () => {
   await renter.api.applications.withdraw({ id: (await submitApplication()).id });
 
   expect(await submitApplication()).toMatchObject({ status: 'submitted' });
+});
+
+test("the income is no longer comparable once the listing's currency changes", async () => {
+  expect(await submitApplication()).toMatchObject({ comparableIncome: 420_000 });
+
+  await owner.api.listings.update({ ...listing, currency: 'CHF' });
+
+  expect(await pullRecords(owner, 'applications')).toMatchObject([{ comparableIncome: null }]);
+});
+
+test('a request that was authenticated before a suspension is refused', async () => {
+  await getTestServer().context.pool.query('UPDATE "user" SET suspended_at = now() WHERE id = $1', [renter.id]);
+
+  await expect(submitApplication()).rejects.toMatchObject({ code: 'ACCOUNT_SUSPENDED' });
 });
 
 describe('a draft', () => {

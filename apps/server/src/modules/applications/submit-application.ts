@@ -85,7 +85,7 @@ export function submitApplication(
     await appendSyncChanges(transaction, [
       createApplicationChange(submittedApplication),
       await addListingReader(transaction, listingId, renter.id),
-      ...(await closeInvitations(transaction, { listingId, renterId: renter.id })),
+      ...(await closeInvitations(transaction, { listingIds: [listingId], renterId: renter.id })),
       ...profileChanges,
       ...eventChanges,
       ...documentChanges,

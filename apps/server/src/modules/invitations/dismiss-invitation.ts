@@ -4,6 +4,7 @@ import { closeInvitations } from './queries.ts';
 
 export function dismissInvitation(context: UserContext, listingId: string): Promise<void> {
   return context.database.transaction().execute(async (transaction) => {
-    await appendSyncChanges(transaction, await closeInvitations(transaction, { listingId, renterId: context.user.id }));
+    const changes = await closeInvitations(transaction, { listingIds: [listingId], renterId: context.user.id });
+    await appendSyncChanges(transaction, changes);
   });
 }

@@ -1,4 +1,5 @@
 import type { Invitation } from '@rental/domain/invitations';
+import { sql } from 'kysely';
 import type { SyncChange } from '../../infrastructure/change-log.ts';
 import type { Database, Transaction } from '../../infrastructure/database/connection.ts';
 
@@ -24,12 +25,13 @@ export async function insertInvitation(
 
 export async function closeInvitations(
   transaction: Transaction,
-  filter: InvitationKey | { listingId: string },
+  { listingIds, renterId }: { listingIds: string[]; renterId?: string },
 ): Promise<SyncChange[]> {
   const invitations = await transaction
     .updateTable('invitation')
     .set({ isOpen: false })
-    .where(({ and }) => and({ ...filter, isOpen: true }))
+    .where('listingId', '=', sql<string>`ANY(${listingIds})`)
+    .where(({ and }) => and({ renterId, isOpen: true }))
     .returningAll()
     .execute();
   return invitations.map(createInvitationChange);

@@ -4,14 +4,14 @@ import { getInstant, type Clock } from '../../infrastructure/clock.ts';
 import type { Transaction } from '../../infrastructure/database/connection.ts';
 import { closeApplications } from '../applications/close-applications.ts';
 import { findOpenApplications } from '../applications/queries.ts';
-import { closeListingInvitations } from '../invitations/close-listing-invitations.ts';
+import { closeInvitations } from '../invitations/queries.ts';
 import { cancelUpcomingSlots } from '../viewings/cancellations.ts';
 import { getListingChanges, updateListings } from './queries.ts';
 
 /**
  * Takes locked listings off the market, and ends their open applications, pending leases, viewings and invitations.
- * Every use case that archives or lets a listing goes through here. The number of statements is the same for one
- * listing as for a thousand.
+ * Every use case that archives or lets a listing goes through here. An agency has thousands of these records, so no
+ * step may run a statement for each.
  */
 export async function closeListings(
   transaction: Transaction,
@@ -32,7 +32,7 @@ export async function closeListings(
   return [
     ...(await closeApplications(transaction, clock, applications, 'listing_closed')),
     ...(await cancelUpcomingSlots(transaction, clock, { listingIds })),
-    ...(await closeListingInvitations(transaction, listingIds)),
+    ...(await closeInvitations(transaction, { listingIds })),
     ...(await getListingChanges(transaction, listingIds)),
   ];
 }
