@@ -19,6 +19,7 @@ export const routes = {
   publishDrafts: defineRoute('POST', '/drafts/publish')
     .input(type({ 'importId?': Id }))
     .output(NoContent),
+  deleteDrafts: defineRoute('DELETE', '/imports/{id}/drafts').input(ById).output(NoContent),
   getExportUrl: defineRoute('GET', '/listing-export').output(type({ url: 'string' })),
 };
 

@@ -8,7 +8,7 @@ import type { BatchRow, MappedFields } from '../../infrastructure/database/table
 import { findUser } from '../accounts/queries.ts';
 import { assertCityExists } from '../cities/queries.ts';
 import { readUpload } from '../documents/read-upload.ts';
-import { shortenText, type Rejection } from './cells/cell.ts';
+import { shortenText, type CellFault, type Rejection } from './cells/cell.ts';
 import { findReferencedListings, type ReferencedListing } from './listing-queries.ts';
 import { getCityQuestionId, resolveCities, type CityResolution } from './resolve-cities.ts';
 import type { NumberedRow } from './table/convert-table.ts';
@@ -66,11 +66,17 @@ function hasCurrencyConflict({ currency, changes }: NumberedRow, listing: Refere
 
 function planRow(row: NumberedRow, context: PlanContext): BatchRow | Rejection {
   const { rowNumber, reference, cityName } = row;
-  const city = cityName && context.cities.get(getCityQuestionId(cityName));
-  if (city && 'question' in city) {
-    return { rowNumber, cause: 'unanswered', field: 'city', text: city.question.text, question: city.question };
+  const { cityId, question } = (cityName && context.cities.get(getCityQuestionId(cityName))) ?? {};
+  const faults: CellFault[] = question
+    ? [...row.faults, { cause: 'unanswered', field: 'city', text: question.text, question }]
+    : row.faults;
+  if (faults[0]) {
+    // A row whose first fault is not a question is skipped whatever the answers are.
+    const questions = faults[0].question && faults.flatMap((fault) => fault.question ?? []);
+    return { ...faults[0], rowNumber, questions };
   }
-  const changes = { ...row.changes, ...city };
+
+  const changes = cityId ? { ...row.changes, cityId } : row.changes;
   const listing = reference && context.listings.get(reference);
   if (listing) {
     return hasCurrencyConflict(row, listing)

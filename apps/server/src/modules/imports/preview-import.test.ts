@@ -117,6 +117,21 @@ test('asks about a price with three decimals in a column of decimal points', asy
   expect(questions).toMatchObject([{ kind: 'separator', text: '833.333' }]);
 });
 
+test('asks all questions of a row at once', async () => {
+  const { questions } = await previewTable(owner, [
+    'address,rent,furnished,available,city',
+    'Weserstraße 5,900,Partly,03/04/2027,Mnuchen',
+  ]);
+
+  expect(questions.map(({ kind }) => kind)).toEqual(['value', 'dateOrder', 'city']);
+});
+
+test('asks nothing about a row whose rent cannot be read', async () => {
+  const { questions } = await previewTable(owner, ['address,rent,furnished', 'Weserstraße 5,POA,Partly']);
+
+  expect(questions).toEqual([]);
+});
+
 test('offers the cities that share a name', async () => {
   const { questions } = await previewColumn('city', ['springfield'], { defaults: { country: 'US' } });
 

@@ -2,12 +2,16 @@ import type { City } from '@rental/domain/cities';
 import { sql } from 'kysely';
 import type { Database } from '../../infrastructure/database/connection.ts';
 import { createSearchKey } from '../cities/search-key.ts';
-import { shortenText, type Rejection } from './cells/cell.ts';
+import { shortenText, type Question } from './cells/cell.ts';
 import type { CityName } from './table/convert-row.ts';
 
 const MAX_OFFERED_CITY_COUNT = 6;
 
-export type CityResolution = { cityId: number } | { question: NonNullable<Rejection['question']> };
+/** Has exactly one of its two fields. */
+export interface CityResolution {
+  cityId?: number;
+  question?: Question;
+}
 
 export function getCityQuestionId({ country, name, region, cityId }: CityName): string {
   return ['city', country, name, region, cityId].filter(Boolean).join(':').toLowerCase();

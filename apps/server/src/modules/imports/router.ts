@@ -2,6 +2,7 @@ import { requireFound } from '../../infrastructure/api-error.ts';
 import { createSignedUrl } from '../../infrastructure/files/signed-url.ts';
 import { professionalApi } from '../accounts/authorize.ts';
 import { readUpload } from '../documents/read-upload.ts';
+import { deleteDrafts } from './delete-drafts.ts';
 import { LISTING_EXPORT_PATH } from './file-routes.ts';
 import { previewImport } from './preview-import.ts';
 import { publishDrafts } from './publish-drafts.ts';
@@ -26,6 +27,7 @@ export const router = {
   publishDrafts: professionalApi.imports.publishDrafts.handler(({ context, input }) =>
     publishDrafts(context, input.importId),
   ),
+  deleteDrafts: professionalApi.imports.deleteDrafts.handler(({ context, input }) => deleteDrafts(context, input.id)),
   getExportUrl: professionalApi.imports.getExportUrl.handler(({ context }) => ({
     url: createSignedUrl(context, 'GET', `${LISTING_EXPORT_PATH}/${context.user.id}`),
   })),

@@ -134,6 +134,26 @@ describe('publishDrafts', () => {
   });
 });
 
+describe('deleteDrafts', () => {
+  test('deletes only the drafts of the given import', async () => {
+    const otherDraft = await createDraftListing(owner);
+    const { id } = await importTable(owner, createTable(2));
+
+    await owner.api.imports.deleteDrafts({ id });
+
+    expect(await pullRecords(owner, 'listings')).toEqual([otherDraft]);
+  });
+
+  test('keeps a listing that has been published', async () => {
+    const { id } = await importTable(owner, createTable(1));
+    await owner.api.imports.publishDrafts({ importId: id });
+
+    await owner.api.imports.deleteDrafts({ id });
+
+    expect(await pullRecords(owner, 'listings')).toMatchObject([{ status: 'active' }]);
+  });
+});
+
 describe('alerts', () => {
   let cityId;
   let renter;

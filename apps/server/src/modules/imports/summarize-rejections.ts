@@ -19,7 +19,7 @@ export function listProblems(rejections: Rejection[]): ImportProblem[] {
 /** Lists the questions that concern the most rows. The others follow once these have answers. */
 export function listQuestions(rejections: Rejection[]): ImportQuestion[] {
   const questions = new Map<string, ImportQuestion>();
-  for (const question of rejections.flatMap((rejection) => rejection.question ?? [])) {
+  for (const question of rejections.flatMap((rejection) => rejection.questions ?? [])) {
     const countedQuestion = questions.get(question.id) ?? { ...question, rowCount: 0 };
     countedQuestion.rowCount += 1;
     questions.set(question.id, countedQuestion);

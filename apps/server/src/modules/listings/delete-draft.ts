@@ -1,7 +1,7 @@
 import { ApiError } from '../../infrastructure/api-error.ts';
 import { appendSyncChanges } from '../../infrastructure/change-log.ts';
 import type { UserContext } from '../../infrastructure/context.ts';
-import { deleteListing, getListingChanges, lockOwnerListing } from './queries.ts';
+import { deleteListings, getListingChanges, lockOwnerListing } from './queries.ts';
 
 export function deleteDraft(context: UserContext, listingId: string): Promise<void> {
   return context.database.transaction().execute(async (transaction) => {
@@ -10,7 +10,7 @@ export function deleteDraft(context: UserContext, listingId: string): Promise<vo
       throw new ApiError('INVALID_STATE', `status must be draft, received ${listing.status}`);
     }
     const changes = await getListingChanges(transaction, [listingId]);
-    await deleteListing(transaction, listingId);
+    await deleteListings(transaction, [listingId]);
     await appendSyncChanges(transaction, changes);
   });
 }

@@ -130,8 +130,11 @@ export async function updateListings(
     .execute();
 }
 
-export async function deleteListing(transaction: Transaction, listingId: string): Promise<void> {
-  await transaction.deleteFrom('listing').where('id', '=', listingId).execute();
+export async function deleteListings(transaction: Transaction, listingIds: string[]): Promise<void> {
+  await transaction
+    .deleteFrom('listing')
+    .where('id', '=', sql<string>`ANY(${listingIds})`)
+    .execute();
 }
 
 /** Lets `userId` read and sync the listing from now on. The caller must hold the listing's lock. */

@@ -2,10 +2,17 @@ import type { ImportField, ImportProblem, ImportQuestion } from '@rental/domain/
 
 const MAX_QUOTED_LENGTH = 80;
 
-/** Why one row is skipped, and the question whose answer would let it in. */
+export type Question = Omit<ImportQuestion, 'rowCount'>;
+
+/** Why a cell cannot be read, and the question whose answer would change that. */
+export interface CellFault extends Omit<ImportProblem, 'rowNumbers'> {
+  question?: Question;
+}
+
+/** The first reason why a row is skipped, and all questions that the row raises. */
 export interface Rejection extends Omit<ImportProblem, 'rowNumbers'> {
   rowNumber: number;
-  question?: Omit<ImportQuestion, 'rowCount'>;
+  questions?: Question[];
 }
 
 export interface Column {
@@ -22,11 +29,11 @@ export interface Cell extends Column {
 }
 
 export class CellError extends Error {
-  readonly rejection: Omit<Rejection, 'rowNumber'>;
+  readonly fault: CellFault;
 
-  constructor(cause: Rejection['cause'], { field, text }: Cell, question?: Rejection['question']) {
+  constructor(cause: CellFault['cause'], { field, text }: Cell, question?: Question) {
     super(`The ${field} cell was rejected as ${cause}`);
-    this.rejection = { cause, field, text: shortenText(text), question };
+    this.fault = { cause, field, text: shortenText(text), question };
   }
 }
 

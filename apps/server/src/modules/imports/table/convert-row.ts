@@ -2,7 +2,7 @@ import type { ImportDefaults, ImportField } from '@rental/domain/imports';
 import { ListingFields } from '@rental/domain/listings';
 import { createTextSchema, type } from '@rental/domain/values';
 import type { MappedFields } from '../../../infrastructure/database/tables/imports.ts';
-import { CellError, parseOrAsk, type Cell } from '../cells/cell.ts';
+import { CellError, parseOrAsk, type Cell, type CellFault } from '../cells/cell.ts';
 import { parseDate } from '../cells/dates.ts';
 import {
   parseAmenities,
@@ -57,6 +57,7 @@ export interface ConvertedRow {
   /** The currency in which the row's amounts were read. */
   currency: string;
   changes: MappedFields;
+  faults: CellFault[];
 }
 
 export interface RowContext {
@@ -65,10 +66,14 @@ export interface RowContext {
   feeLabel: string;
 }
 
-function assertValidValue(cell: Cell, value: unknown): void {
+function parseValidValue<Value>(cell: Cell, parseCell: (cell: Cell) => Value): Value {
+  if (cell.text.length > MAX_CELL_LENGTH) {
+    throw new CellError('too_long', cell);
+  }
+  const value = parseCell(cell);
   const result = value === undefined ? undefined : schemas[cell.field]?.(value);
   if (!(result instanceof type.errors)) {
-    return;
+    return value;
   }
   if (typeof value === 'number') {
     throw new CellError('out_of_range', cell);
@@ -84,21 +89,25 @@ function omitUndefined<Fields extends object>(fields: Fields): Partial<Fields> {
   return Object.fromEntries(Object.entries(fields).filter(([, value]) => value !== undefined)) as Partial<Fields>;
 }
 
-/** Throws a `CellError` for the first cell that cannot be read. `findCell` returns undefined for an unmapped field. */
+/**
+ * Reads on past a faulty cell, so that the user gets all questions at once.
+ * `findCell` returns undefined for an unmapped field.
+ */
 export function convertRow(findCell: (field: ImportField) => Cell | undefined, context: RowContext): ConvertedRow {
   const { defaults, today, feeLabel } = context;
+  const faults: CellFault[] = [];
 
   function readValue<Value>(field: ImportField, parseCell: (cell: Cell) => Value): Value | undefined {
     const cell = findCell(field);
-    if (!cell) {
+    try {
+      return cell && parseValidValue(cell, parseCell);
+    } catch (error) {
+      if (!(error instanceof CellError)) {
+        throw error;
+      }
+      faults.push(error.fault);
       return undefined;
     }
-    if (cell.text.length > MAX_CELL_LENGTH) {
-      throw new CellError('too_long', cell);
-    }
-    const value = parseCell(cell);
-    assertValidValue(cell, value);
-    return value;
   }
 
   function readOrAsk<Value>(field: ImportField, parseCell: (cell: Cell) => Value | undefined): Value | undefined {
@@ -151,5 +160,6 @@ export function convertRow(findCell: (field: ImportField) => Cell | undefined, c
     cityName: readCityName(),
     currency,
     changes: { ...fields, building },
+    faults,
   };
 }

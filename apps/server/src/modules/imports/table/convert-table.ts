@@ -1,5 +1,5 @@
 import type { ImportField, ImportSettings } from '@rental/domain/imports';
-import { CellError, findConsensus, shortenText, type Cell, type Column, type Rejection } from '../cells/cell.ts';
+import { findConsensus, shortenText, type Cell, type Column, type Rejection } from '../cells/cell.ts';
 import { findDateOrder } from '../cells/dates.ts';
 import { isBlank, unescapeCell } from '../cells/escaping.ts';
 import { findDecimalSeparator } from '../cells/numbers.ts';
@@ -46,15 +46,8 @@ export async function convertTable(input: ConversionInput): Promise<{ rows: Numb
     const { rowNumber, fault } = row;
     if (fault) {
       rejections.push({ rowNumber, cause: fault, field: null, text: '' });
-      continue;
-    }
-    try {
+    } else {
       rows.push({ rowNumber, ...convertRow((field) => findCell(columns, row, field), input) });
-    } catch (error) {
-      if (!(error instanceof CellError)) {
-        throw error;
-      }
-      rejections.push({ rowNumber, ...error.rejection });
     }
   }
   return { rows, rejections };

@@ -16,14 +16,15 @@ interface Column {
 
 // Each field goes to the first free column whose values mostly match.
 const VALUE_PATTERNS: [ImportField, RegExp][] = [
-  ['availableFrom', /^(?:\d{4}-\d\d-\d\d|\d\d?[./-]\d\d?[./-]\d{2,4}$|immediate|sofort)/i],
+  ['availableFrom', /^(?:\d{4}[-/]\d\d[-/]\d\d|\d\d?[./-]\d\d?[./-]\d{2,4}$|immediate|sofort)/i],
+  ['availableFrom', /^(?:\d\d?\.? \p{L}{3,}\.?|\p{L}{3,}\.? \d\d?,) 20\d\d$/u],
   ['furnished', /furnished$|möbliert$|amueblado$|meublé$/i],
   ['beds', /^(?:studio|\d ?(?:bed(?:room)?s?|br|bhk))$/i],
   ['size', /^[\d., ]+(?:m²|m2|qm|sq)/i],
   ['rent', /^\p{Sc} ?\d|^[\d.,\s]+(?:\p{Sc}|pcm|pw)/iu],
-  ['rent', /^(?:[2-9]\d\d|\d\d?[., ]?\d{3})(?:[.,]\d\d?)?$/],
+  ['rent', /^(?:[2-9]\d\d|\d\d?[.,\s]?\d{3})(?:[.,]\d\d?)?$/],
   ['size', /^[1-9]\d\d?(?:[.,]\d\d?)?$/],
-  ['beds', /^\d$/],
+  ['beds', /^\d(?:[.,]0)?$/],
   // Rooms are counted in halves, and bedrooms are not.
   ['rooms', /^[1-9](?:[.,]\d)?$/],
   ['addressLine', /^\d+\w?,? \p{L}+\.? \p{L}|\p{L}{3}\.?,? \d+ ?\w?(?:,|$)/u],

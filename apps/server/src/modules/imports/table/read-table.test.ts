@@ -75,6 +75,18 @@ test('suggests a mapping from the values of a file without a header', async () =
   expect(mapping).toEqual(['rent', 'size', 'rooms', 'addressLine', null, 'availableFrom']);
 });
 
+test.each([
+  ['2027/03/25', 'availableFrom'],
+  ['25 Mar 2027', 'availableFrom'],
+  ['March 25, 2027', 'availableFrom'],
+  ['1\u00A0250,50', 'rent'],
+  ['2.0', 'beds'],
+])('takes an unnamed column that holds %s for %s', async (text, field) => {
+  const { mapping } = await inspectTable([`Weserstraße 5;${text};68`]);
+
+  expect(mapping).toEqual(['addressLine', field, 'size']);
+});
+
 test('keeps the delimiter of a file whose addresses have commas when one row is short', async () => {
   const lines = [...Array(4).fill('900|Weserstraße 5, Berlin|68'), '900|Weserstraße 5, Berlin'];
 
