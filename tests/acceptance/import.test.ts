@@ -1,4 +1,5 @@
 import {
+  continueTo,
   fillField,
   pickDate,
   pickOption,
@@ -25,11 +26,6 @@ async function chooseFile(lines) {
   await pressControl('Import a spreadsheet');
   device.files.setNextPick([{ name: 'homes.csv', content: Buffer.from(lines.join('\n')) }]);
   await pressControl('Choose a file');
-}
-
-async function continueTo(heading) {
-  await pressControl('Continue');
-  await screen.findByText(heading);
 }
 
 test("an imported listing reaches a renter's Matches", async () => {
@@ -127,7 +123,7 @@ test('Listings publishes all drafts together', async () => {
 test('publishing drafts leads an unverified owner to verification', async () => {
   const professional = await createUnverifiedProfessional();
   await createDraftListing(professional);
-  await renderApp({ user: professional, path: '/listings?status=draft' });
+  await renderApp({ user: professional, path: '/listings?filter=draft' });
 
   await pressControl('Publish 1 draft');
 

@@ -35,7 +35,7 @@ test('an alert leads to a booked viewing', async () => {
   await pressControl(/^Notifications/);
   await pressControl(/New homes match/);
   await pressControl('Book a viewing');
-  await pressControl(/12 Jan.*17:30/);
+  await pressControl('17:30');
   await pressControl('Book this time');
 
   expect(await screen.findByText('Booked')).toBeOnTheScreen();

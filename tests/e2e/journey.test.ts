@@ -36,11 +36,15 @@ test('a renter goes from sign-up to the first rent due', async ({ openPhone, ser
 
   await test.step('a professional signs up and submits a verification', async () => {
     await signUp(owner, server.mailer, { email: 'paul@example.com', role: 'Professional', name: 'Paul Weber' });
-    for (const [index, label] of ['ID document', 'Selfie', 'Licence'].entries()) {
+    for (const [index, label] of ['ID document', 'Selfie'].entries()) {
       await owner.pressControl(label);
       await uploadImage(owner, `${label}.jpg`);
       await expect(owner.page.getByText('Added. Tap to replace.')).toHaveCount(index + 1);
     }
+    await owner.pressControl('Continue');
+    await owner.pressControl('Licence');
+    await uploadImage(owner, 'Licence.jpg');
+    await expect(owner.getText('Added. Tap to replace.')).toBeVisible();
     await owner.fillField('Licence number', 'B-34C-20417');
     await owner.fillField('Licensing region', 'Berlin');
     await owner.takeScreenshot('journey-04-verification');
@@ -59,15 +63,20 @@ test('a renter goes from sign-up to the first rent due', async ({ openPhone, ser
   await test.step('the professional publishes a listing', async () => {
     await owner.pressControl('Go to your listings');
     await owner.pressControl('New listing');
+    await owner.pickOption('City', 'berl', /^Berlin/);
+    await owner.fillField('Street address', 'Paul-Lincke-Ufer 12');
+    await owner.pressControl('Continue');
+    await owner.fillField('Bedrooms', '2');
+    await owner.pressControl('Continue');
+    await owner.pressControl('Balcony');
+    await owner.pressControl('Continue');
+    await owner.fillField('Monthly rent', '1.400');
+    await owner.fillField('Deposit', '2800');
+    await owner.pickDate('Available from', '2027-02-01');
+    await owner.pressControl('Continue');
     await owner.pressControl('Add photos');
     await uploadImage(owner, 'living-room.jpg');
     await owner.fillField('Title', 'Canal flat');
-    await owner.pickOption('City', 'berl', /^Berlin/);
-    await owner.fillField('Street address', 'Paul-Lincke-Ufer 12');
-    await owner.fillField('Monthly rent', '1.400');
-    await owner.fillField('Deposit', '2800');
-    await owner.fillField('Bedrooms', '2');
-    await owner.pickDate('Available from', '2027-02-01');
     await owner.takeScreenshot('journey-06-editor');
     await owner.pressControl('Save draft');
     await owner.pressControl('Publish');

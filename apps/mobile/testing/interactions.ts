@@ -33,3 +33,9 @@ export async function pullToRefresh(): Promise<void> {
   const scrollView = screen.container.queryAll((element) => Boolean(element.props.refreshControl)).at(-1);
   await act(() => scrollView?.props.refreshControl.props.onRefresh());
 }
+
+/** Leaves one step of a `StepScreen`, and waits for a text of the next. */
+export async function continueTo(text: Name): Promise<void> {
+  await pressControl('Continue');
+  await screen.findByText(text);
+}

@@ -1,3 +1,4 @@
+import { Language } from '../accounts/index.ts';
 import { createTextSchema, Id, Instant, type } from '../values/index.ts';
 import { Verification } from '../verifications/index.ts';
 
@@ -5,6 +6,7 @@ import { Verification } from '../verifications/index.ts';
 export const VerificationReview = type({
   verification: Verification,
   email: 'string',
+  language: Language,
   /** The same professional's other rejections and revocations, newest first. */
   refusals: Verification.array(),
   /** Whether another account has submitted the same licence number. */

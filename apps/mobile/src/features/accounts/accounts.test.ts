@@ -30,7 +30,7 @@ test('a first sign-in asks for a role before it opens the tabs', async () => {
   await fillField('Full name', 'Paul Weber');
   await pressControl('Create account');
 
-  expect(await screen.findByText('Your listings', { includeHiddenElements: true })).toBeOnTheScreen();
+  expect(await screen.findByText(/^Three steps/, { includeHiddenElements: true })).toBeOnTheScreen();
 });
 
 test('signs in with a password', async () => {
@@ -42,7 +42,7 @@ test('signs in with a password', async () => {
   await fillField('Password', 'canal-side oak floors');
   await pressControl('Sign in');
 
-  expect(await screen.findByText('Your listings')).toBeOnTheScreen();
+  expect(await screen.findByText(/^Three steps/)).toBeOnTheScreen();
 });
 
 test('resets a password with an emailed code', async () => {
@@ -55,7 +55,7 @@ test('resets a password with an emailed code', async () => {
   await fillField('New password', 'canal-side oak floors');
   await enterEmailedCode(email);
 
-  expect(await screen.findByText('Your listings')).toBeOnTheScreen();
+  expect(await screen.findByText(/^Three steps/)).toBeOnTheScreen();
 });
 
 test('says so when the server is unreachable', async () => {

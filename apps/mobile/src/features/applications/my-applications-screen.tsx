@@ -11,7 +11,7 @@ import { Text } from '../../ui/text';
 import { InvitationsSection } from '../invitations/invitations-section';
 import { ListingRow } from '../listings/listing-row';
 import { UpcomingViewingsSection } from '../viewings/upcoming-viewings-section';
-import { useUpcomingViewings } from '../viewings/use-upcoming-viewings';
+import { useUpcomingViewings } from '../viewings/use-upcoming';
 import { ApplicationStatusChip } from './application-status-chip';
 
 function ApplicationRow({ application: { id, listingId, status } }: { application: Application }): ReactNode {
@@ -33,7 +33,7 @@ function ApplicationRow({ application: { id, listingId, status } }: { applicatio
 
 function ApplicationsHeader(): ReactNode {
   const { t } = useTranslation();
-  const viewingCount = useUpcomingViewings()?.length;
+  const viewingCount = useUpcomingViewings().viewings?.length;
   const invitationCount = useRecordCount('invitations');
   if (!viewingCount && !invitationCount) {
     return null;

@@ -9,7 +9,13 @@ import { ErrorBanner } from '../../ui/error-banner';
 import { ListRow } from '../../ui/list-row';
 import { Sheet } from '../../ui/sheet';
 
-export function BulkActionsSheet({ hasDrafts, onClose }: { hasDrafts: boolean; onClose(): void }): ReactNode {
+interface BulkActionsSheetProps {
+  hasDrafts: boolean;
+  onShowDrafts(): void;
+  onClose(): void;
+}
+
+export function BulkActionsSheet({ hasDrafts, onShowDrafts, onClose }: BulkActionsSheetProps): ReactNode {
   const { t } = useTranslation();
   const { apiUrl, files } = useServices();
   const exportListings = useCommand(
@@ -27,7 +33,7 @@ export function BulkActionsSheet({ hasDrafts, onClose }: { hasDrafts: boolean; o
 
   function showDrafts(): void {
     onClose();
-    router.setParams({ status: 'draft' });
+    onShowDrafts();
   }
 
   return (

@@ -1,12 +1,13 @@
 import type { ImportReport } from '@rental/domain/imports';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useFormat } from '../../i18n/use-format';
 import { Card } from '../../ui/card';
 import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
 
 function Count({ label, count, color }: { label: string; count: number; color: 'accent' | 'warning' }): ReactNode {
-  const countText = useTranslation().t('imports.counts.value', { value: count });
+  const countText = useFormat().formatNumber(count);
   return (
     <Column accessible aria-label={`${label}: ${countText}`} align="center" gap="none">
       <Text variant="display" color={count > 0 ? color : 'neutral'}>

@@ -11,7 +11,9 @@ import { FallbackScreen } from '../../ui/fallback-screen';
 import { Column } from '../../ui/layout';
 import { ProgressBar } from '../../ui/progress-bar';
 import { Screen } from '../../ui/screen';
+import { Text } from '../../ui/text';
 import { CountsCard } from './counts-card';
+import { DeleteDraftsButton } from './delete-drafts-button';
 import { ProblemsSection } from './problems-section';
 import { PublishDraftsButton } from './publish-drafts-button';
 
@@ -56,15 +58,15 @@ export function ImportReportScreen(): ReactNode {
       </Screen>
     );
   }
-  const canPublish = report.draftCount > 0 && !isPublished;
+  const hasDrafts = report.draftCount > 0 && !isPublished;
   const footer = (
     <>
       {isPublished && <Banner tone="accent" message={t('imports.report.published')} />}
-      {canPublish && (
+      {hasDrafts && (
         <PublishDraftsButton draftCount={report.draftCount} importId={id} onPublished={() => setIsPublished(true)} />
       )}
       <Button
-        variant={canPublish ? 'plain' : 'primary'}
+        variant={hasDrafts ? 'plain' : 'primary'}
         label={t('imports.report.openListings')}
         onPress={() => router.dismissTo('/listings')}
       />
@@ -72,11 +74,15 @@ export function ImportReportScreen(): ReactNode {
   );
   return (
     <Screen title={t('imports.title')} footer={footer}>
-      <Column gap="none">
-        <EmptyState icon="checkmark-done-outline" title={t('imports.report.finished')} message={report.fileName} />
-        <CountsCard {...report} />
+      <Column gap="xs">
+        <Text role="heading" variant="title">
+          {t('imports.report.finished')}
+        </Text>
+        <Text color="neutral">{report.fileName}</Text>
       </Column>
+      <CountsCard {...report} />
       <ProblemsSection problems={report.problems} />
+      {hasDrafts && <DeleteDraftsButton importId={id} />}
     </Screen>
   );
 }

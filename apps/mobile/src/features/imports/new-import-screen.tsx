@@ -13,6 +13,7 @@ import { Screen } from '../../ui/screen';
 import { Section } from '../../ui/section';
 import { UploadList } from '../documents/upload-list';
 import { useUploads } from '../documents/use-uploads';
+import { useLatestListing } from '../listings/use-latest-listing';
 import { ImportWizard, type UploadedTable } from './wizard/import-wizard';
 
 // Android's file providers report several different types for a CSV file.
@@ -51,6 +52,7 @@ function RecentImportsSection(): ReactNode {
 export function NewImportScreen(): ReactNode {
   const { t } = useTranslation();
   const { api, services } = useRuntime();
+  const latestListing = useLatestListing();
   const [table, setTable] = useState<UploadedTable>();
   const uploads = useUploads(async ({ id, file, abortController }) => {
     const summary = await api.imports.inspect({ id });
@@ -70,7 +72,7 @@ export function NewImportScreen(): ReactNode {
   });
 
   if (table) {
-    return <ImportWizard table={table} />;
+    return <ImportWizard table={table} latestListing={latestListing} onBack={() => setTable(undefined)} />;
   }
   const isUploading = uploads.items.some((upload) => !upload.error);
   return (

@@ -10,7 +10,7 @@ interface PublishDraftsButtonProps {
   draftCount: number;
   /** Without it, all of the user's drafts are published. */
   importId?: string;
-  onPublished?(): void;
+  onPublished(): void;
 }
 
 export function PublishDraftsButton({ draftCount, importId, onPublished }: PublishDraftsButtonProps): ReactNode {
@@ -20,7 +20,7 @@ export function PublishDraftsButton({ draftCount, importId, onPublished }: Publi
   const publish = useCommand((api) => api.imports.publishDrafts({ importId }), {
     onSuccess() {
       playSuccessHaptic();
-      onPublished?.();
+      onPublished();
     },
   });
   const question = {

@@ -18,26 +18,7 @@ export function ListingActions({ listing: { id, status } }: { listing: Listing }
 
   return (
     <>
-      {status === 'active' && (
-        <RowGroup>
-          <ListRow
-            icon="calendar-outline"
-            title={t('viewings.title')}
-            onPress={() => router.navigate(`/my-listings/${id}/viewings`)}
-          />
-          <ListRow
-            icon="people-outline"
-            title={t('invitations.renters.title')}
-            onPress={() => router.navigate(`/my-listings/${id}/renters`)}
-          />
-        </RowGroup>
-      )}
       <RowGroup>
-        <ListRow
-          icon="create-outline"
-          title={t('common.edit')}
-          onPress={() => router.navigate(`/my-listings/${id}/edit`)}
-        />
         <ListRow
           icon="eye-outline"
           title={t('listings.manage.preview')}

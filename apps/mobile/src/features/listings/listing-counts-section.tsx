@@ -4,7 +4,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRecordCount } from '../../data/use-records';
 import { useFormat } from '../../i18n/use-format';
-import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { Row } from '../../ui/layout';
 import { Section } from '../../ui/section';
@@ -18,7 +17,7 @@ function StatusCount({ status }: { status: ListingStatus }): ReactNode {
   return (
     <Touchable
       label={`${label}: ${countText}`}
-      onPress={() => router.navigate({ pathname: '/listings', params: { status } })}
+      onPress={() => router.navigate(`/listings?filter=${status}`)}
       style={{ flexGrow: 1, alignItems: 'center' }}
     >
       <Text variant="title">{countText}</Text>
@@ -34,17 +33,11 @@ export function ListingCountsSection(): ReactNode {
   return (
     <Section title={t('listings.list.yours')}>
       <Card>
-        <Row gap="sm" shouldWrap>
+        <Row gap="xs" shouldWrap>
           {LISTING_STATUSES.map((status) => (
             <StatusCount key={status} status={status} />
           ))}
         </Row>
-        <Button
-          variant="secondary"
-          icon="add"
-          label={t('listings.list.add')}
-          onPress={() => router.navigate('/my-listings/new')}
-        />
       </Card>
     </Section>
   );

@@ -12,14 +12,15 @@ import { Column, Row } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
 import { Screen } from '../../ui/screen';
 import { ApplyButton } from '../applications/apply-button';
+import { SaveButton } from '../matches/save-button';
 import { useMarkActions } from '../matches/use-mark-actions';
 import { ReportListingButton } from '../moderation/report-listing-button';
 import { ListingViewingRow } from '../viewings/listing-viewing-row';
 import { ListingFacts } from './listing-facts';
-import { ListingHeaderActions } from './listing-header-actions';
 import { ListingHeadline } from './listing-headline';
 import { MapRow } from './map-row';
 import { PhotoGallery } from './photo-gallery';
+import { ShareButton } from './share-button';
 import { useListing } from './use-listing';
 import { VerifiedBadge } from './verified-badge';
 
@@ -34,6 +35,12 @@ export function ListingDetailScreen(): ReactNode {
     return <FallbackScreen isMissing={listing === null} error={error} onRetry={refetch} />;
   }
   const isActive = listing.status === 'active';
+  const headerAction = (
+    <Row gap="none">
+      <ShareButton listingId={id} />
+      {isRenter && <SaveButton listing={listing} markActions={markActions} />}
+    </Row>
+  );
   const footer = (
     <>
       {markActions.notice}
@@ -51,8 +58,8 @@ export function ListingDetailScreen(): ReactNode {
   return (
     <Screen
       footer={isRenter && isActive && footer}
-      headerAction={isActive && <ListingHeaderActions listing={listing} markActions={markActions} />}
-      title={listing.district || listing.city.name}
+      headerAction={isActive && headerAction}
+      title={t('listings.detail.title')}
       layout="edge-to-edge"
       onRefresh={refetch}
     >

@@ -12,6 +12,9 @@ import { Section } from '../../ui/section';
 import { Text } from '../../ui/text';
 import { CostsCard } from './costs-card';
 
+// Gives two columns on most phones, and one on the narrowest.
+const MIN_AMENITY_WIDTH = 156;
+
 const amenityIcons: Record<Amenity, IconName> = {
   balcony: 'sunny-outline',
   garden: 'leaf-outline',
@@ -53,7 +56,7 @@ export function ListingFacts({ listing }: { listing: Listing }): ReactNode {
         <Section title={t('listings.sections.amenities')}>
           <Row shouldWrap>
             {listing.amenities.map((amenity) => (
-              <Row key={amenity} gap="sm" style={{ minWidth: '46%' }}>
+              <Row key={amenity} gap="sm" style={{ flexBasis: MIN_AMENITY_WIDTH, flexGrow: 1 }}>
                 <Icon name={amenityIcons[amenity]} color="accent" />
                 <Text>{t(`listings.amenities.${amenity}`)}</Text>
               </Row>

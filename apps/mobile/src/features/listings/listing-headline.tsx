@@ -9,7 +9,7 @@ export function ListingHeadline({ listing, badge }: { listing: Listing; badge?: 
   const { formatRooms } = useListingFormat();
   return (
     <Column gap="xs">
-      <Row justify="space-between">
+      <Row justify="space-between" gap="xs" shouldWrap>
         <RentText rent={listing.rent} currency={listing.currency} />
         {badge}
       </Row>

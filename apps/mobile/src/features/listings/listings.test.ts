@@ -1,4 +1,5 @@
 import {
+  continueTo,
   fillField,
   pickDate,
   pickOption,
@@ -7,6 +8,7 @@ import {
 } from '@rental/mobile/testing/interactions';
 import { renderApp } from '@rental/mobile/testing/render-app';
 import { createRenter } from '@rental/server/testing/factories/accounts';
+import { createApplicationScenario } from '@rental/server/testing/factories/applications';
 import { createImage } from '@rental/server/testing/factories/documents';
 import {
   cityIds,
@@ -14,6 +16,7 @@ import {
   createDraftListing,
   createPhoto,
 } from '@rental/server/testing/factories/listings';
+import { createTenancy } from '@rental/server/testing/factories/tenancies';
 import { createVerifiedProfessional } from '@rental/server/testing/factories/verifications';
 import { screen, waitFor } from '@testing-library/react-native';
 
@@ -23,10 +26,11 @@ beforeEach(async () => {
   owner = await createVerifiedProfessional();
 });
 
-async function openEditor(fields) {
+async function openEditor(part, fields) {
   const { id } = await createDraftListing(owner, fields);
   const device = await renderApp({ user: owner, path: `/my-listings/${id}` });
   await pressControl('Edit');
+  await pressControl(part);
   return { id, device };
 }
 
@@ -41,13 +45,17 @@ describe('the editor', () => {
     await renderApp({ user: owner });
     await pressControl('New listing');
 
-    await fillField('Title', 'Attic studio');
     await pickOption('City', 'muenchen', 'Munich, Bavaria');
     await fillField('Street address', 'Türkenstraße 5');
+    await continueTo('What is it like?');
+    await fillField('Bedrooms', '0');
+    await continueTo('What else does it offer?');
+    await continueTo('What does it cost?');
     await fillField('Monthly rent', '1.400,50');
     await fillField('Deposit', '0');
-    await fillField('Bedrooms', '0');
     await pickDate('Available from', '2027-03-01');
+    await continueTo('Show it at its best');
+    await fillField('Title', 'Attic studio');
     await pressControl('Save draft');
     await pressControl('Publish');
 
@@ -55,8 +63,18 @@ describe('the editor', () => {
     expect(screen.getByText('€1,400.50')).toBeOnTheScreen();
   });
 
+  test('stays on a part that has an invalid field', async () => {
+    await openEditor('Location');
+    await fillField('Street address', '');
+
+    await pressControl('Costs');
+
+    expect(await screen.findByText('This is required')).toBeOnTheScreen();
+    expect(screen.queryByLabelText('Monthly rent')).toBeNull();
+  });
+
   test('names excess decimals beside the field', async () => {
-    await openEditor();
+    await openEditor('Costs');
 
     await fillField('Monthly rent', '1400.505');
 
@@ -64,7 +82,7 @@ describe('the editor', () => {
   });
 
   test('a change of currency keeps the digits that were typed', async () => {
-    const { id } = await openEditor({ rent: 140_000, currency: 'EUR' });
+    const { id } = await openEditor('Costs', { rent: 140_000, currency: 'EUR' });
 
     await pickOption('Currency', 'jpy', 'Japanese Yen');
 
@@ -72,7 +90,7 @@ describe('the editor', () => {
   });
 
   test('adds a photo from the library', async () => {
-    const { id, device } = await openEditor();
+    const { id, device } = await openEditor('Photos and text');
     device.files.setNextPick([{ name: 'kitchen.jpg', content: await createImage() }]);
 
     await pressControl('Add photos');
@@ -83,7 +101,7 @@ describe('the editor', () => {
   });
 
   test('offers a photo that was taken while Android had ended the app', async () => {
-    const { files } = (await openEditor()).device;
+    const { files } = (await openEditor('Photos and text')).device;
     files.setNextPick([{ name: 'camera.jpg', content: await createImage() }]);
     jest.spyOn(files, 'recoverPickedFiles').mockResolvedValueOnce(await files.pick());
 
@@ -95,7 +113,7 @@ describe('the editor', () => {
 
   test('makes another photo the cover', async () => {
     const [firstId, secondId] = [await createPhoto(owner), await createPhoto(owner)];
-    const { id } = await openEditor({ photoIds: [firstId, secondId] });
+    const { id } = await openEditor('Photos and text', { photoIds: [firstId, secondId] });
 
     await pressControl('Photo 2 of 2');
     await pressControl('Make it the cover');
@@ -104,7 +122,7 @@ describe('the editor', () => {
   });
 
   test('a failed save keeps the input', async () => {
-    const { device } = await openEditor();
+    const { device } = await openEditor('Photos and text');
     await fillField('Title', 'Renovated flat');
     device.network.setState('offline');
 
@@ -115,7 +133,28 @@ describe('the editor', () => {
   });
 });
 
+test('letting a home again publishes it from the day after its tenancy', async () => {
+  const { listing } = await createTenancy({ professional: owner, offer: { endDate: '2028-01-31' } });
+  await renderApp({ user: owner, path: `/my-listings/${listing.id}` });
+
+  await pressControl('Let again');
+  await pressControl('Publish');
+
+  await screen.findByText('Active');
+  expect(await owner.api.listings.get({ id: listing.id })).toMatchObject({ availableFrom: '2028-02-01' });
+});
+
 describe('the list', () => {
+  test('filters the listings that have applicants to review', async () => {
+    await createApplicationScenario({ professional: owner, listing: { title: 'Attic' } });
+    await createActiveListing(owner, { title: 'Loft' });
+
+    await renderApp({ user: owner, path: '/listings?filter=toReview' });
+
+    await screen.findByText('1 to review');
+    expect(screen.queryByText('Loft')).toBeNull();
+  });
+
   test('shows a listing that another device creates', async () => {
     await renderApp({ user: owner, path: '/listings' });
     await screen.findByText('No listings yet');

@@ -1,35 +1,77 @@
-import { canApplyListingEvent } from '@rental/domain/listings';
-import { useLocalSearchParams } from 'expo-router';
+import { canApplyListingEvent, type Listing } from '@rental/domain/listings';
+import type { Tenancy } from '@rental/domain/tenancies';
+import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useRecord } from '../../data/use-records';
+import { useRecord, useRecords } from '../../data/use-records';
+import { Banner } from '../../ui/banner';
 import { FallbackScreen } from '../../ui/fallback-screen';
-import { Column } from '../../ui/layout';
+import { Column, Row } from '../../ui/layout';
 import { Screen } from '../../ui/screen';
+import { TextButton } from '../../ui/text-button';
 import { ListingApplicantsSection } from '../applications/listing-applicants-section';
+import { LetAgainButton } from './let-again-button';
+import { LettingRows } from './letting-rows';
 import { ListingActions } from './listing-actions';
 import { ListingHeadline } from './listing-headline';
 import { ListingPhoto } from './listing-photo';
 import { ListingStatusChip } from './listing-status-chip';
 import { PublishButton } from './publish-button';
+import { ShareButton } from './share-button';
+
+function PublishFooter({ listing, tenancy }: { listing: Listing; tenancy: Tenancy | undefined }): ReactNode {
+  const isDateOutdated = tenancy && (tenancy.endDate === null || listing.availableFrom <= tenancy.endDate);
+  return isDateOutdated ? (
+    <LetAgainButton listing={listing} tenancy={tenancy} />
+  ) : (
+    <PublishButton listingId={listing.id} />
+  );
+}
+
+function CoverPhoto({ listing: { id, photoIds, coverThumbhash } }: { listing: Listing }): ReactNode {
+  const { t } = useTranslation();
+  if (photoIds.length === 0) {
+    const action = {
+      label: t('listings.photos.add'),
+      onPress: () => router.navigate(`/my-listings/${id}/edit?step=photos`),
+    };
+    return <Banner tone="neutral" icon="camera-outline" message={t('listings.photos.missing')} action={action} />;
+  }
+  return <ListingPhoto photoId={photoIds[0]} thumbhash={coverThumbhash} size="card" style={{ aspectRatio: 2 }} />;
+}
 
 export function ManageListingScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   const { t } = useTranslation();
   const listing = useRecord('listings', id);
+  const tenancies = useRecords('tenancies', {
+    where: { listingId: id },
+    orderBy: 'startDate',
+    direction: 'desc',
+    limit: 1,
+  });
 
-  if (!listing) {
+  if (!listing || !tenancies) {
     return <FallbackScreen isMissing={listing === null} />;
   }
+
+  const [tenancy] = tenancies;
   return (
     <Screen
       title={t('listings.detail.title')}
-      footer={canApplyListingEvent(listing.status, 'publish') && <PublishButton listingId={id} />}
+      headerAction={
+        <Row gap="none">
+          {listing.status === 'active' && <ShareButton listingId={id} />}
+          <TextButton label={t('common.edit')} onPress={() => router.navigate(`/my-listings/${id}/edit`)} />
+        </Row>
+      }
+      footer={canApplyListingEvent(listing.status, 'publish') && <PublishFooter listing={listing} tenancy={tenancy} />}
     >
       <Column>
-        <ListingPhoto photoId={listing.photoIds[0]} thumbhash={listing.coverThumbhash} size="card" />
+        <CoverPhoto listing={listing} />
         <ListingHeadline listing={listing} badge={<ListingStatusChip status={listing.status} />} />
       </Column>
+      <LettingRows listing={listing} tenancy={tenancy} />
       <ListingApplicantsSection listing={listing} />
       <ListingActions listing={listing} />
     </Screen>

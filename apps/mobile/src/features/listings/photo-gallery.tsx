@@ -4,12 +4,15 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { StatusChip } from '../../ui/status-chip';
 import { spacing } from '../../ui/tokens';
+import { Touchable } from '../../ui/touchable';
 import { ListingPhoto } from './listing-photo';
+import { PhotosSheet } from './photos-sheet';
 
 export function PhotoGallery({ listing: { photoIds, coverThumbhash } }: { listing: Listing }): ReactNode {
   const { t } = useTranslation();
   const { width } = useWindowDimensions();
   const [pageIndex, setPageIndex] = useState(0);
+  const [isShowingAll, setIsShowingAll] = useState(false);
 
   if (photoIds.length === 0) {
     return <ListingPhoto photoId={null} size="full" />;
@@ -26,10 +29,9 @@ export function PhotoGallery({ listing: { photoIds, coverThumbhash } }: { listin
         getItemLayout={(_data, index) => ({ index, length: width, offset: width * index })}
         onScroll={(event) => setPageIndex(Math.round(event.nativeEvent.contentOffset.x / width))}
         renderItem={({ item, index }) => (
-          <View
-            accessible
-            role="img"
-            aria-label={t('listings.photos.label', { position: index + 1, photoCount: photoIds.length })}
+          <Touchable
+            onPress={() => setIsShowingAll(true)}
+            label={t('listings.photos.label', { position: index + 1, photoCount: photoIds.length })}
           >
             {/* Matches has cached the cover at card size, so it appears at once, offline too. */}
             <ListingPhoto
@@ -38,12 +40,13 @@ export function PhotoGallery({ listing: { photoIds, coverThumbhash } }: { listin
               thumbhash={index === 0 ? coverThumbhash : null}
               style={{ width, borderRadius: 0 }}
             />
-          </View>
+          </Touchable>
         )}
       />
       <View aria-hidden style={styles.counter}>
         <StatusChip tone="neutral" label={`${pageIndex + 1} / ${photoIds.length}`} />
       </View>
+      {isShowingAll && <PhotosSheet photoIds={photoIds} onClose={() => setIsShowingAll(false)} />}
     </View>
   );
 }

@@ -6,9 +6,10 @@ import { Text } from '../../ui/text';
 
 export function RentText({ rent, currency }: { rent: number; currency: string }): ReactNode {
   const { t } = useTranslation();
+  const { formatMoney } = useFormat();
   return (
     <Row align="baseline" gap="xs" shouldWrap style={{ flexShrink: 1 }}>
-      <Text variant="title">{useFormat().formatMoney(rent, currency)}</Text>
+      <Text variant="title">{formatMoney(rent, currency)}</Text>
       <Text color="neutral">{t('listings.perMonth')}</Text>
     </Row>
   );

@@ -1,3 +1,4 @@
+import { getErrorCode, type ApiClient } from '@rental/contract';
 import type { Listing } from '@rental/domain/listings';
 import type { Runtime } from '../../data/runtime';
 import { trimStoredValues } from '../../data/stored-values';
@@ -19,10 +20,22 @@ function getCacheKey(listingId: string): string {
   return `listing:${listingId}`;
 }
 
+/** The result is an object, because the cache cannot tell a stored null from no value. */
+async function fetchListing(api: ApiClient, id: string): Promise<{ listing: Listing | null }> {
+  try {
+    return { listing: await api.listings.get({ id }) };
+  } catch (error) {
+    if (getErrorCode(error) === 'NOT_FOUND') {
+      return { listing: null };
+    }
+    throw error;
+  }
+}
+
 /** Stores the details of listings ahead of time, so that they open at once and offline. */
 export async function prefetchListings(runtime: Runtime, ids: string[]): Promise<void> {
   for (const listing of await runtime.api.listings.getMany({ ids })) {
-    await updateStoredValue(runtime, getCacheKey(listing.id), [listing]);
+    await updateStoredValue(runtime, getCacheKey(listing.id), { listing });
   }
   await trimStoredValues(runtime.localDatabase, getCacheKey(''), MAX_CACHED_LISTING_COUNT);
 }
@@ -31,7 +44,6 @@ export async function prefetchListings(runtime: Runtime, ids: string[]): Promise
 export function useListing(id: string): ListingQuery {
   const { api } = useRuntime();
   const syncedListing = useRecord('listings', id);
-  // An empty list caches that the listing is gone.
-  const { data, error, refetch } = useCachedQuery(getCacheKey(id), () => api.listings.getMany({ ids: [id] }));
-  return { listing: syncedListing ?? (data && (data[0] ?? null)), error, refetch };
+  const { data, error, refetch } = useCachedQuery(getCacheKey(id), () => fetchListing(api, id));
+  return { listing: syncedListing ?? data?.listing, error, refetch };
 }

@@ -1,4 +1,4 @@
-import { fillField, pressControl, waitUntilTextIsGone } from '@rental/mobile/testing/interactions';
+import { continueTo, fillField, pressControl, waitUntilTextIsGone } from '@rental/mobile/testing/interactions';
 import { renderApp } from '@rental/mobile/testing/render-app';
 import { createRenter, createUnverifiedProfessional, createVerifier } from '@rental/server/testing/factories/accounts';
 import { createImage } from '@rental/server/testing/factories/documents';
@@ -7,7 +7,7 @@ import { createReport } from '@rental/server/testing/factories/moderation';
 import { createPendingVerification, createVerifiedProfessional } from '@rental/server/testing/factories/verifications';
 import { pullRecords } from '@rental/server/testing/pull-records';
 import { setCurrentTime } from '@rental/server/testing/test-server';
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 let verifier;
 
@@ -21,8 +21,11 @@ async function createSubmitter(name) {
 }
 
 describe('a professional', () => {
-  function waitForFileCount(expectedCount) {
-    return waitFor(() => expect(screen.getAllByText('Added. Tap to replace.')).toHaveLength(expectedCount));
+  async function addPhoto(device, label) {
+    device.files.setNextPick([{ name: 'photo.jpg', content: await createImage() }]);
+    await pressControl(label);
+    await pressControl('Take a photo');
+    await screen.findByRole('button', { name: label, value: { text: 'Added. Tap to replace.' } });
   }
 
   async function createRejectedProfessional() {
@@ -35,12 +38,10 @@ describe('a professional', () => {
     const professional = await createUnverifiedProfessional('Ana Sousa');
     const device = await renderApp({ user: professional });
 
-    for (const [index, label] of ['ID document', 'Selfie', 'Licence'].entries()) {
-      device.files.setNextPick([{ name: 'photo.jpg', content: await createImage() }]);
-      await pressControl(label);
-      await pressControl('Take a photo');
-      await waitForFileCount(index + 1);
-    }
+    await addPhoto(device, 'ID document');
+    await addPhoto(device, 'Selfie');
+    await continueTo('Add your licence');
+    await addPhoto(device, 'Licence');
     await fillField('Licence number', 'AMI 4410');
     await fillField('Licensing region', 'Lisbon');
     await pressControl('Submit for review');
@@ -56,6 +57,7 @@ describe('a professional', () => {
 
     await pressControl('See why and resubmit');
     await screen.findByText('Wrong region');
+    await continueTo('Add your licence');
     await fillField('Licensing region', 'Brandenburg');
     await pressControl('Submit for review');
 

@@ -2,11 +2,9 @@ import type { VerificationStatus } from '@rental/domain/verifications';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../ui/empty-state';
-import { Column } from '../../ui/layout';
+import { FilterBar } from '../../ui/filter-bar';
 import { Screen } from '../../ui/screen';
-import { SearchInput } from '../../ui/search-input';
-import { ChipGroup } from '../../ui/toggle-chip';
-import { spacing } from '../../ui/tokens';
+import { SearchBar } from '../../ui/search-bar';
 import { ModerationList } from './moderation-list';
 import { SubmissionRow } from './queue-row';
 import { useModerationPages } from './use-moderation';
@@ -22,15 +20,14 @@ export function ProfessionalsScreen(): ReactNode {
   );
   return (
     <Screen title={t('navigation.tabs.professionals')} layout="fixed">
-      <Column padding="lg" style={{ paddingVertical: spacing.sm }}>
-        <SearchInput label={t('moderation.professionals.search')} value={query} onChangeText={setQuery} />
-        <ChipGroup
-          label={t('moderation.professionals.filter')}
-          options={DECIDED_STATUSES.map((value) => ({ value, label: t(`verifications.status.${value}`) }))}
-          value={status}
-          onChange={setStatus}
-        />
-      </Column>
+      <SearchBar label={t('moderation.professionals.search')} value={query} onChangeText={setQuery} />
+      <FilterBar
+        label={t('moderation.professionals.filter')}
+        options={DECIDED_STATUSES.map((value) => ({ value, label: t(`verifications.status.${value}`) }))}
+        value={status}
+        onChange={setStatus}
+      />
+
       <ModerationList
         pages={professionals}
         query={query}

@@ -1,11 +1,10 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../ui/empty-state';
-import { Column } from '../../ui/layout';
+import { FilterBar } from '../../ui/filter-bar';
 import { Screen } from '../../ui/screen';
-import { SearchInput } from '../../ui/search-input';
-import { ChipGroup, type Option } from '../../ui/toggle-chip';
-import { spacing } from '../../ui/tokens';
+import { SearchBar } from '../../ui/search-bar';
+import type { Option } from '../../ui/toggle-chip';
 import { ModerationList } from './moderation-list';
 import { ReportRow, SubmissionRow } from './queue-row';
 import { useModerationPages } from './use-moderation';
@@ -34,15 +33,14 @@ export function QueueScreen(): ReactNode {
 
   return (
     <Screen title={t('navigation.tabs.queue')} layout="fixed">
-      <Column padding="lg" style={{ paddingVertical: spacing.sm }}>
-        <SearchInput label={t('moderation.queue.search')} value={query} onChangeText={setQuery} />
-        <ChipGroup
-          label={t('moderation.queue.filter')}
-          options={[createOption('submissions', submissions.totalCount), createOption('reports', reports.totalCount)]}
-          value={queueName}
-          onChange={setQueueName}
-        />
-      </Column>
+      <SearchBar label={t('moderation.queue.search')} value={query} onChangeText={setQuery} />
+      <FilterBar
+        label={t('moderation.queue.filter')}
+        options={[createOption('submissions', submissions.totalCount), createOption('reports', reports.totalCount)]}
+        value={queueName}
+        onChange={setQueueName}
+      />
+
       {queueName === 'submissions' && (
         <ModerationList
           pages={submissions}

@@ -10,6 +10,8 @@ import { useSchemaForm } from '../../ui/form/use-schema-form';
 import { ChipGroup } from '../../ui/toggle-chip';
 import { useDecision } from './use-moderation';
 
+const COMMON_REASONS = ['unreadable', 'selfie', 'name', 'expired'] as const;
+
 export type RefusalEvent = 'reject' | 'revoke';
 
 interface RefusalSheetProps {
@@ -27,6 +29,11 @@ export function RefusalSheet({ review, event, onClose }: RefusalSheetProps): Rea
     (api, fields: RefusalFields) => api.moderation[`${event}Verification`]({ ...fields, id }),
     onClose,
   );
+  // The professional reads the reason, so it is in their language.
+  const reasonOptions = COMMON_REASONS.map((name) => ({
+    label: t(`moderation.refusal.commonReasons.${name}.label`),
+    value: t(`moderation.refusal.commonReasons.${name}.value`, { lng: review.language }),
+  }));
   return (
     <FormSheet
       title={t(`moderation.refusal.${event}.title`)}
@@ -44,7 +51,7 @@ export function RefusalSheet({ review, event, onClose }: RefusalSheetProps): Rea
       ) : (
         <ChipGroup
           label={t('moderation.refusal.suggestions')}
-          options={Object.values(t('moderation.refusal.commonReasons', { returnObjects: true }))}
+          options={reasonOptions}
           value={reason}
           onChange={(value) => form.setValue('reason', value, { shouldValidate: true })}
         />

@@ -22,6 +22,7 @@ export function SubmissionActions({ review }: { review: VerificationReview }): R
   const { id, status } = review.verification;
   const { t } = useTranslation();
   const { playSuccessHaptic } = useServices();
+  // A verifier who has just approved this submission is offered the next one, not Revoke.
   const [wasPending] = useState(status === 'pending');
   const [refusalEvent, setRefusalEvent] = useState<RefusalEvent>();
   const approval = useDecision((api) => api.moderation.approveVerification({ id }), playSuccessHaptic);
@@ -52,7 +53,9 @@ export function SubmissionActions({ review }: { review: VerificationReview }): R
           onPress={() => setRefusalEvent('revoke')}
         />
       )}
-      {status !== 'pending' && !isRevocable && <ContinueButton nextVerificationId={review.nextVerificationId} />}
+      {status !== 'pending' && !isRevocable && (
+        <ContinueButton nextVerificationId={wasPending ? review.nextVerificationId : null} />
+      )}
       {refusalEvent && <RefusalSheet review={review} event={refusalEvent} onClose={() => setRefusalEvent(undefined)} />}
     </>
   );

@@ -1,7 +1,8 @@
 import type { Verification, VerificationFileField } from '@rental/domain/verifications';
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ActivityIndicator } from 'react-native';
 import { Icon } from '../../ui/icon';
 import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
@@ -11,11 +12,12 @@ import { Touchable } from '../../ui/touchable';
 import { PrivateImage } from '../documents/private-image';
 import { useSharedPages } from '../documents/use-shared-pages';
 
-const TILE_HEIGHT = 168;
+const ASPECT_RATIOS: Record<VerificationFileField, number> = { idDocFileId: 1, selfieFileId: 1, licenceFileId: 3 / 2 };
 
 function FileTile({ verification, field }: { verification: Verification; field: VerificationFileField }): ReactNode {
   const { t } = useTranslation();
-  const backgroundColor = useColors().neutralTint;
+  const colors = useColors();
+  const [hasImageFailed, setHasImageFailed] = useState(false);
   const documentId = verification[field];
   const pages = useSharedPages(documentId);
   const pageUrl = pages.data?.pageUrls[0];
@@ -30,10 +32,26 @@ function FileTile({ verification, field }: { verification: Verification; field: 
       <Column
         align="center"
         justify="center"
-        style={{ height: TILE_HEIGHT, borderRadius: radii.md, overflow: 'hidden', backgroundColor }}
+        style={{
+          aspectRatio: ASPECT_RATIOS[field],
+          borderRadius: radii.md,
+          overflow: 'hidden',
+          backgroundColor: colors.neutralTint,
+        }}
       >
-        <Icon name={pages.error ? 'cloud-offline-outline' : 'document-text-outline'} />
-        {pageUrl !== undefined && <PrivateImage url={pageUrl} contentFit="contain" refreshUrl={pages.refetch} />}
+        {pages.error || hasImageFailed ? (
+          <Icon name="cloud-offline-outline" />
+        ) : (
+          <ActivityIndicator color={colors.neutral} />
+        )}
+        {pageUrl !== undefined && (
+          <PrivateImage
+            url={pageUrl}
+            contentFit="contain"
+            refreshUrl={pages.refetch}
+            onError={() => setHasImageFailed(true)}
+          />
+        )}
       </Column>
     </Touchable>
   );

@@ -4,7 +4,9 @@ import { useCommand, type Command } from '../../data/use-command';
 import { useRuntime } from '../../data/use-runtime';
 
 // A verifier's data is about other people, so it stays in memory and never reaches the local database.
-const QUERY_KEY = 'moderation';
+const LIST_KEY = 'moderation-list';
+const DETAIL_KEY = 'moderation-detail';
+
 const POLL_INTERVAL_MS = 60_000;
 
 interface Page<Item> {
@@ -27,7 +29,7 @@ export function useModerationPages<Item>(
 ): ModerationPages<Item> {
   const { api } = useRuntime();
   const { data, error, fetchNextPage, refetch } = useInfiniteQuery({
-    queryKey: [QUERY_KEY, ...key],
+    queryKey: [LIST_KEY, ...key],
     queryFn: ({ pageParam }) => fetchPage(api, pageParam),
     initialPageParam: {},
     getNextPageParam: ({ nextCursor }) => (nextCursor ? { cursor: nextCursor } : undefined),
@@ -48,7 +50,7 @@ export function useModerationQuery<Value>(
   fetchValue: (api: ApiClient) => Promise<Value>,
 ): UseQueryResult<Value> {
   const { api } = useRuntime();
-  return useQuery({ queryKey: [QUERY_KEY, ...key], queryFn: () => fetchValue(api) });
+  return useQuery({ queryKey: [DETAIL_KEY, ...key], queryFn: () => fetchValue(api) });
 }
 
 /** Reloads the verifier's screens after a failure too, since its usual cause is another verifier's decision. */
@@ -57,6 +59,12 @@ export function useDecision<Input = void>(
   onSuccess?: () => void,
 ): Command<Input> {
   const { queryClient } = useRuntime();
-  const reloadScreens = (): Promise<void> => queryClient.invalidateQueries({ queryKey: [QUERY_KEY] });
+
+  function reloadScreens(): Promise<void> {
+    // A list reloads its pages one after another, which the next decision must not wait for.
+    void queryClient.invalidateQueries({ queryKey: [LIST_KEY] });
+    return queryClient.invalidateQueries({ queryKey: [DETAIL_KEY] });
+  }
+
   return useCommand((api, input: Input) => send(api, input).finally(reloadScreens), { onSuccess });
 }

@@ -7,16 +7,22 @@ import { useCommand } from '../../data/use-command';
 import { useRuntime } from '../../data/use-runtime';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
+import { Card } from '../../ui/card';
 import { ErrorBanner } from '../../ui/error-banner';
 import { useSchemaForm } from '../../ui/form/use-schema-form';
-import { Section } from '../../ui/section';
+import { Icon } from '../../ui/icon';
+import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { useConfirm } from '../../ui/use-confirm';
 import { CodeConfirmationScreen } from '../accounts/code-confirmation-screen';
 import { CodeField } from '../accounts/credential-fields';
 
 const DeletionFields = type({ code: EmailCode });
-const CONSEQUENCES = ['erased', 'ended', 'kept'] as const;
+const CONSEQUENCES = [
+  { name: 'erased', icon: 'trash-outline' },
+  { name: 'ended', icon: 'close-circle-outline' },
+  { name: 'kept', icon: 'people-outline' },
+] as const;
 
 function DeletionConsequences(): ReactNode {
   const { t } = useTranslation();
@@ -28,11 +34,19 @@ function DeletionConsequences(): ReactNode {
         message={t('privacy.deletion.warning')}
         action={{ label: t('privacy.export.title'), onPress: () => router.navigate('/export-data') }}
       />
-      {CONSEQUENCES.map((consequence) => (
-        <Section key={consequence} title={t(`privacy.deletion.${consequence}.title`)}>
-          <Text color="neutral">{t(`privacy.deletion.${consequence}.message`)}</Text>
-        </Section>
-      ))}
+      <Card gap="lg">
+        {CONSEQUENCES.map(({ name, icon }) => (
+          <Row key={name} align="flex-start">
+            <Icon name={icon} />
+            <Column gap="none" flex={1}>
+              <Text variant="strong">{t(`privacy.deletion.${name}.title`)}</Text>
+              <Text variant="caption" color="neutral">
+                {t(`privacy.deletion.${name}.message`)}
+              </Text>
+            </Column>
+          </Row>
+        ))}
+      </Card>
     </>
   );
 }

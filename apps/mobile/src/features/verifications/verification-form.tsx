@@ -3,16 +3,67 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCommand } from '../../data/use-command';
 import { useServices } from '../../data/use-runtime';
+import { Banner } from '../../ui/banner';
 import { Card } from '../../ui/card';
-import { SubmitButton } from '../../ui/form/submit-button';
 import { TextField } from '../../ui/form/text-field';
+import { useFormSteps, type FormStep } from '../../ui/form/use-form-steps';
 import { useLeaveGuard } from '../../ui/form/use-leave-guard';
-import { useSchemaForm } from '../../ui/form/use-schema-form';
-import { Screen } from '../../ui/screen';
-import { Section } from '../../ui/section';
+import { useSchemaForm, type FormControl } from '../../ui/form/use-schema-form';
+import { Column } from '../../ui/layout';
+import { StepScreen } from '../../ui/step-screen';
 import { Text } from '../../ui/text';
 import { FileField } from './file-field';
 import { VerificationStatusChip } from './verification-status-chip';
+
+type VerificationStep = FormStep<VerificationFields, 'identity' | 'licence'>;
+
+const STEPS: [VerificationStep, VerificationStep] = [
+  { name: 'identity', fieldNames: ['legalName', 'idDocFileId', 'selfieFileId'] },
+  { name: 'licence', fieldNames: ['licenceNumber', 'licenceRegion', 'licenceFileId'] },
+];
+
+function IdentityFields({ control }: { control: FormControl<VerificationFields> }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Column>
+      <FileField control={control} name="idDocFileId" category="id" icon="id-card-outline" />
+      <FileField control={control} name="selfieFileId" category="id" icon="happy-outline" isSelfie />
+      <TextField
+        control={control}
+        name="legalName"
+        label={t('verifications.fields.legalName')}
+        hint={t('verifications.hints.legalName')}
+        autoComplete="name"
+        autoCapitalize="words"
+        returnKeyType="done"
+      />
+    </Column>
+  );
+}
+
+function LicenceFields({ control }: { control: FormControl<VerificationFields> }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Column>
+      <FileField control={control} name="licenceFileId" category="other" icon="ribbon-outline" />
+      <TextField
+        control={control}
+        name="licenceNumber"
+        label={t('verifications.fields.licenceNumber')}
+        autoCapitalize="characters"
+        autoCorrect={false}
+      />
+      <TextField
+        control={control}
+        name="licenceRegion"
+        label={t('verifications.fields.licenceRegion')}
+        hint={t('verifications.hints.licenceRegion')}
+        autoCapitalize="words"
+        returnKeyType="done"
+      />
+    </Column>
+  );
+}
 
 interface VerificationFormProps {
   displayName: string;
@@ -38,52 +89,24 @@ export function VerificationForm({ displayName, refusal }: VerificationFormProps
     onSuccess: playSuccessHaptic,
   });
 
+  const { step, isLastStep, screenProps } = useFormSteps(form, STEPS, submit);
+
   return (
-    <Screen
+    <StepScreen
+      {...screenProps}
       title={t('verifications.title')}
-      footer={<SubmitButton label={t('verifications.submit')} form={form} command={submit} />}
+      heading={t(`verifications.steps.${step.name}.heading`)}
+      message={t(refusal ? 'verifications.resubmitHint' : `verifications.steps.${step.name}.message`)}
+      continueLabel={isLastStep ? t('verifications.submit') : undefined}
     >
-      {refusal ? (
+      {refusal && (
         <Card gap="sm">
           <VerificationStatusChip status={refusal.status} />
-          <Text variant="strong">{refusal.reason}</Text>
-          <Text variant="caption" color="neutral">
-            {t('verifications.resubmitHint')}
-          </Text>
+          <Text>{refusal.reason}</Text>
         </Card>
-      ) : (
-        <Text color="neutral">{t('verifications.introduction')}</Text>
       )}
-      <Section title={t('verifications.sections.identity')}>
-        <TextField
-          control={control}
-          name="legalName"
-          label={t('verifications.fields.legalName')}
-          hint={t('verifications.hints.legalName')}
-          autoComplete="name"
-          autoCapitalize="words"
-        />
-        <FileField control={control} name="idDocFileId" category="id" icon="id-card-outline" />
-        <FileField control={control} name="selfieFileId" category="id" icon="happy-outline" isSelfie />
-      </Section>
-      <Section title={t('verifications.sections.licence')}>
-        <TextField
-          control={control}
-          name="licenceNumber"
-          label={t('verifications.fields.licenceNumber')}
-          autoCapitalize="characters"
-          autoCorrect={false}
-        />
-        <TextField
-          control={control}
-          name="licenceRegion"
-          label={t('verifications.fields.licenceRegion')}
-          hint={t('verifications.hints.licenceRegion')}
-          autoCapitalize="words"
-          returnKeyType="done"
-        />
-        <FileField control={control} name="licenceFileId" category="other" icon="ribbon-outline" />
-      </Section>
-    </Screen>
+      {step.name === 'identity' ? <IdentityFields control={control} /> : <LicenceFields control={control} />}
+      <Banner tone="neutral" icon="lock-closed-outline" message={t('verifications.privacyHint')} />
+    </StepScreen>
   );
 }

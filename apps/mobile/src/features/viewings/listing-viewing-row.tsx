@@ -2,14 +2,14 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../ui/list-row';
-import { useUpcomingViewings } from './use-upcoming-viewings';
+import { useUpcomingViewings } from './use-upcoming';
 import { useViewingFormat } from './use-viewing-format';
 
 /** Leads a renter to their viewing of the listing, or to booking one. */
 export function ListingViewingRow({ listingId }: { listingId: string }): ReactNode {
   const { t } = useTranslation();
   const formatViewing = useViewingFormat();
-  const viewing = useUpcomingViewings(listingId)?.[0];
+  const viewing = useUpcomingViewings(listingId).viewings?.[0];
   return (
     <ListRow
       icon="calendar-outline"

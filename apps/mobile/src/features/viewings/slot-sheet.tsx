@@ -1,6 +1,11 @@
 import type { Listing } from '@rental/domain/listings';
-import { addDays, getCalendarDate } from '@rental/domain/values';
-import { SlotFields, VIEWING_DURATIONS, type ViewingSlot } from '@rental/domain/viewings';
+import {
+  SlotFields,
+  suggestFirstSlot,
+  suggestNextSlot,
+  VIEWING_DURATIONS,
+  type ViewingSlot,
+} from '@rental/domain/viewings';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCommand } from '../../data/use-command';
@@ -15,7 +20,6 @@ import { useSchemaForm } from '../../ui/form/use-schema-form';
 
 interface SlotSheetProps {
   listing: Listing;
-  /** Slots are usually added in a row, so its date, capacity and link carry over. */
   previousSlot: ViewingSlot | undefined;
   onClose(): void;
 }
@@ -25,21 +29,14 @@ export function SlotSheet({ listing, previousSlot, onClose }: SlotSheetProps): R
   const { createId, clock } = useServices();
   const { name: city, timeZone } = listing.city;
   const [id] = useState(createId);
-  const form = useSchemaForm(SlotFields, {
-    date: previousSlot
-      ? getCalendarDate(new Date(previousSlot.startsAt), timeZone)
-      : addDays(getCalendarDate(clock.now(), timeZone), 1),
-    time: '17:00',
-    durationMinutes: 30,
-    capacity: previousSlot?.capacity ?? 1,
-    videoUrl: previousSlot?.videoUrl ?? '',
-  });
+  const form = useSchemaForm(
+    SlotFields,
+    previousSlot ? suggestNextSlot(previousSlot) : suggestFirstSlot(clock.now(), timeZone),
+  );
   const { control } = form;
   const create = useCommand(
     (api, fields: SlotFields) => api.viewings.createSlot({ ...fields, id, listingId: listing.id }),
-    {
-      onSuccess: onClose,
-    },
+    { onSuccess: onClose },
   );
   const durationOptions = VIEWING_DURATIONS.map((value) => ({
     value,

@@ -5,36 +5,33 @@ import { useUser } from '../../data/use-user';
 import { RowGroup } from '../../ui/card';
 import { ListRow } from '../../ui/list-row';
 import { Section } from '../../ui/section';
-import { useUpcomingViewings } from './use-upcoming-viewings';
-import { useViewingFormat } from './use-viewing-format';
+import { useUpcomingViewings } from './use-upcoming';
+import { ViewingRow } from './viewing-row';
 
-// A professional finds the rest under each listing.
-const MAX_OWNER_ROW_COUNT = 3;
+const PREVIEW_COUNT = 3;
 
 export function UpcomingViewingsSection(): ReactNode {
   const { t } = useTranslation();
-  const isRenter = useUser().role === 'renter';
-  const formatViewing = useViewingFormat();
-  const viewings = useUpcomingViewings()?.slice(0, isRenter ? undefined : MAX_OWNER_ROW_COUNT);
-  if (!viewings?.length) {
+  const { viewings = [] } = useUpcomingViewings();
+  // The visitors of one slot can fill an owner's first page, which then says nothing about later slots.
+  const canHaveMore = useUser().role === 'professional' || viewings.length > PREVIEW_COUNT;
+
+  if (viewings.length === 0) {
     return null;
   }
   return (
     <Section title={t('viewings.upcoming')}>
       <RowGroup>
-        {viewings.map((viewing) => (
-          <ListRow
-            key={viewing.id}
-            icon={viewing.videoUrl ? 'videocam-outline' : 'calendar-outline'}
-            {...formatViewing(
-              viewing,
-              isRenter ? viewing.listingTitle : `${viewing.renterName} · ${viewing.listingTitle}`,
-            )}
-            onPress={() =>
-              router.navigate(isRenter ? `/viewings/${viewing.id}` : `/my-listings/${viewing.listingId}/viewings`)
-            }
-          />
+        {viewings.slice(0, PREVIEW_COUNT).map((viewing) => (
+          <ViewingRow key={viewing.id} viewing={viewing} />
         ))}
+        {canHaveMore && (
+          <ListRow
+            icon="list-outline"
+            title={t('viewings.seeAll')}
+            onPress={() => router.navigate('/upcoming-viewings')}
+          />
+        )}
       </RowGroup>
     </Section>
   );

@@ -1,10 +1,11 @@
+import type { Viewing } from '@rental/domain/viewings';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCommand } from '../../data/use-command';
 import { useRecord } from '../../data/use-records';
 import { useServices } from '../../data/use-runtime';
-import { Banner } from '../../ui/banner';
+import { Button } from '../../ui/button';
 import { RowGroup } from '../../ui/card';
 import { ErrorBanner } from '../../ui/error-banner';
 import { FallbackScreen } from '../../ui/fallback-screen';
@@ -14,22 +15,34 @@ import { Screen } from '../../ui/screen';
 import { StatusChip } from '../../ui/status-chip';
 import { Text } from '../../ui/text';
 import { useConfirm } from '../../ui/use-confirm';
+import { ListingRow } from '../listings/listing-row';
 import { MapRow } from '../listings/map-row';
 import { useListing } from '../listings/use-listing';
 import { useViewingFormat } from './use-viewing-format';
 
-function ListingLinks({ listingId }: { listingId: string }): ReactNode {
+function ListingRows({ viewing: { listingId, listingTitle } }: { viewing: Viewing }): ReactNode {
   const { t } = useTranslation();
   const { listing } = useListing(listingId);
+  const openListing = (): void => router.dismissTo(`/listings/${listingId}`);
+
   if (listing !== undefined && listing?.status !== 'active') {
-    return <Banner tone="neutral" message={t('listings.detail.gone')} />;
+    return (
+      <RowGroup>
+        <ListRow icon="home-outline" title={listingTitle} subtitle={t('listings.detail.gone')} />
+      </RowGroup>
+    );
   }
   return (
     <RowGroup>
+      {listing ? (
+        <ListingRow listing={listing} onPress={openListing} />
+      ) : (
+        <ListRow icon="home-outline" title={listingTitle} onPress={openListing} />
+      )}
       <ListRow
-        icon="home-outline"
-        title={t('viewings.detail.openListing')}
-        onPress={() => router.dismissTo(`/listings/${listingId}`)}
+        icon="chatbubble-outline"
+        title={t('viewings.booking.ask')}
+        onPress={() => router.navigate(`/listing-conversation/${listingId}`)}
       />
       <ListRow
         icon="calendar-outline"
@@ -40,10 +53,26 @@ function ListingLinks({ listingId }: { listingId: string }): ReactNode {
   );
 }
 
+function VenueRow({ viewing: { videoUrl, address } }: { viewing: Viewing }): ReactNode {
+  const { t } = useTranslation();
+  const { links } = useServices();
+  if (!videoUrl) {
+    return <MapRow address={address} />;
+  }
+  return (
+    <ListRow
+      icon="videocam-outline"
+      title={t('viewings.detail.join')}
+      subtitle={videoUrl}
+      onPress={() => links.openUrl(videoUrl)}
+    />
+  );
+}
+
 export function ViewingScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   const { t } = useTranslation();
-  const { links, clock } = useServices();
+  const { clock } = useServices();
   const formatViewing = useViewingFormat();
   const confirmAction = useConfirm();
   const viewing = useRecord('viewings', id);
@@ -53,39 +82,35 @@ export function ViewingScreen(): ReactNode {
   if (!viewing) {
     return <FallbackScreen isMissing={viewing === null} />;
   }
-  const { status, videoUrl, address } = viewing;
+
+  const { status, videoUrl, address, endsAt } = viewing;
   const { title, subtitle } = formatViewing(viewing, videoUrl ? t('viewings.video') : address);
+  const isUpcoming = status === 'booked' && endsAt > clock.now().toISOString();
+
   return (
     <Screen title={t('viewings.detail.title')}>
       <Column gap="sm">
         <StatusChip tone={status === 'booked' ? 'accent' : 'neutral'} label={t(`viewings.detail.${status}`)} />
-        <Text variant="title">{title}</Text>
-        <Text variant="strong">{viewing.listingTitle}</Text>
+        <Text role="heading" variant="title">
+          {title}
+        </Text>
         <Text color="neutral">{subtitle}</Text>
       </Column>
-      <ListingLinks listingId={viewing.listingId} />
-      {status === 'booked' && viewing.endsAt > clock.now().toISOString() && (
+      {isUpcoming && (
         <RowGroup>
-          {videoUrl ? (
-            <ListRow
-              icon="videocam-outline"
-              title={t('viewings.detail.join')}
-              subtitle={videoUrl}
-              onPress={() => links.openUrl(videoUrl)}
-            />
-          ) : (
-            <MapRow address={address} />
-          )}
-          <ListRow
-            isDestructive
-            icon="close-circle-outline"
-            title={cancelQuestion.confirmLabel}
-            trailing={null}
-            onPress={() => confirmAction(cancelQuestion, cancel.run)}
-          />
+          <VenueRow viewing={viewing} />
         </RowGroup>
       )}
+      <ListingRows viewing={viewing} />
       <ErrorBanner error={cancel.error} />
+      {isUpcoming && (
+        <Button
+          variant="danger"
+          label={cancelQuestion.confirmLabel}
+          isBusy={cancel.isRunning}
+          onPress={() => confirmAction(cancelQuestion, cancel.run)}
+        />
+      )}
     </Screen>
   );
 }

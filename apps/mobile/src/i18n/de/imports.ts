@@ -3,8 +3,6 @@ import type { GermanTexts } from '../translated-texts';
 
 export const texts: GermanTexts<typeof english.texts> = {
   title: 'Inserate importieren',
-  back: 'Zurück',
-  step: 'Schritt {{stepNumber}} von {{stepCount}}',
   rowCount_one: '{{count, number}} Zeile',
   rowCount_other: '{{count, number}} Zeilen',
   menu: {
@@ -105,7 +103,7 @@ export const texts: GermanTexts<typeof english.texts> = {
       'Diese Datei hat keine Spalte mit Objektnummern. Ein erneuter Import würde die Inserate doppelt anlegen.',
     start: 'Importieren',
   },
-  counts: { value: '{{value, number}}', created: 'Neu', updated: 'Aktualisiert', skipped: 'Ausgelassen' },
+  counts: { created: 'Neu', updated: 'Aktualisiert', skipped: 'Ausgelassen' },
   problems: {
     title: 'Ausgelassene Zeilen',
     rows_one: 'Zeile {{rowNumbers}}',
@@ -131,6 +129,11 @@ export const texts: GermanTexts<typeof english.texts> = {
     finished: 'Import abgeschlossen',
     openListings: 'Inserate ansehen',
     published: 'Veröffentlicht. Suchende können diese Wohnungen jetzt finden.',
+  },
+  deleteDrafts: {
+    title: 'Diese Entwürfe löschen?',
+    message: 'Alle Entwürfe, die diese Datei angelegt oder aktualisiert hat, werden endgültig gelöscht.',
+    confirmLabel: 'Entwürfe löschen',
   },
   publish: {
     label_one: '{{count, number}} Entwurf veröffentlichen',

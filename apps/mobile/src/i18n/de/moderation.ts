@@ -27,6 +27,7 @@ export const texts: GermanTexts<typeof english.texts> = {
     history: 'Weitere Entscheidungen',
     approve: 'Bestätigen',
     next: 'Nächster Antrag',
+    skip: 'Später',
     backToQueue: 'Zurück zum Eingang',
   },
   refusal: {

@@ -3,10 +3,16 @@ import type { GermanTexts } from '../translated-texts';
 
 export const texts: GermanTexts<typeof english.texts> = {
   title: 'Verifizierung',
-  introduction:
-    'Hier vermietet nur, wen wir geprüft haben. Nach der Bestätigung können Sie inserieren und Nachrichten senden. Nur unser Prüfteam sieht diese Dateien.',
+  steps: {
+    identity: {
+      heading: 'Zeigen Sie, wer Sie sind',
+      message: 'Hier vermietet nur, wessen Ausweis und Lizenz wir geprüft haben.',
+    },
+    licence: { heading: 'Ihre Lizenz', message: 'Nach der Bestätigung können Sie inserieren und Nachrichten senden.' },
+  },
+  privacyHint: 'Nur unser Prüfteam sieht diese Dateien.',
   resubmitHint: 'Ihre Angaben sind noch da. Ändern Sie das Nötige und reichen Sie sie erneut ein.',
-  sections: { identity: 'Wer Sie sind', licence: 'Ihre Lizenz' },
+
   fields: {
     legalName: 'Name laut Ausweis',
     idDocFileId: 'Ausweis',
@@ -23,7 +29,7 @@ export const texts: GermanTexts<typeof english.texts> = {
     licenceFileId: 'Ein PDF oder ein scharfes Foto',
   },
   fileAdded: 'Hinzugefügt. Zum Ersetzen tippen.',
-  submit: 'Zur Prüfung einreichen',
+  submit: 'Einreichen',
   submittedOn: 'Eingereicht',
   reviewedOn: 'Geprüft',
   openListings: 'Zu Ihren Inseraten',

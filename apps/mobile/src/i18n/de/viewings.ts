@@ -4,12 +4,15 @@ import type { GermanTexts } from '../translated-texts';
 export const texts: GermanTexts<typeof english.texts> = {
   title: 'Besichtigungen',
   upcoming: 'Nächste Besichtigungen',
+  noneUpcoming: 'Keine Besichtigung gebucht',
+  seeAll: 'Alle Besichtigungen',
   inPerson: 'Vor Ort',
   video: 'Videoanruf',
   atProperty: '{{time}} Ortszeit der Wohnung',
   yourTime: '{{time}} bei Ihnen',
   booking: {
     title: 'Besichtigung buchen',
+    videoTime: '{{time}} per Video',
     hint: 'Der Vermieter sieht Ihren Namen. Sie erhalten beide eine Kalenderdatei per E-Mail.',
     submit: 'Termin buchen',
     emptyTitle: 'Zurzeit keine Termine',
@@ -21,7 +24,6 @@ export const texts: GermanTexts<typeof english.texts> = {
     booked: 'Gebucht',
     cancelled: 'Abgesagt',
     join: 'Videoanruf beitreten',
-    openListing: 'Inserat ansehen',
     move: 'Anderen Termin wählen',
     cancel: {
       title: 'Besichtigung absagen?',

@@ -1,7 +1,5 @@
 export const texts = {
   title: 'Import listings',
-  back: 'Back',
-  step: 'Step {{stepNumber}} of {{stepCount}}',
   rowCount_one: '{{count, number}} row',
   rowCount_other: '{{count, number}} rows',
   menu: {
@@ -100,7 +98,7 @@ export const texts = {
     noReference: 'This file has no reference column, so importing it again would add these listings twice.',
     start: 'Import',
   },
-  counts: { value: '{{value, number}}', created: 'New', updated: 'Updated', skipped: 'Skipped' },
+  counts: { created: 'New', updated: 'Updated', skipped: 'Skipped' },
   problems: {
     title: 'Skipped rows',
     rows_one: 'Row {{rowNumbers}}',
@@ -126,6 +124,11 @@ export const texts = {
     finished: 'Import finished',
     openListings: 'See your listings',
     published: 'Published. Renters can now find these homes.',
+  },
+  deleteDrafts: {
+    title: 'Delete these drafts?',
+    message: "Every draft that this file added or updated is deleted. This can't be undone.",
+    confirmLabel: 'Delete drafts',
   },
   publish: {
     label_one: 'Publish {{count, number}} draft',

@@ -24,6 +24,7 @@ export const texts = {
     history: 'Other decisions',
     approve: 'Approve',
     next: 'Next submission',
+    skip: 'Skip',
     backToQueue: 'Back to the queue',
   },
   refusal: {

@@ -1,9 +1,18 @@
 export const texts = {
   title: 'Verification',
-  introduction:
-    'Renters only deal with people we have checked. Once you are approved you can publish and message. Only our verifiers see these files.',
+  steps: {
+    identity: {
+      heading: 'Show us who you are',
+      message: 'Renters only deal with people whose ID and licence we have checked.',
+    },
+    licence: {
+      heading: 'Add your licence',
+      message: 'Once it is approved, you can publish listings and message renters.',
+    },
+  },
+  privacyHint: 'Only our verifiers see these files.',
   resubmitHint: 'Your details are still here. Change what is needed and submit again.',
-  sections: { identity: 'Who you are', licence: 'Your licence' },
+
   fields: {
     legalName: 'Legal name',
     idDocFileId: 'ID document',

@@ -1,12 +1,15 @@
 export const texts = {
   title: 'Viewings',
   upcoming: 'Upcoming viewings',
+  noneUpcoming: 'No viewings are booked',
+  seeAll: 'See all viewings',
   inPerson: 'In person',
   video: 'Video call',
   atProperty: '{{time}} at the property',
   yourTime: '{{time}} your time',
   booking: {
     title: 'Book a viewing',
+    videoTime: '{{time}} by video',
     hint: 'The landlord will see your name. You both get a calendar file by email.',
     submit: 'Book this time',
     emptyTitle: 'No times on offer right now',
@@ -18,7 +21,6 @@ export const texts = {
     booked: 'Booked',
     cancelled: 'Cancelled',
     join: 'Join the video call',
-    openListing: 'See the listing',
     move: 'Choose another time',
     cancel: { title: 'Cancel this viewing?', message: "We'll let the landlord know.", confirmLabel: 'Cancel viewing' },
   },

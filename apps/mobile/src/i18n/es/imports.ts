@@ -3,8 +3,6 @@ import type { SpanishTexts } from '../translated-texts';
 
 export const texts: SpanishTexts<typeof english.texts> = {
   title: 'Importar anuncios',
-  back: 'Atrás',
-  step: 'Paso {{stepNumber}} de {{stepCount}}',
   rowCount_one: '{{count, number}} fila',
   rowCount_many: '{{count, number}} de filas',
   rowCount_other: '{{count, number}} filas',
@@ -106,7 +104,7 @@ export const texts: SpanishTexts<typeof english.texts> = {
     noReference: 'Este archivo no tiene columna de referencia, así que importarlo otra vez duplicaría estos anuncios.',
     start: 'Importar',
   },
-  counts: { value: '{{value, number}}', created: 'Nuevos', updated: 'Actualizados', skipped: 'Omitidos' },
+  counts: { created: 'Nuevos', updated: 'Actualizados', skipped: 'Omitidos' },
   problems: {
     title: 'Filas omitidas',
     rows_one: 'Fila {{rowNumbers}}',
@@ -133,6 +131,11 @@ export const texts: SpanishTexts<typeof english.texts> = {
     finished: 'Importación terminada',
     openListings: 'Ver tus anuncios',
     published: 'Publicados. Los inquilinos ya pueden encontrar estas viviendas.',
+  },
+  deleteDrafts: {
+    title: '¿Eliminar estos borradores?',
+    message: 'Se eliminan todos los borradores que este archivo añadió o actualizó. No se puede deshacer.',
+    confirmLabel: 'Eliminar borradores',
   },
   publish: {
     label_one: 'Publicar {{count, number}} borrador',

@@ -27,6 +27,7 @@ export const texts: SpanishTexts<typeof english.texts> = {
     history: 'Otras decisiones',
     approve: 'Aprobar',
     next: 'Siguiente expediente',
+    skip: 'Saltar',
     backToQueue: 'Volver a pendientes',
   },
   refusal: {

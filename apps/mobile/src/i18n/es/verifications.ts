@@ -3,10 +3,19 @@ import type { SpanishTexts } from '../translated-texts';
 
 export const texts: SpanishTexts<typeof english.texts> = {
   title: 'Verificación',
-  introduction:
-    'Los inquilinos solo tratan con personas verificadas. Tras la aprobación podrás publicar y enviar mensajes. Solo nuestro equipo de verificación ve estos archivos.',
+  steps: {
+    identity: {
+      heading: 'Muéstranos quién eres',
+      message: 'Los inquilinos solo tratan con personas cuya identidad y licencia comprobamos.',
+    },
+    licence: {
+      heading: 'Añade tu licencia',
+      message: 'Tras la aprobación podrás publicar anuncios y enviar mensajes.',
+    },
+  },
+  privacyHint: 'Solo nuestro equipo de verificación ve estos archivos.',
   resubmitHint: 'Tus datos siguen aquí. Cambia lo necesario y envíalos de nuevo.',
-  sections: { identity: 'Quién eres', licence: 'Tu licencia' },
+
   fields: {
     legalName: 'Nombre legal',
     idDocFileId: 'Identificación',

@@ -4,12 +4,15 @@ import type { SpanishTexts } from '../translated-texts';
 export const texts: SpanishTexts<typeof english.texts> = {
   title: 'Visitas',
   upcoming: 'Próximas visitas',
+  noneUpcoming: 'No hay visitas reservadas',
+  seeAll: 'Ver todas las visitas',
   inPerson: 'En persona',
   video: 'Videollamada',
   atProperty: '{{time}}, hora de la vivienda',
   yourTime: '{{time}}, tu hora',
   booking: {
     title: 'Reservar visita',
+    videoTime: '{{time}} por video',
     hint: 'El arrendador verá tu nombre. Ambas partes recibirán un archivo de calendario por correo.',
     submit: 'Reservar este horario',
     emptyTitle: 'No hay horarios por ahora',
@@ -21,7 +24,6 @@ export const texts: SpanishTexts<typeof english.texts> = {
     booked: 'Reservada',
     cancelled: 'Cancelada',
     join: 'Unirse a la videollamada',
-    openListing: 'Ver el anuncio',
     move: 'Elegir otro horario',
     cancel: { title: '¿Cancelar esta visita?', message: 'Avisaremos al arrendador.', confirmLabel: 'Cancelar visita' },
   },

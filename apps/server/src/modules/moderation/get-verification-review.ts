@@ -11,10 +11,15 @@ export async function getVerificationReview(
   verificationId: string,
 ): Promise<VerificationReview> {
   const verification = await getVerification(database, verificationId);
-  const { email } = requireFound(await findUser(database, verification.userId), 'Verification', verificationId);
+  const { email, language } = requireFound(
+    await findUser(database, verification.userId),
+    'Verification',
+    verificationId,
+  );
   return {
     verification,
     email,
+    language,
     refusals: await findOtherRefusals(database, verification),
     isLicenceDuplicated: await isLicenceDuplicated(database, verification),
     activeListingCount: (await findOwnerListings(database, verification.userId, 'active')).length,

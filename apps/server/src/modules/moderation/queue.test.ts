@@ -1,4 +1,9 @@
-import { createUnverifiedProfessional, createVerifier } from '@rental/server/testing/factories/accounts';
+import {
+  createEmail,
+  createUnverifiedProfessional,
+  createVerifier,
+  signIn,
+} from '@rental/server/testing/factories/accounts';
 import { createVerificationInput } from '@rental/server/testing/factories/verifications';
 import { setCurrentTime } from '@rental/server/testing/test-server';
 
@@ -60,6 +65,17 @@ describe('a review', () => {
       refusals: [{ reason: 'Blurred' }],
       isLicenceDuplicated: false,
     });
+  });
+
+  test("names the professional's language", async () => {
+    const professional = await signIn(createEmail(), {
+      role: 'professional',
+      displayName: 'Ana Sousa',
+      language: 'es',
+    });
+    const id = await createSubmission({}, professional);
+
+    expect(await moderation.getVerification({ id })).toMatchObject({ language: 'es' });
   });
 
   test('names the submission that follows it', async () => {

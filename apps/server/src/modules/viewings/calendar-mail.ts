@@ -1,4 +1,5 @@
 import type { User } from '@rental/domain/accounts';
+import { getDateFormat } from '@rental/domain/values';
 import createCalendar, { ICalCalendarMethod, ICalEventStatus } from 'ical-generator';
 import type { Mail } from '../../infrastructure/mailer.ts';
 import type { ViewingRow } from './queries.ts';
@@ -9,7 +10,7 @@ export function createCalendarMail(viewing: ViewingRow, { email, language }: Use
   const subject = texts.getSubject[viewing.status](viewing.listingTitle);
   const location = viewing.videoUrl || viewing.address;
   const start = new Date(viewing.startsAt);
-  const time = new Intl.DateTimeFormat(language, { dateStyle: 'full', timeStyle: 'short', timeZone: viewing.timeZone });
+  const timeFormat = getDateFormat(language, { dateStyle: 'full', timeStyle: 'short', timeZone: viewing.timeZone });
 
   // A meeting request would have to name both parties' email addresses, which the app does not share.
   const calendar = createCalendar({ method: ICalCalendarMethod.PUBLISH });
@@ -25,7 +26,7 @@ export function createCalendarMail(viewing: ViewingRow, { email, language }: Use
   return {
     to: email,
     subject,
-    text: [`${time.format(start)} (${viewing.timeZone})`, location, texts.calendarHint].join('\n\n'),
+    text: [`${timeFormat.format(start)} (${viewing.timeZone})`, location, texts.calendarHint].join('\n\n'),
     attachments: [{ filename: 'viewing.ics', content: calendar.toString() }],
   };
 }

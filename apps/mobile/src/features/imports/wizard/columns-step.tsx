@@ -18,7 +18,7 @@ import { Sheet } from '../../../ui/sheet';
 import { StatusChip } from '../../../ui/status-chip';
 import { Text } from '../../../ui/text';
 import { ChipGroup } from '../../../ui/toggle-chip';
-import { StepScreen } from './step-screen';
+import { ImportStepScreen } from './import-step-screen';
 
 const MAX_SUBTITLE_LENGTH = 40;
 
@@ -62,10 +62,18 @@ interface ColumnsStepProps {
   fileName: string;
   summary: TableSummary;
   onChange(summary: TableSummary): void;
+  onBack(): void;
   onContinue(): void;
 }
 
-export function ColumnsStep({ uploadId, fileName, summary, onChange, onContinue }: ColumnsStepProps): ReactNode {
+export function ColumnsStep({
+  uploadId,
+  fileName,
+  summary,
+  onChange,
+  onBack,
+  onContinue,
+}: ColumnsStepProps): ReactNode {
   const { t } = useTranslation();
   const [selectedColumn, setSelectedColumn] = useState<TableColumn>();
   const inspect = useCommand((api, hasHeader: boolean) => api.imports.inspect({ id: uploadId, hasHeader }), {
@@ -88,7 +96,7 @@ export function ColumnsStep({ uploadId, fileName, summary, onChange, onContinue 
   ];
 
   return (
-    <StepScreen
+    <ImportStepScreen
       stepNumber={1}
       heading={t('imports.columns.heading')}
       message={t('imports.columns.message', { fileName, count: summary.rowCount })}
@@ -99,6 +107,7 @@ export function ColumnsStep({ uploadId, fileName, summary, onChange, onContinue 
       }
       isDisabled={!canCreate && !canUpdate}
       command={inspect}
+      onBack={onBack}
       onContinue={onContinue}
     >
       {mappedColumns.length > 0 && <ColumnRows columns={mappedColumns} onSelect={setSelectedColumn} />}
@@ -125,6 +134,6 @@ export function ColumnsStep({ uploadId, fileName, summary, onChange, onContinue 
           />
         </Sheet>
       )}
-    </StepScreen>
+    </ImportStepScreen>
   );
 }

@@ -3,7 +3,6 @@ import { Fragment, type ReactNode } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { Command } from '../../../data/use-command';
-import { Banner } from '../../../ui/banner';
 import { ChoiceField } from '../../../ui/form/choice-field';
 import { DateField } from '../../../ui/form/date-field';
 import { NumberField } from '../../../ui/form/number-field';
@@ -12,7 +11,7 @@ import { Column } from '../../../ui/layout';
 import { CityPicker } from '../../cities/city-picker';
 import { CountryPicker } from '../../cities/country-picker';
 import { CurrencyField } from '../../cities/currency-field';
-import { StepScreen } from './step-screen';
+import { ImportStepScreen } from './import-step-screen';
 import type { DefaultsForm } from './use-defaults-form';
 
 const AREA_UNITS = ['squareMetres', 'squareFeet'] as const;
@@ -61,11 +60,11 @@ export function DefaultsStep(props: DefaultsStepProps): ReactNode {
   };
 
   return (
-    <StepScreen
+    <ImportStepScreen
       stepNumber={2}
       heading={t('imports.defaults.heading')}
       message={t('imports.defaults.message')}
-      banner={Object.keys(errors).length > 0 && <Banner tone="danger" message={t('common.validation.summary')} />}
+      hasInvalidFields={Object.keys(errors).length > 0}
       command={command}
       onBack={onBack}
       onContinue={form.handleSubmit((defaults) => command.run(defaults))}
@@ -75,6 +74,6 @@ export function DefaultsStep(props: DefaultsStepProps): ReactNode {
           <Fragment key={name}>{fields[name]}</Fragment>
         ))}
       </Column>
-    </StepScreen>
+    </ImportStepScreen>
   );
 }

@@ -1,4 +1,5 @@
 import type { ImportDefaults, ImportPreview, ImportQuestion, TableSummary } from '@rental/domain/imports';
+import type { Listing } from '@rental/domain/listings';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useCommand } from '../../../data/use-command';
@@ -21,13 +22,19 @@ type Step =
   | { name: 'questions'; defaults: ImportDefaults; isFollowUp: boolean }
   | { name: 'preview'; defaults: ImportDefaults; preview: ImportPreview };
 
-export function ImportWizard({ table }: { table: UploadedTable }): ReactNode {
+interface ImportWizardProps {
+  table: UploadedTable;
+  latestListing: Listing | null | undefined;
+  onBack(): void;
+}
+
+export function ImportWizard({ table, latestListing, onBack }: ImportWizardProps): ReactNode {
   const { id, fileName } = table;
   const [step, setStep] = useState<Step>({ name: 'columns' });
   const [summary, setSummary] = useState(table.summary);
   const [questions, setQuestions] = useState<ImportQuestion[]>([]);
   const [answers, setAnswers] = useState<Record<string, string>>({});
-  const defaultsForm = useDefaultsForm(summary);
+  const defaultsForm = useDefaultsForm(summary, latestListing);
   const allowLeaving = useLeaveGuard(step.name !== 'columns' || summary !== table.summary || defaultsForm.isDirty);
   const settings = { id, hasHeader: summary.hasHeader, mapping: summary.mapping, answers };
 
@@ -59,6 +66,7 @@ export function ImportWizard({ table }: { table: UploadedTable }): ReactNode {
           fileName={fileName}
           summary={summary}
           onChange={setSummary}
+          onBack={onBack}
           onContinue={() => setStep({ name: 'defaults' })}
         />
       );

@@ -6,12 +6,13 @@ import { useFormat } from '../../../i18n/use-format';
 import { Banner } from '../../../ui/banner';
 import { Card } from '../../../ui/card';
 import { Section } from '../../../ui/section';
+import type { StepActions } from '../../../ui/step-screen';
 import { Text } from '../../../ui/text';
 import { RentText } from '../../listings/rent-text';
 import { useListingFormat } from '../../listings/use-listing-format';
 import { CountsCard } from '../counts-card';
 import { ProblemsSection } from '../problems-section';
-import { StepScreen, type StepActions } from './step-screen';
+import { ImportStepScreen } from './import-step-screen';
 
 function SampleCard({ listing }: { listing: ImportPreview['samples'][number] }): ReactNode {
   const { t } = useTranslation();
@@ -42,7 +43,7 @@ export function PreviewStep({ preview, hasReference, ...actions }: PreviewStepPr
   const { createCount, updateCount, samples, problems } = preview;
   const isEmpty = createCount + updateCount === 0;
   return (
-    <StepScreen
+    <ImportStepScreen
       {...actions}
       stepNumber={3}
       heading={t(isEmpty ? 'imports.preview.emptyHeading' : 'imports.preview.heading')}
@@ -51,6 +52,7 @@ export function PreviewStep({ preview, hasReference, ...actions }: PreviewStepPr
       isDisabled={isEmpty}
     >
       <CountsCard createdCount={createCount} updatedCount={updateCount} problems={problems} />
+      <ProblemsSection problems={problems} />
       {!isEmpty && (
         <Section title={t('imports.preview.samples')}>
           {samples.map((listing, index) => (
@@ -59,7 +61,6 @@ export function PreviewStep({ preview, hasReference, ...actions }: PreviewStepPr
           {!hasReference && <Banner tone="neutral" message={t('imports.preview.noReference')} />}
         </Section>
       )}
-      <ProblemsSection problems={problems} />
-    </StepScreen>
+    </ImportStepScreen>
   );
 }

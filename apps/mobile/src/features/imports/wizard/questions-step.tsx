@@ -3,8 +3,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../../ui/banner';
 import { Column } from '../../../ui/layout';
+import type { StepActions } from '../../../ui/step-screen';
+import { ImportStepScreen } from './import-step-screen';
 import { QuestionCard } from './question-card';
-import { StepScreen, type StepActions } from './step-screen';
 
 interface QuestionsStepProps extends StepActions {
   questions: ImportQuestion[];
@@ -17,7 +18,7 @@ interface QuestionsStepProps extends StepActions {
 export function QuestionsStep({ questions, answers, isFollowUp, onAnswer, ...actions }: QuestionsStepProps): ReactNode {
   const { t } = useTranslation();
   return (
-    <StepScreen
+    <ImportStepScreen
       {...actions}
       stepNumber={2}
       heading={t('imports.questions.heading', { count: questions.length })}
@@ -34,6 +35,6 @@ export function QuestionsStep({ questions, answers, isFollowUp, onAnswer, ...act
           />
         ))}
       </Column>
-    </StepScreen>
+    </ImportStepScreen>
   );
 }

@@ -1,6 +1,6 @@
 import type { City } from '@rental/domain/cities';
 import { ImportDefaults, listNeededDefaults, type TableSummary } from '@rental/domain/imports';
-import { getAreaUnit } from '@rental/domain/listings';
+import { getAreaUnit, type Listing } from '@rental/domain/listings';
 import { getCalendarDate, getCountryCurrency } from '@rental/domain/values';
 import { useEffect, useState } from 'react';
 import { useFormState } from 'react-hook-form';
@@ -17,15 +17,19 @@ export interface DefaultsForm {
 }
 
 /** Holds the values for what a file lacks, so that they outlast moving between steps. */
-export function useDefaultsForm({ mapping, rentPeriod, areaUnit }: TableSummary): DefaultsForm {
+export function useDefaultsForm(
+  { mapping, rentPeriod, areaUnit }: TableSummary,
+  latestListing: Listing | null | undefined,
+): DefaultsForm {
   const { clock, locale } = useServices();
   const deviceCountry = useDeviceCountry();
+  const initialCountry = latestListing?.city.country ?? deviceCountry;
   const [city, setCity] = useState<City>();
   const form = useSchemaForm(ImportDefaults, {
-    country: deviceCountry,
-    currency: getCountryCurrency(deviceCountry),
+    country: initialCountry,
+    currency: latestListing?.currency ?? getCountryCurrency(initialCountry),
     rentPeriod: rentPeriod ?? 'month',
-    areaUnit: areaUnit ?? getAreaUnit(deviceCountry),
+    areaUnit: areaUnit ?? getAreaUnit(initialCountry),
     baths: 1,
     furnished: false,
     petsAllowed: false,

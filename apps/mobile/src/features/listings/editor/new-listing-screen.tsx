@@ -1,12 +1,19 @@
+import type { City } from '@rental/domain/cities';
+import type { ListingFields } from '@rental/domain/listings';
 import { getCalendarDate, getCountryCurrency } from '@rental/domain/values';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useRecords } from '../../../data/use-records';
+import { useCommand } from '../../../data/use-command';
+import { useRecord } from '../../../data/use-records';
 import { useServices } from '../../../data/use-runtime';
 import { FallbackScreen } from '../../../ui/fallback-screen';
+import { useFormSteps } from '../../../ui/form/use-form-steps';
+import { StepScreen } from '../../../ui/step-screen';
 import { useDeviceCountry } from '../../cities/use-device-country';
-import { ListingEditor, type ListingFormValues } from './listing-editor';
+import { useLatestListing } from '../use-latest-listing';
+import { EDITOR_STEPS } from './editor-steps';
+import { useListingEditor, type ListingFormValues } from './use-listing-editor';
 
 const emptyFields = {
   title: '',
@@ -26,38 +33,58 @@ const emptyFields = {
   photoIds: [],
 } satisfies Partial<ListingFormValues>;
 
-/** With `sourceId`, starts from a copy of that listing. Otherwise only the latest listing's city carries over. */
+function NewListingForm({
+  initialValues,
+  initialCity,
+}: {
+  initialValues: ListingFormValues;
+  initialCity?: City;
+}): ReactNode {
+  const { t } = useTranslation();
+  const [id] = useState(useServices().createId);
+  const editor = useListingEditor(initialValues, initialCity);
+  const save = useCommand((api, fields: ListingFields) => api.listings.create({ ...fields, id }), {
+    onSuccess() {
+      editor.allowLeaving();
+      router.replace(`/my-listings/${id}`);
+    },
+  });
+  const { step, isLastStep, screenProps } = useFormSteps(editor.form, EDITOR_STEPS, save);
+
+  return (
+    <StepScreen
+      {...screenProps}
+      title={t('listings.editor.newTitle')}
+      heading={t(`listings.editor.${step.name}.heading`)}
+      message={t(`listings.editor.${step.name}.message`)}
+      continueLabel={isLastStep ? t('listings.editor.saveDraft') : undefined}
+      isDisabled={isLastStep && editor.isUploading}
+    >
+      <step.Fields {...editor} />
+    </StepScreen>
+  );
+}
+
+/** With `sourceId`, starts from a copy of that listing. Otherwise only the latest listing's city and currency carry over. */
 export function NewListingScreen(): ReactNode {
   const { sourceId } = useLocalSearchParams<{ sourceId?: string }>();
-  const { t } = useTranslation();
-  const { createId, clock, locale } = useServices();
+  const { clock, locale } = useServices();
   const deviceCountry = useDeviceCountry();
-  const [id] = useState(createId);
-  const listings = useRecords('listings', {
-    where: { id: sourceId },
-    orderBy: 'updatedAt',
-    direction: 'desc',
-    limit: 1,
-  });
+  const source = useRecord('listings', sourceId);
+  const latestListing = useLatestListing();
 
-  if (!listings) {
-    return <FallbackScreen />;
+  if (source) {
+    return <NewListingForm initialValues={source} initialCity={source.city} />;
   }
-  const [source] = listings;
-  const newFields = {
+  if (sourceId || latestListing === undefined) {
+    return <FallbackScreen isMissing={source === null} />;
+  }
+
+  const initialValues = {
     ...emptyFields,
-    cityId: source?.cityId ?? null,
-    currency: source?.currency ?? getCountryCurrency(deviceCountry),
+    cityId: latestListing?.cityId ?? null,
+    currency: latestListing?.currency ?? getCountryCurrency(deviceCountry),
     availableFrom: getCalendarDate(clock.now(), locale.timeZone),
   };
-  return (
-    <ListingEditor
-      title={t('listings.editor.newTitle')}
-      submitLabel={t('listings.editor.saveDraft')}
-      initialValues={sourceId && source ? source : newFields}
-      initialCity={source?.city}
-      saveFields={(api, fields) => api.listings.create({ ...fields, id })}
-      onSaved={() => router.replace(`/my-listings/${id}`)}
-    />
-  );
+  return <NewListingForm initialValues={initialValues} initialCity={latestListing?.city} />;
 }

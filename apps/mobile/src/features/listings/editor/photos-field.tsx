@@ -6,9 +6,11 @@ import type { LocalFile } from '../../../device/files';
 import { Banner } from '../../../ui/banner';
 import { Button } from '../../../ui/button';
 import type { FormControl } from '../../../ui/form/use-schema-form';
-import { Row } from '../../../ui/layout';
-import { Section } from '../../../ui/section';
+import { Icon } from '../../../ui/icon';
+import { Column, Row } from '../../../ui/layout';
 import { Text } from '../../../ui/text';
+import { createStylesHook } from '../../../ui/theme';
+import { radii, spacing } from '../../../ui/tokens';
 import { Touchable } from '../../../ui/touchable';
 import { FileSourceSheet, IMAGE_MIME_TYPES } from '../../documents/file-source-sheet';
 import { UploadList } from '../../documents/upload-list';
@@ -16,7 +18,19 @@ import type { Uploads } from '../../documents/use-uploads';
 import { ListingPhoto } from '../listing-photo';
 import { PhotoMenuSheet } from './photo-menu-sheet';
 
-export function PhotosSection({
+function AddFirstPhotoButton({ onPress }: { onPress(): void }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Touchable label={t('listings.photos.add')} onPress={onPress} style={useStyles().addButton}>
+      <Icon name="camera-outline" color="accent" size={36} />
+      <Text variant="strong" color="accent">
+        {t('listings.photos.add')}
+      </Text>
+    </Touchable>
+  );
+}
+
+export function PhotosField({
   control,
   uploads,
 }: {
@@ -30,6 +44,7 @@ export function PhotosSection({
   const [hasExceededLimit, setHasExceededLimit] = useState(false);
   const counts = { photoCount: photoIds.length, maxCount: MAX_PHOTO_COUNT };
   const remainingCount = MAX_PHOTO_COUNT - photoIds.length - uploads.items.length;
+  const isEmpty = remainingCount === MAX_PHOTO_COUNT;
 
   function addFiles(files: LocalFile[]): void {
     // The system file picker has no selection limit.
@@ -38,7 +53,8 @@ export function PhotosSection({
   }
 
   return (
-    <Section title={t('listings.sections.photos')}>
+    <Column>
+      {isEmpty && <AddFirstPhotoButton onPress={() => setIsPicking(true)} />}
       {photoIds.length > 0 && (
         <>
           <Row gap="sm" shouldWrap>
@@ -47,9 +63,9 @@ export function PhotosSection({
                 key={photoId}
                 label={t('listings.photos.label', { ...counts, position: index + 1 })}
                 onPress={() => setSelectedPhotoId(photoId)}
-                style={{ width: '31%' }}
+                style={{ width: index === 0 ? '100%' : '31%' }}
               >
-                <ListingPhoto photoId={photoId} size="thumbnail" style={{ width: '100%' }} />
+                <ListingPhoto photoId={photoId} size={index === 0 ? 'card' : 'thumbnail'} style={{ width: '100%' }} />
               </Touchable>
             ))}
           </Row>
@@ -60,7 +76,7 @@ export function PhotosSection({
       )}
       <UploadList uploads={uploads} />
       {hasExceededLimit && <Banner tone="neutral" message={t('listings.photos.limit', counts)} />}
-      {remainingCount > 0 && (
+      {!isEmpty && remainingCount > 0 && (
         <Button
           variant="secondary"
           icon="camera-outline"
@@ -85,6 +101,16 @@ export function PhotosSection({
           onClose={() => setSelectedPhotoId(undefined)}
         />
       )}
-    </Section>
+    </Column>
   );
 }
+
+const useStyles = createStylesHook((colors) => ({
+  addButton: {
+    aspectRatio: 2,
+    alignItems: 'center',
+    gap: spacing.sm,
+    borderRadius: radii.lg,
+    backgroundColor: colors.accentTint,
+  },
+}));

@@ -6,14 +6,15 @@ import { Button } from '../../../ui/button';
 import { Card } from '../../../ui/card';
 import { AmountField } from '../../../ui/form/amount-field';
 import { ChoiceField } from '../../../ui/form/choice-field';
+import { DateField } from '../../../ui/form/date-field';
 import { TextField } from '../../../ui/form/text-field';
 import type { FormControl } from '../../../ui/form/use-schema-form';
-import { Section } from '../../../ui/section';
+import { Column } from '../../../ui/layout';
 import { CurrencyField } from '../../cities/currency-field';
+import type { ListingEditor } from './use-listing-editor';
 
-export function CostsSection({ control }: { control: FormControl<ListingFields> }): ReactNode {
+function FeesField({ control, currency }: { control: FormControl<ListingFields>; currency: string }): ReactNode {
   const { t } = useTranslation();
-  const currency = useWatch({ control, name: 'currency' }) ?? '';
   const fees = useFieldArray({ control, name: 'fees' });
   const frequencyOptions = [
     { value: 'monthly', label: t('listings.fees.monthly') },
@@ -21,10 +22,7 @@ export function CostsSection({ control }: { control: FormControl<ListingFields> 
   ];
 
   return (
-    <Section title={t('listings.sections.costs')}>
-      <CurrencyField control={control} name="currency" />
-      <AmountField control={control} name="rent" label={t('listings.fields.rent')} currency={currency} />
-      <AmountField control={control} name="deposit" label={t('listings.fields.deposit')} currency={currency} />
+    <Column>
       {fees.fields.map(({ id }, index) => (
         <Card key={id}>
           <TextField control={control} name={`fees.${index}.label`} label={t('listings.fees.label')} />
@@ -51,6 +49,29 @@ export function CostsSection({ control }: { control: FormControl<ListingFields> 
           onPress={() => fees.append({ label: '', amount: null, frequency: 'monthly' })}
         />
       )}
-    </Section>
+    </Column>
+  );
+}
+
+export function CostsStep({ form: { control } }: ListingEditor): ReactNode {
+  const { t } = useTranslation();
+  const currency = useWatch({ control, name: 'currency' }) ?? '';
+
+  return (
+    <>
+      <Column gap="lg">
+        <CurrencyField control={control} name="currency" />
+        <AmountField control={control} name="rent" label={t('listings.fields.rent')} currency={currency} />
+        <AmountField
+          control={control}
+          name="deposit"
+          label={t('listings.fields.deposit')}
+          hint={t('listings.fields.depositHint')}
+          currency={currency}
+        />
+        <DateField control={control} name="availableFrom" label={t('listings.fields.availableFrom')} />
+      </Column>
+      <FeesField control={control} currency={currency} />
+    </>
   );
 }

@@ -1,0 +1,1 @@
+export { UpcomingViewingsScreen as default } from '../../features/viewings/upcoming-viewings-screen';
