@@ -51,7 +51,7 @@ export const ConditionReport = type({
   rooms: Room.array(),
   renterConfirmedAt: Instant.or('null'),
   ownerConfirmedAt: Instant.or('null'),
-  /** Each party's copy of the PDF. Null until it is filed, and after that party's account is deleted. */
+  /** Each party's copy of the PDF. Null until it is stored, and after that party's account is deleted. */
   renterDocumentId: Id.or('null'),
   ownerDocumentId: Id.or('null'),
   createdAt: Instant,

@@ -80,7 +80,7 @@ export const Lease = NegotiatedTerms.merge({
   renterSignedAt: Instant.or('null'),
   ownerSignedAt: Instant.or('null'),
   voidedAt: Instant.or('null'),
-  /** Each party's copy of the sealed PDF. Null until it is filed, and after that party's account is deleted. */
+  /** Each party's copy of the sealed PDF. Null until it is stored, and after that party's account is deleted. */
   renterDocumentId: Id.or('null'),
   ownerDocumentId: Id.or('null'),
 });

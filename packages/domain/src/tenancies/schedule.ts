@@ -76,6 +76,10 @@ export function createScheduledCharge(charge: Pick<Payment, 'note' | 'amount' | 
   return { ...charge, kind: 'charge', periodStart: null, periodEnd: null };
 }
 
+export interface TenancyRent extends RentScheduleItem {
+  leaseId: string;
+}
+
 interface TenancyTerms {
   /** The first lease and its renewals, by start date. */
   leases: (RentTerms & { id: string; fees: Fee[] })[];
@@ -84,11 +88,7 @@ interface TenancyTerms {
 }
 
 /** Returns the rent of a whole tenancy. A lease is charged until its renewal starts or the renter moves out. */
-export function createTenancySchedule({
-  leases,
-  moveOutDate,
-  today,
-}: TenancyTerms): (RentScheduleItem & { leaseId: string })[] {
+export function createTenancySchedule({ leases, moveOutDate, today }: TenancyTerms): TenancyRent[] {
   return leases.flatMap((lease, index) => {
     const renewal = leases[index + 1];
     const endDates = [lease.endDate, moveOutDate, renewal ? addDays(renewal.startDate, -1) : null].filter(

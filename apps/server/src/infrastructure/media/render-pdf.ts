@@ -19,8 +19,8 @@ const SHARED_STYLE = `
 ])
 #show heading: set block(above: 1.6em, below: 0.9em)
 #show heading.where(level: 1): set text(size: 17pt)
-// A word that is longer than a line would run off the page.
-#show regex("[!-~]{65,}"): word => word.text.clusters().join(sym.zws)
+// A word that is wider than a column, or a link that is wider than the page, must be able to break.
+#show regex("[!-~]{65,}|[A-Za-zÀ-ž]{33,}"): word => word.text.clusters().join(sym.zws)
 
 #let show-paragraphs(paragraphs) = for lines in paragraphs {
   for line in lines {

@@ -3,8 +3,8 @@ import { createScheduledCharge, type Payment } from '@rental/domain/tenancies';
 import { appendSyncChanges } from '../../infrastructure/change-log.ts';
 import type { UserContext } from '../../infrastructure/context.ts';
 import { notifyTenancyCounterpart } from './notify-counterpart.ts';
-import { findPartyPayment, getPartyPayment, insertPayment } from './payment-queries.ts';
-import { createPartyChange, lockPartyTenancy } from './queries.ts';
+import { buildUnpaidPayment, findPartyPayment, getPartyPayment, upsertPayments } from './payment-queries.ts';
+import { lockPartyTenancy } from './queries.ts';
 import { reconcileTenancy } from './reconcile-tenancy.ts';
 
 export function addCharge(context: UserContext, input: ApiInputs['tenancies']['addCharge']): Promise<Payment> {
@@ -15,7 +15,7 @@ export function addCharge(context: UserContext, input: ApiInputs['tenancies']['a
     if (existingCharge) {
       return existingCharge;
     }
-    await insertPayment(transaction, {
+    const charge = buildUnpaidPayment({
       ...createScheduledCharge(fields),
       id,
       tenancyId,
@@ -23,7 +23,7 @@ export function addCharge(context: UserContext, input: ApiInputs['tenancies']['a
       currency: tenancy.currency,
     });
     await appendSyncChanges(transaction, [
-      createPartyChange(tenancy, 'payments', id),
+      ...(await upsertPayments(transaction, tenancy, [charge])),
       ...(await reconcileTenancy(transaction, context.clock, tenancyId)),
       ...(await notifyTenancyCounterpart(transaction, context, tenancy, {
         type: 'charge_added',

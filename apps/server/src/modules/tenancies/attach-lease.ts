@@ -5,8 +5,7 @@ import type { Clock } from '../../infrastructure/clock.ts';
 import type { Transaction } from '../../infrastructure/database/connection.ts';
 import type { Schema } from '../../infrastructure/database/schema.ts';
 import { insertTenancyLease, type LeaseTerms } from './lease-queries.ts';
-import { insertPayment } from './payment-queries.ts';
-import { createPartyChange } from './queries.ts';
+import { buildUnpaidPayment, upsertPayments } from './payment-queries.ts';
 import { reconcileTenancy } from './reconcile-tenancy.ts';
 
 /** Adds what a fully signed lease charges to the tenancy. */
@@ -18,11 +17,11 @@ export async function attachLease(
 ): Promise<SyncChange[]> {
   const link = { tenancyId: tenancy.id, leaseId: lease.id };
   await insertTenancyLease(transaction, link);
-  const changes: SyncChange[] = [];
-  for (const charge of createPaymentSchedule(lease).filter(({ kind }) => kind === 'charge')) {
-    const id = randomUUID();
-    await insertPayment(transaction, { ...charge, ...link, id, currency: lease.currency });
-    changes.push(createPartyChange(tenancy, 'payments', id));
-  }
-  return [...changes, ...(await reconcileTenancy(transaction, clock, tenancy.id))];
+  const charges = createPaymentSchedule(lease)
+    .filter(({ kind }) => kind === 'charge')
+    .map((charge) => buildUnpaidPayment({ ...charge, ...link, id: randomUUID(), currency: lease.currency }));
+  return [
+    ...(await upsertPayments(transaction, tenancy, charges)),
+    ...(await reconcileTenancy(transaction, clock, tenancy.id)),
+  ];
 }

@@ -2,7 +2,7 @@ import { ApiError } from '../../infrastructure/api-error.ts';
 import { appendSyncChanges } from '../../infrastructure/change-log.ts';
 import type { UserContext } from '../../infrastructure/context.ts';
 import { notifyTenancyCounterpart } from './notify-counterpart.ts';
-import { lockPartyPayment, updatePayment } from './payment-queries.ts';
+import { cancelPayment, lockPartyPayment } from './payment-queries.ts';
 import { createPartyChange } from './queries.ts';
 import { reconcileTenancy } from './reconcile-tenancy.ts';
 
@@ -16,7 +16,7 @@ export function cancelCharge(context: UserContext, paymentId: string): Promise<v
     if (payment.isCancelled) {
       return;
     }
-    await updatePayment(transaction, paymentId, { isCancelled: true });
+    await cancelPayment(transaction, paymentId);
     const path = `/payments/${paymentId}`;
     await appendSyncChanges(transaction, [
       createPartyChange(tenancy, 'payments', paymentId),

@@ -2,7 +2,9 @@ import { getCalendarDate } from '@rental/domain/values';
 import type { SyncChange } from '../../infrastructure/change-log.ts';
 import type { UserContext } from '../../infrastructure/context.ts';
 import type { Transaction } from '../../infrastructure/database/connection.ts';
-import { notifyTenancyCounterpart } from './notify-counterpart.ts';
+import { getCounterpartId } from '../conversations/queries.ts';
+import { createNotifications } from '../notifications/create-notifications.ts';
+import type { NewNotification } from '../notifications/queries.ts';
 import { getPartyTenancy, lockUnclosedTenancies, updateTenancy } from './queries.ts';
 import { reconcileTenancy } from './reconcile-tenancy.ts';
 
@@ -13,17 +15,16 @@ import { reconcileTenancy } from './reconcile-tenancy.ts';
 export async function closeUserTenancies(transaction: Transaction, context: UserContext): Promise<SyncChange[]> {
   const { clock, user } = context;
   const changes: SyncChange[] = [];
+  const notifications: NewNotification[] = [];
   for (const { id } of await lockUnclosedTenancies(transaction, user.id)) {
     const tenancy = await getPartyTenancy(transaction, id, user.id);
     const closedDate = getCalendarDate(clock.now(), tenancy.timeZone);
     await updateTenancy(transaction, id, { closedDate, requestedMoveOutDate: null });
     changes.push(...(await reconcileTenancy(transaction, clock, id)));
     if (tenancy.status === 'active') {
-      const path = `/tenancies/${id}`;
-      changes.push(
-        ...(await notifyTenancyCounterpart(transaction, context, tenancy, { type: 'tenancy_closed', path })),
-      );
+      const userId = getCounterpartId(tenancy, user.id);
+      notifications.push({ userId, type: 'tenancy_closed', subject: tenancy.address, path: `/tenancies/${id}` });
     }
   }
-  return changes;
+  return [...changes, ...(await createNotifications(transaction, clock, notifications))];
 }

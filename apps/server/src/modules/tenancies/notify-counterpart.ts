@@ -4,7 +4,7 @@ import type { Tenancy } from '@rental/domain/tenancies';
 import type { SyncChange } from '../../infrastructure/change-log.ts';
 import type { UserContext } from '../../infrastructure/context.ts';
 import type { Transaction } from '../../infrastructure/database/connection.ts';
-import { appendThreadEvent } from '../conversations/append-thread-event.ts';
+import { appendThreadEvents } from '../conversations/append-thread-events.ts';
 import { getCounterpartId } from '../conversations/queries.ts';
 import { createNotifications } from '../notifications/create-notifications.ts';
 
@@ -28,7 +28,7 @@ export async function announceTenancyEvent(
   const { id, listingId, renterId, ownerId } = tenancy;
   const path = `/tenancies/${id}`;
   return [
-    ...(await appendThreadEvent(transaction, context.clock, { event, path, listingId, renterId, ownerId })),
+    ...(await appendThreadEvents(transaction, context.clock, [{ event, path, listingId, renterId, ownerId }])),
     ...(await notifyTenancyCounterpart(transaction, context, tenancy, { type: event, path })),
   ];
 }

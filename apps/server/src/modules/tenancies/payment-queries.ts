@@ -1,8 +1,11 @@
 import type { Payment, Tenancy } from '@rental/domain/tenancies';
 import { requireFound } from '../../infrastructure/api-error.ts';
+import type { SyncChange } from '../../infrastructure/change-log.ts';
 import type { Database, Transaction } from '../../infrastructure/database/connection.ts';
 import type { Schema } from '../../infrastructure/database/schema.ts';
-import { lockPartyTenancy } from './queries.ts';
+import { createPartyChange, lockPartyTenancy } from './queries.ts';
+
+export type PaymentRow = Schema['payment'];
 
 export function loadSyncedPayments(database: Database, userId: string, ids: string[]): Promise<Payment[]> {
   return database
@@ -28,7 +31,7 @@ export async function getPartyPayment(database: Database, paymentId: string, use
 }
 
 /** Returns the tenancy's payments by due date. */
-export function listPayments(database: Database, tenancyId: string): Promise<Schema['payment'][]> {
+export function listPayments(database: Database, tenancyId: string): Promise<PaymentRow[]> {
   return database
     .selectFrom('payment')
     .selectAll()
@@ -38,21 +41,40 @@ export function listPayments(database: Database, tenancyId: string): Promise<Sch
     .execute();
 }
 
-type NewPayment = Omit<Schema['payment'], 'isCancelled' | 'receivedAmount' | 'balance' | 'paidAt'>;
+type NewPayment = Omit<PaymentRow, 'isCancelled' | 'receivedAmount' | 'balance' | 'paidAt'>;
 
-export async function insertPayment(transaction: Transaction, payment: NewPayment): Promise<void> {
-  await transaction
-    .insertInto('payment')
-    .values({ ...payment, isCancelled: false, receivedAmount: 0, balance: payment.amount })
-    .execute();
+export function buildUnpaidPayment(payment: NewPayment): PaymentRow {
+  return { ...payment, isCancelled: false, receivedAmount: 0, balance: payment.amount, paidAt: null };
 }
 
-export async function updatePayment(
+export async function upsertPayments(
   transaction: Transaction,
-  paymentId: string,
-  columns: Partial<Schema['payment']>,
-): Promise<void> {
-  await transaction.updateTable('payment').set(columns).where('id', '=', paymentId).execute();
+  tenancy: Schema['tenancy'],
+  payments: PaymentRow[],
+): Promise<SyncChange[]> {
+  if (payments.length === 0) {
+    return [];
+  }
+  await transaction
+    .insertInto('payment')
+    .values(payments)
+    .onConflict((conflict) =>
+      conflict.column('id').doUpdateSet(({ ref }) => ({
+        amount: ref('excluded.amount'),
+        dueDate: ref('excluded.dueDate'),
+        periodEnd: ref('excluded.periodEnd'),
+        isCancelled: ref('excluded.isCancelled'),
+        receivedAmount: ref('excluded.receivedAmount'),
+        balance: ref('excluded.balance'),
+        paidAt: ref('excluded.paidAt'),
+      })),
+    )
+    .execute();
+  return payments.map(({ id }) => createPartyChange(tenancy, 'payments', id));
+}
+
+export async function cancelPayment(transaction: Transaction, paymentId: string): Promise<void> {
+  await transaction.updateTable('payment').set({ isCancelled: true }).where('id', '=', paymentId).execute();
 }
 
 /** Locks the payment's tenancy. */

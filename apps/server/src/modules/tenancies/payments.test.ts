@@ -50,6 +50,15 @@ test("an incremental sync brings the tenancy's new balance", async () => {
   });
 });
 
+test('an incremental sync brings only the payment that changed', async () => {
+  const { cursor } = await renter.api.sync.pull({});
+  await markFirstPaymentReceived();
+
+  const { changes } = await renter.api.sync.pull({ cursor });
+
+  expect(changes.filter(({ collection }) => collection === 'payments')).toMatchObject([{ id: payments[0].id }]);
+});
+
 test.each(['UPDATE ledger_entry SET amount = 1', 'DELETE FROM ledger_entry'])(
   'PostgreSQL refuses %s',
   async (statement) => {

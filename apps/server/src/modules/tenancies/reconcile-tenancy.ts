@@ -1,69 +1,49 @@
 import { randomUUID } from 'node:crypto';
-import { calculateBalances, createTenancySchedule, getTenancyStatus } from '@rental/domain/tenancies';
+import { isDeepStrictEqual } from 'node:util';
+import { calculateBalances, createTenancySchedule, getTenancyStatus, type TenancyRent } from '@rental/domain/tenancies';
 import { getCalendarDate } from '@rental/domain/values';
 import type { SyncChange } from '../../infrastructure/change-log.ts';
 import { getInstant, type Clock } from '../../infrastructure/clock.ts';
 import type { Transaction } from '../../infrastructure/database/connection.ts';
-import type { Schema } from '../../infrastructure/database/schema.ts';
 import { getLeaseTerms, listTenancyLeases } from './lease-queries.ts';
 import { sumLedgerEntries } from './ledger-queries.ts';
-import { insertPayment, listPayments, updatePayment } from './payment-queries.ts';
+import { buildUnpaidPayment, listPayments, upsertPayments, type PaymentRow } from './payment-queries.ts';
 import { createPartyChange, lockTenancy, updateTenancy } from './queries.ts';
 
-/** Adds, prorates, cancels and restores rent payments until they equal the schedule. Returns the changed ids. */
-async function reconcileRent(
-  transaction: Transaction,
-  { id: tenancyId, moveOutDate, closedDate, currency }: Schema['tenancy'] & { currency: string },
-  today: string,
-): Promise<string[]> {
-  const leases = await listTenancyLeases(transaction, tenancyId);
-  const schedule = createTenancySchedule({ leases, moveOutDate, today }).filter(
-    ({ periodStart }) => closedDate === null || periodStart <= closedDate,
-  );
-  const payments = (await listPayments(transaction, tenancyId)).filter(({ kind }) => kind === 'rent');
-  const unscheduledPayments = new Set(payments.filter(({ isCancelled }) => !isCancelled));
-  const changedIds: string[] = [];
-
-  for (const item of schedule) {
-    const payment = payments.find(
-      ({ leaseId, periodStart }) => leaseId === item.leaseId && periodStart === item.periodStart,
-    );
-    if (!payment) {
-      const id = randomUUID();
-      await insertPayment(transaction, { ...item, id, tenancyId, currency, kind: 'rent', note: null });
-      changedIds.push(id);
-      continue;
-    }
-    unscheduledPayments.delete(payment);
-    if (payment.isCancelled || payment.periodEnd !== item.periodEnd) {
-      await updatePayment(transaction, payment.id, { ...item, isCancelled: false });
-      changedIds.push(payment.id);
-    }
-  }
-  for (const { id } of unscheduledPayments) {
-    await updatePayment(transaction, id, { isCancelled: true });
-    changedIds.push(id);
-  }
-  return changedIds;
+function isSamePeriod(payment: PaymentRow, rent: TenancyRent): boolean {
+  return payment.leaseId === rent.leaseId && payment.periodStart === rent.periodStart;
 }
 
-/** Recalculates each payment's balance from the ledger. Returns the changed ids. */
-async function reconcileBalances(transaction: Transaction, tenancyId: string, now: string): Promise<string[]> {
-  const receivedAmounts = await sumLedgerEntries(transaction, tenancyId);
-  const payments = (await listPayments(transaction, tenancyId)).map((stored) => ({
-    ...stored,
-    receivedAmount: receivedAmounts.get(stored.id) ?? 0,
-    stored,
+/** Adds, prorates, cancels and restores rent payments until they equal `schedule`. Returns all payments by due date. */
+function applySchedule(
+  payments: PaymentRow[],
+  schedule: TenancyRent[],
+  { tenancyId, currency }: Pick<PaymentRow, 'tenancyId' | 'currency'>,
+): PaymentRow[] {
+  const existingPayments = payments.map((payment) => {
+    const rent = schedule.find((candidate) => isSamePeriod(payment, candidate));
+    return payment.kind === 'rent' ? { ...payment, ...rent, isCancelled: rent === undefined } : payment;
+  });
+  const newPayments = schedule
+    .filter((rent) => !payments.some((payment) => isSamePeriod(payment, rent)))
+    .map((rent) => buildUnpaidPayment({ ...rent, id: randomUUID(), tenancyId, currency, kind: 'rent', note: null }));
+
+  return [...existingPayments, ...newPayments].sort(
+    (left, right) => left.dueDate.localeCompare(right.dueDate) || left.id.localeCompare(right.id),
+  );
+}
+
+/** `receivedAmounts` holds the sum of the ledger entries by payment id. */
+function applyLedger(payments: PaymentRow[], receivedAmounts: Map<string, number>, now: string): PaymentRow[] {
+  const receivedPayments = payments.map((payment) => ({
+    ...payment,
+    receivedAmount: receivedAmounts.get(payment.id) ?? 0,
   }));
-  const changedIds: string[] = [];
-  for (const { id, receivedAmount, balance, isCancelled, stored } of calculateBalances(payments)) {
-    const paidAt = balance > 0 || isCancelled ? null : (stored.paidAt ?? now);
-    if (receivedAmount !== stored.receivedAmount || balance !== stored.balance || paidAt !== stored.paidAt) {
-      await updatePayment(transaction, id, { receivedAmount, balance, paidAt });
-      changedIds.push(id);
-    }
-  }
-  return changedIds;
+
+  return calculateBalances(receivedPayments).map((payment) => {
+    const isPaid = payment.balance <= 0 && !payment.isCancelled;
+    return { ...payment, paidAt: isPaid ? (payment.paidAt ?? now) : null };
+  });
 }
 
 /**
@@ -78,14 +58,22 @@ export async function reconcileTenancy(
   const tenancy = await lockTenancy(transaction, tenancyId);
   const lease = await getLeaseTerms(transaction, tenancy.leaseId);
   const today = getCalendarDate(clock.now(), lease.timeZone);
-  const endDate = tenancy.moveOutDate ?? lease.endDate;
-  await updateTenancy(transaction, tenancyId, { endDate, status: getTenancyStatus({ ...tenancy, endDate }, today) });
-  const paymentIds = new Set([
-    ...(await reconcileRent(transaction, { ...tenancy, currency: lease.currency }, today)),
-    ...(await reconcileBalances(transaction, tenancyId, getInstant(clock))),
-  ]);
+  const { moveOutDate, closedDate } = tenancy;
+  const endDate = moveOutDate ?? lease.endDate;
+  await updateTenancy(transaction, tenancyId, { endDate, status: getTenancyStatus({ endDate, closedDate }, today) });
+
+  const leases = await listTenancyLeases(transaction, tenancyId);
+  const schedule = createTenancySchedule({ leases, moveOutDate, today }).filter(
+    ({ periodStart }) => closedDate === null || periodStart <= closedDate,
+  );
+  const storedPayments = await listPayments(transaction, tenancyId);
+  const scheduledPayments = applySchedule(storedPayments, schedule, { tenancyId, currency: lease.currency });
+  const payments = applyLedger(scheduledPayments, await sumLedgerEntries(transaction, tenancyId), getInstant(clock));
+
+  const storedPaymentsById = new Map(storedPayments.map((payment) => [payment.id, payment]));
+  const changedPayments = payments.filter((payment) => !isDeepStrictEqual(payment, storedPaymentsById.get(payment.id)));
   return [
     createPartyChange(tenancy, 'tenancies', tenancyId),
-    ...[...paymentIds].map((paymentId) => createPartyChange(tenancy, 'payments', paymentId)),
+    ...(await upsertPayments(transaction, tenancy, changedPayments)),
   ];
 }
