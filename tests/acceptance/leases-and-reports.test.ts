@@ -131,7 +131,7 @@ describe('renewal', () => {
     await createRenewal(professional, lease);
     await renderApp({ user: renter });
 
-    await pressControl('Review the renewal');
+    await pressControl('Read and sign');
     await pressControl('Sign');
     await pressControl('Confirm and sign');
 

@@ -23,7 +23,7 @@ export function AmountRow(props: AmountRowProps): ReactNode {
   const { title, amountText, isCancelled, subtitle, status, children, onPress } = props;
   const content = (
     <Column gap="xs" style={styles.row}>
-      <Row shouldWrap gap="none" align="flex-start" style={styles.line}>
+      <Row shouldWrap gap="none" align="flex-start" justify="flex-end">
         <Text variant="strong" numberOfLines={3} style={styles.text}>
           {title}
         </Text>
@@ -31,7 +31,7 @@ export function AmountRow(props: AmountRowProps): ReactNode {
           {amountText}
         </Text>
       </Row>
-      <Row shouldWrap gap="xs" align="flex-start" style={styles.line}>
+      <Row shouldWrap gap="xs" align="flex-start" justify="flex-end">
         <Text variant="caption" color="neutral" style={styles.text}>
           {subtitle}
         </Text>
@@ -57,7 +57,6 @@ export function AmountRow(props: AmountRowProps): ReactNode {
 
 const styles = StyleSheet.create({
   row: { paddingVertical: spacing.md },
-  line: { columnGap: spacing.md },
-  text: { flexGrow: 1, flexBasis: '55%', minWidth: 0 },
+  text: { flexGrow: 1, flexBasis: '50%', minWidth: 0, paddingRight: spacing.md },
   cancelled: { textDecorationLine: 'line-through' },
 });

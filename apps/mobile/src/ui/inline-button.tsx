@@ -7,14 +7,14 @@ import { Touchable } from './touchable';
 interface InlineButtonProps {
   icon: IconName;
   text: string;
-  /** What a screen reader says. It also names the row, since every row has the same `text`. */
-  label: string;
+  /** What a screen reader says. It must also name the row if every row has the same `text`. */
+  label?: string;
   isDisabled?: boolean;
   onPress(): void;
 }
 
 /** A small action inside a card or a row. */
-export function InlineButton({ icon, text, label, isDisabled, onPress }: InlineButtonProps): ReactNode {
+export function InlineButton({ icon, text, label = text, isDisabled, onPress }: InlineButtonProps): ReactNode {
   const color = isDisabled ? 'neutral' : 'accent';
   return (
     <Touchable label={label} disabled={isDisabled} onPress={onPress} style={{ maxWidth: '100%' }}>

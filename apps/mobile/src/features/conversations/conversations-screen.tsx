@@ -7,11 +7,9 @@ import { useOutboxMessages } from '../../data/use-outbox-messages';
 import { usePagedRecords, useRecords } from '../../data/use-records';
 import { useUser } from '../../data/use-user';
 import { EmptyState } from '../../ui/empty-state';
-import { Column } from '../../ui/layout';
+import { FilterBar } from '../../ui/filter-bar';
 import { List } from '../../ui/list';
 import { Screen } from '../../ui/screen';
-import { ChipGroup } from '../../ui/toggle-chip';
-import { spacing } from '../../ui/tokens';
 import { NotificationsButton } from '../notifications/notifications-button';
 import { PushPermissionBanner } from '../notifications/push-permission-banner';
 import { ConversationRow } from './conversation-row';
@@ -50,29 +48,27 @@ function ConversationList(): ReactNode {
     orderBy: 'lastMessageAt',
     direction: 'desc',
   });
-  const header = (
-    <Column style={{ paddingTop: spacing.sm }}>
-      <ChipGroup
+
+  return (
+    <>
+      <FilterBar
         label={t('conversations.list.filter')}
         options={FILTERS.map((value) => ({ value, label: t(`conversations.list.filters.${value}`) }))}
         value={filter}
         onChange={(value) => router.setParams({ filter: value })}
       />
-      {filter === 'all' && <UnsentThreadRows />}
-    </Column>
-  );
-  return (
-    <List
-      items={records}
-      estimatedItemSize={88}
-      header={header}
-      footer={<PushPermissionBanner />}
-      renderItem={(conversation) => <ConversationRow conversation={conversation} />}
-      onEndReached={loadMore}
-      emptyState={
-        filter === 'all' ? <></> : <EmptyState icon="checkmark-done" title={t('conversations.list.noResults')} />
-      }
-    />
+      <List
+        items={records}
+        estimatedItemSize={88}
+        header={filter === 'all' ? <UnsentThreadRows /> : undefined}
+        footer={<PushPermissionBanner />}
+        renderItem={(conversation) => <ConversationRow conversation={conversation} />}
+        onEndReached={loadMore}
+        emptyState={
+          filter === 'all' ? <></> : <EmptyState icon="checkmark-done" title={t('conversations.list.noResults')} />
+        }
+      />
+    </>
   );
 }
 

@@ -154,6 +154,8 @@ test('reporting an issue takes two taps from Home', async () => {
   await renderApp({ user: renter, path: '/home' });
 
   await pressControl('Report an issue');
+  // A field without the focus would cost a third tap.
+  expect(await screen.findByLabelText("What's wrong?")).toHaveProp('autoFocus', true);
   await fillField("What's wrong?", 'The lift is stuck');
   await pressControl('Send report');
   await screen.findByRole('button', { name: 'Resolve' });

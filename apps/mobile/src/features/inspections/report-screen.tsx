@@ -51,7 +51,7 @@ function ReportDetails({ report, tenancy }: { report: ConditionReport; tenancy: 
       onRefresh={useRuntime().sync.pull}
     >
       <Column>
-        <Text variant="heading">{tenancy.address}</Text>
+        <Text color="neutral">{tenancy.address}</Text>
         <Banner tone={tone} message={message} />
         {stage === 'frozen' && (
           <RowGroup>

@@ -9,7 +9,6 @@ import { RowGroup } from '../../ui/card';
 import { ErrorBanner } from '../../ui/error-banner';
 import { ListRow } from '../../ui/list-row';
 import { Sheet } from '../../ui/sheet';
-import { useCounterpartName } from '../leases/use-party';
 
 const steps = [
   { step: 'write', icon: 'camera-outline' },
@@ -25,7 +24,6 @@ interface StartSheetProps {
 
 export function StartSheet({ tenancy, kind, onClose }: StartSheetProps): ReactNode {
   const { t } = useTranslation();
-  const name = useCounterpartName(tenancy);
   const roomNames = Object.values(t('inspections.defaultRooms', { returnObjects: true }));
   const start = useCommand((api) => api.inspections.start({ tenancyId: tenancy.id, kind, roomNames }), {
     onSuccess(report) {
@@ -40,7 +38,7 @@ export function StartSheet({ tenancy, kind, onClose }: StartSheetProps): ReactNo
           <ListRow
             key={step}
             icon={icon}
-            title={t(`inspections.start.${step}.title`, { name })}
+            title={t(`inspections.start.${step}.title`)}
             subtitle={t(`inspections.start.${step}.subtitle`)}
           />
         ))}

@@ -1,28 +1,20 @@
 import type { Lease, LeaseStatus } from '@rental/domain/leases';
-import { calculateMonthlyTotal } from '@rental/domain/listings';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRecord } from '../../data/use-records';
 import { useRuntime } from '../../data/use-runtime';
-import { useFormat } from '../../i18n/use-format';
 import { Banner } from '../../ui/banner';
-import { Card } from '../../ui/card';
-import { DetailRow } from '../../ui/detail-row';
-import { Divider } from '../../ui/divider';
 import { FallbackScreen } from '../../ui/fallback-screen';
-import { Column } from '../../ui/layout';
 import { Screen } from '../../ui/screen';
 import { Section } from '../../ui/section';
-import { Text } from '../../ui/text';
 import type { Tone } from '../../ui/tokens';
 import { useMarkViewed } from '../applications/use-mark-viewed';
-import { RentText } from '../listings/rent-text';
 import { LeaseMenu } from './lease-menu';
+import { LeaseSummaryCard } from './lease-summary-card';
 import { LeaseTextCard } from './lease-text-card';
 import { ScheduleCard } from './schedule-card';
 import { SignatureCard } from './signature-card';
-import { TermRows } from './term-rows';
 import { useLeaseAction } from './use-lease-action';
 import { useParty } from './use-party';
 
@@ -36,7 +28,6 @@ const statusTones: Record<LeaseStatus, Tone> = {
 function LeaseReview({ lease }: { lease: Lease }): ReactNode {
   const { id, status, renterName, ownerName } = lease;
   const { t } = useTranslation();
-  const { formatMoney } = useFormat();
   const { sync } = useRuntime();
   const party = useParty();
   const action = useLeaseAction(lease);
@@ -46,29 +37,27 @@ function LeaseReview({ lease }: { lease: Lease }): ReactNode {
   const statusKey = isRenewalToCountersign
     ? 'leases.renewal.toCountersign'
     : (`leases.status.${party}.${status}` as const);
+  const statusBanner = <Banner tone={statusTones[status]} message={t(statusKey, { renterName, ownerName })} />;
+  // A void lease says so in the footer, where it shows however far the text is scrolled.
+  const isVoid = status === 'void';
+
   return (
     <Screen
       title={t(lease.previousLeaseId ? 'leases.renewal.title' : 'leases.title')}
-      footer={action}
+      footer={
+        isVoid ? (
+          <>
+            {statusBanner}
+            {action}
+          </>
+        ) : (
+          action
+        )
+      }
       onRefresh={sync.pull}
     >
-      <Banner tone={statusTones[status]} message={t(statusKey, { renterName, ownerName })} />
-      <Card>
-        <Column gap="none">
-          <RentText rent={calculateMonthlyTotal(lease)} currency={lease.currency} />
-          <Text color="neutral">{lease.address}</Text>
-        </Column>
-        <Divider />
-        <TermRows lease={lease} />
-        <DetailRow
-          label={t(lease.previousLeaseId ? 'leases.renewal.deposit' : 'listings.fields.deposit')}
-          value={formatMoney(lease.deposit, lease.currency)}
-        />
-
-        <Divider />
-        <DetailRow label={t('leases.parties.owner')} value={ownerName} />
-        <DetailRow label={t('leases.parties.renter')} value={renterName} />
-      </Card>
+      {!isVoid && statusBanner}
+      <LeaseSummaryCard lease={lease} />
       <Section title={t('leases.sections.schedule')}>
         <ScheduleCard terms={lease} />
       </Section>

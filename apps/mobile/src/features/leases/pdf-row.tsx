@@ -10,7 +10,7 @@ interface PdfRowProps {
   record: Pick<Lease, 'renterId' | `${LeaseParty}DocumentId`>;
 }
 
-/** Opens the user's own copy of a PDF that a job files in both Vaults. */
+/** Opens the user's own copy of a PDF that a job stores in both Vaults. */
 export function PdfRow({ title, record }: PdfRowProps): ReactNode {
   const { t } = useTranslation();
   const documentId = record[`${useParty()}DocumentId`];
@@ -18,7 +18,7 @@ export function PdfRow({ title, record }: PdfRowProps): ReactNode {
     <ListRow
       icon="ribbon-outline"
       title={title}
-      subtitle={t(documentId ? 'leases.pdf.filed' : 'leases.pdf.pending')}
+      subtitle={t(documentId ? 'leases.pdf.stored' : 'leases.pdf.pending')}
       onPress={documentId ? () => router.navigate(`/vault/${documentId}`) : undefined}
     />
   );

@@ -15,19 +15,21 @@ import { TermRows } from './term-rows';
 import { useIsOwner, useParty } from './use-party';
 import { useTenancyLeases } from './use-tenancy-leases';
 
-function RenewalRow({ renewal }: { renewal: Lease }): ReactNode {
+function RenewalRow({ renewal, moveOutDate }: { renewal: Lease; moveOutDate: string | null }): ReactNode {
   const { t } = useTranslation();
   const { formatDate, formatMoney } = useFormat();
   const canSign = canApplyLeaseEvent(renewal.status, `${useParty()}Sign`);
   const isPending = renewal.status !== 'fully_signed';
   const pendingText = t(canSign ? 'leases.renewal.toSign' : 'leases.renewal.waiting');
   const rent = formatMoney(calculateMonthlyTotal(renewal), renewal.currency);
+  const summary = t('leases.renewal.summary', { rent, start: formatDate(renewal.startDate) });
+  const isAfterMoveOut = moveOutDate !== null && renewal.startDate > moveOutDate;
 
   return (
     <ListRow
       icon="refresh-outline"
       title={t(isPending ? 'leases.renewal.review' : 'leases.renewal.signed')}
-      subtitle={t('leases.renewal.summary', { rent, start: formatDate(renewal.startDate) })}
+      subtitle={isAfterMoveOut ? t('leases.renewal.afterMoveOut') : summary}
       statusText={isPending ? pendingText : undefined}
       onPress={() => router.navigate(`/leases/${renewal.id}`)}
     >
@@ -63,7 +65,7 @@ export function TenancyLeaseSection({ tenancy }: { tenancy: Tenancy }): ReactNod
         />
         <LeasePdfRow lease={currentLease} />
         {renewals.map((renewal) => (
-          <RenewalRow key={renewal.id} renewal={renewal} />
+          <RenewalRow key={renewal.id} renewal={renewal} moveOutDate={tenancy.moveOutDate} />
         ))}
         {isOwner && !hasPendingRenewal && canRenewTenancy(tenancy) && (
           <ListRow

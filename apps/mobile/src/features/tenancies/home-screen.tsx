@@ -1,3 +1,4 @@
+import { PENDING_LEASE_STATUSES } from '@rental/domain/leases';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -14,6 +15,28 @@ import { NotificationsButton } from '../notifications/notifications-button';
 import { TenancyOverview } from './tenancy-overview';
 import { TenancyRow } from './tenancy-row';
 import { useCurrentTime } from './use-current-time';
+
+function EmptyHome(): ReactNode {
+  const { t } = useTranslation();
+  const pendingLease = useRecords('leases', { where: { status: PENDING_LEASE_STATUSES }, limit: 1 })?.[0];
+  const action = pendingLease
+    ? { label: t('leases.review'), onPress: () => router.navigate(`/leases/${pendingLease.id}`) }
+    : { label: t('applications.empty.action'), onPress: () => router.navigate('/matches') };
+
+  return (
+    <>
+      <EmptyState
+        icon="home-outline"
+        title={t('tenancies.home.emptyTitle')}
+        message={t('tenancies.home.emptyMessage')}
+        action={action}
+      />
+      <RowGroup>
+        <VaultRow />
+      </RowGroup>
+    </>
+  );
+}
 
 export function HomeScreen(): ReactNode {
   const { t } = useTranslation();
@@ -34,21 +57,7 @@ export function HomeScreen(): ReactNode {
       footer={currentTenancy?.status === 'active' && <ReportIssueButton listingId={currentTenancy.listingId} />}
       onRefresh={sync.pull}
     >
-      {currentTenancy ? (
-        <TenancyOverview key={currentTenancy.id} tenancy={currentTenancy} now={now} />
-      ) : (
-        <>
-          <EmptyState
-            icon="home-outline"
-            title={t('tenancies.home.emptyTitle')}
-            message={t('tenancies.home.emptyMessage')}
-            action={{ label: t('applications.empty.action'), onPress: () => router.navigate('/matches') }}
-          />
-          <RowGroup>
-            <VaultRow />
-          </RowGroup>
-        </>
-      )}
+      {currentTenancy ? <TenancyOverview key={currentTenancy.id} tenancy={currentTenancy} now={now} /> : <EmptyHome />}
       {otherTenancies.length > 0 && (
         <Section title={t('tenancies.home.others')}>
           <RowGroup>

@@ -66,8 +66,8 @@ test('a new charge joins the schedule', async () => {
   await fillField('Amount', '24,50');
   await pressControl('Add charge');
 
-  expect(await screen.findByText('Next payment, due 22 Jan 2027')).toBeOnTheScreen();
-  expect(await screen.findByText('Spare key')).toBeOnTheScreen();
+  await screen.findByText('Next payment, due 22 Jan 2027');
+  expect(await screen.findByRole('button', { name: 'Spare key' })).toHaveTextContent(/€24\.50/);
 });
 
 test('the owner cancels a mistaken charge', async () => {

@@ -2,7 +2,6 @@ import type { Tenancy } from '@rental/domain/tenancies';
 import type { ReactNode } from 'react';
 import { Column } from '../../ui/layout';
 import { LoadingState } from '../../ui/loading-state';
-import { Text } from '../../ui/text';
 import { OpenIssuesSection } from '../conversations/open-issues-section';
 import { ConditionReportsSection } from '../inspections/condition-reports-section';
 import { TenancyLeaseSection } from '../leases/tenancy-lease-section';
@@ -11,7 +10,9 @@ import { DepositCard } from './deposit/deposit-card';
 import { PaymentsSection } from './ledger/payments-section';
 import { EndNotice } from './move-out/end-notice';
 import { MoveOutRequestCard } from './move-out/move-out-request-card';
+import { TenancyHeader } from './tenancy-header';
 import { TenancyMenu } from './tenancy-menu';
+import { TenancyPrompts } from './tenancy-prompts';
 import { usePayments } from './use-payments';
 
 /** The content of Home and of a tenancy's screen. */
@@ -24,9 +25,10 @@ export function TenancyOverview({ tenancy, now }: { tenancy: Tenancy; now: Date 
   return (
     <>
       <Column>
-        <Text color="neutral">{tenancy.address}</Text>
+        <TenancyHeader tenancy={tenancy} />
         <EndNotice tenancy={tenancy} />
         <BalanceCard tenancy={tenancy} payments={payments} now={now} />
+        <TenancyPrompts tenancy={tenancy} />
         <MoveOutRequestCard tenancy={tenancy} />
         <DepositCard tenancy={tenancy} />
       </Column>

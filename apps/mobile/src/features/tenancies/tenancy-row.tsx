@@ -14,7 +14,7 @@ function useMoveOutText({ status, requestedMoveOutDate, moveOutDate }: Tenancy):
   const { formatDate } = useFormat();
 
   if (requestedMoveOutDate) {
-    return t('tenancies.list.moveOutRequested');
+    return t('tenancies.moveOut.requestedLabel');
   }
   return status === 'active' && moveOutDate ? t('tenancies.list.movingOut', { date: formatDate(moveOutDate) }) : null;
 }

@@ -27,7 +27,7 @@ export const texts: GermanTexts<typeof english.texts> = {
       self_unverified: 'Dieser Chat ist schreibgeschützt, bis Ihre Verifizierung bestätigt ist.',
     },
   },
-  messageTo: '{{name}} schreiben',
+  messageTo: 'Nachricht an {{name}}',
   composer: { label: 'Nachricht', send: 'Senden', attach: 'Foto oder Dokument anhängen' },
   attachment: {
     title: 'Anhang',

@@ -13,7 +13,7 @@ export const texts: GermanTexts<typeof english.texts> = {
   start: {
     write: { title: 'Sie gehen Raum für Raum durch', subtitle: 'Notieren Sie den Zustand und machen Sie Fotos.' },
     remark: {
-      title: '{{name}} ergänzt Anmerkungen',
+      title: 'Die andere Seite ergänzt Anmerkungen',
       subtitle: 'Keine Seite kann Texte oder Fotos der anderen ändern.',
     },
     confirm: {

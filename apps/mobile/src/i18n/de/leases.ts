@@ -15,7 +15,7 @@ export const texts: GermanTexts<typeof english.texts> = {
   laterPayments: 'Danach jeden Monat',
   pdf: {
     title: 'Unterschriebenes PDF',
-    filed: 'Versiegelt und in Ihrem Tresor abgelegt',
+    stored: 'Versiegelt und in Ihrem Tresor abgelegt',
     pending: 'Wird erstellt und erscheint dann in Ihrem Tresor.',
   },
   signed: 'Unterschriebener Vertrag',
@@ -72,6 +72,7 @@ export const texts: GermanTexts<typeof english.texts> = {
     send: 'Verlängerung senden',
     review: 'Verlängerung prüfen',
     signed: 'Vereinbarte Verlängerung',
+    afterMoveOut: 'Wegen des Auszugs nicht berechnet',
     summary: '{{rent}} pro Monat ab {{start}}',
     toSign: 'Bereit zum Unterschreiben',
     waiting: 'Unterschrift steht aus',

@@ -3,7 +3,14 @@ import type { GermanTexts } from '../translated-texts';
 
 export const texts: GermanTexts<typeof english.texts> = {
   title: 'Ihr Mietverhältnis',
-  menu: { title: { renter: 'Ihr Zuhause', owner: 'Mietverhältnis' }, listing: 'Über diese Wohnung' },
+  menuTitle: { renter: 'Ihr Zuhause', owner: 'Mietverhältnis' },
+  listing: 'Über diese Wohnung',
+  prompts: {
+    renewal: 'Eine Verlängerung wartet auf Ihre Unterschrift.',
+    sign: 'Lesen und unterschreiben',
+    report: 'Ein Übergabeprotokoll wartet auf Sie.',
+    confirm: 'Lesen und bestätigen',
+  },
   end: {
     movingOut: 'Auszug am {{date}}. Die Miete wird bis zu diesem Tag berechnet.',
     ended: 'Dieses Mietverhältnis endete am {{date}}. Vertrag, Zahlungen und Kaution bleiben hier einsehbar.',
@@ -116,7 +123,7 @@ export const texts: GermanTexts<typeof english.texts> = {
     return: {
       title: 'Rückzahlung erfassen',
       caption: 'Erfassen Sie sie, sobald Sie gezahlt haben. Danach lässt sich die Kaution nicht mehr ändern.',
-      unaccepted: 'Die Mietpartei hat die Abzüge nicht akzeptiert und kann noch widersprechen.',
+      unaccepted: 'Die Mietpartei hat die Abzüge nicht akzeptiert.',
       date: 'Zurückgezahlt am',
       submit: 'Rückzahlung speichern',
     },
@@ -129,7 +136,7 @@ export const texts: GermanTexts<typeof english.texts> = {
       'Listen Sie auf, was Sie von der Kaution einbehalten. {{renterName}} kann das akzeptieren oder widersprechen.',
     arrears: 'Offene Mieten und Forderungen',
     arrearsHint: '{{amount}} sind offen. Einbehaltenes gilt als bezahlt, sobald Sie die Rückzahlung erfassen.',
-    item: { label: 'Wofür', amount: 'Betrag', add: 'Abzug hinzufügen', remove: 'Entfernen' },
+    item: { label: 'Wofür', amount: 'Betrag', add: 'Abzug hinzufügen' },
     remainder: 'Zurück an die Mietpartei',
     submit: 'An die Mietpartei senden',
     acceptance: {
@@ -141,6 +148,7 @@ export const texts: GermanTexts<typeof english.texts> = {
   dispute: {
     open: 'Widersprechen',
     title: 'Abzügen widersprechen',
+    edit: 'Grund ändern',
     reason: 'Womit sind Sie nicht einverstanden?',
     submit: 'Widerspruch senden',
     quote: '{{renterName}}: „{{reason}}“',
@@ -162,6 +170,7 @@ export const texts: GermanTexts<typeof english.texts> = {
         'Nichts ändert sich, bis Ihr Vermieter bestätigt. Vertrag oder örtliches Recht können zusätzlich eine schriftliche Kündigung verlangen.',
       submit: 'Anfrage senden',
     },
+    requestedLabel: 'Auszug angefragt',
     requested: {
       owner: '{{renterName}} möchte am {{date}} ausziehen.',
       renter: 'Sie haben den Auszug zum {{date}} angefragt. Die Antwort von {{ownerName}} steht aus.',
@@ -206,8 +215,8 @@ export const texts: GermanTexts<typeof english.texts> = {
     emptyMessage: 'Nach der Unterschrift finden Sie hier Miete, Vertrag und Vermieter.',
   },
   list: {
-    moveOutRequested: 'Auszug angefragt',
     movingOut: 'Auszug am {{date}}',
+    search: 'Name oder Adresse suchen',
     statusFilter: 'Status',
     status: { active: 'Aktiv', ended: 'Beendet' },
     balance: { due: 'Fällig am {{date}}', overdue: 'Überfällig: {{date}}', paid: 'Alles bezahlt', credit: 'Guthaben' },

@@ -16,7 +16,10 @@ export const texts = {
   conditions: { good: 'Good', worn: 'Worn', damaged: 'Damaged', unchecked: 'Not checked' },
   start: {
     write: { title: 'You go room by room', subtitle: 'Note the condition and take photos.' },
-    remark: { title: '{{name}} adds remarks', subtitle: "Neither of you can change the other's words or photos." },
+    remark: {
+      title: 'The other party adds remarks',
+      subtitle: "Neither of you can change the other's words or photos.",
+    },
     confirm: { title: 'You both confirm', subtitle: 'The report is then final, and a PDF goes to both Vaults.' },
     action: 'Start the report',
   },

@@ -16,7 +16,7 @@ export const texts = {
   laterPayments: 'Each month after that',
   pdf: {
     title: 'Signed PDF',
-    filed: 'Sealed, and kept in your Vault',
+    stored: 'Sealed, and kept in your Vault',
     pending: 'Being prepared. It will appear in your Vault.',
   },
   signed: 'Signed lease',
@@ -65,6 +65,7 @@ export const texts = {
     send: 'Send renewal',
     review: 'Review the renewal',
     signed: 'Signed renewal',
+    afterMoveOut: 'Not charged, because of the move-out',
     summary: '{{rent}} a month from {{start}}',
     toSign: 'Ready for you to sign',
     waiting: 'Waiting for a signature',

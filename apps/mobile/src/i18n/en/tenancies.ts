@@ -1,6 +1,13 @@
 export const texts = {
   title: 'Your tenancy',
-  menu: { title: { renter: 'Your home', owner: 'Tenancy' }, listing: 'About this home' },
+  menuTitle: { renter: 'Your home', owner: 'Tenancy' },
+  listing: 'About this home',
+  prompts: {
+    renewal: 'A renewal is waiting for your signature.',
+    sign: 'Read and sign',
+    report: 'A condition report is waiting for you.',
+    confirm: 'Read and confirm',
+  },
   end: {
     movingOut: 'Moving out on {{date}}. Rent is charged up to that day.',
     ended: 'This tenancy ended on {{date}}. Its lease, payments and deposit stay here.',
@@ -108,7 +115,7 @@ export const texts = {
     return: {
       title: 'Record the return',
       caption: "Record it once you have paid it. You can't change the deposit afterwards.",
-      unaccepted: "The renter hasn't accepted the deductions, and can still dispute them.",
+      unaccepted: "The renter hasn't accepted the deductions.",
       date: 'Date returned',
       submit: 'Mark as returned',
     },
@@ -120,7 +127,7 @@ export const texts = {
     explanation: 'List what you keep from the deposit. {{renterName}} can then accept or dispute it.',
     arrears: 'Unpaid rent and charges',
     arrearsHint: '{{amount}} is unpaid. What you keep counts as paid once you record the return.',
-    item: { label: "What it's for", amount: 'Amount', add: 'Add a deduction', remove: 'Remove' },
+    item: { label: "What it's for", amount: 'Amount', add: 'Add a deduction' },
     remainder: 'Back to the renter',
     submit: 'Send to the renter',
     acceptance: {
@@ -132,6 +139,7 @@ export const texts = {
   dispute: {
     open: 'Dispute',
     title: 'Dispute the deductions',
+    edit: 'Edit dispute',
     reason: 'What do you disagree with?',
     submit: 'Send dispute',
     quote: '{{renterName}}: “{{reason}}”',
@@ -153,6 +161,7 @@ export const texts = {
         'Nothing changes until your landlord confirms. Your lease or local law may also require written notice.',
       submit: 'Send request',
     },
+    requestedLabel: 'Move-out requested',
     requested: {
       owner: '{{renterName}} asks to move out on {{date}}.',
       renter: 'You asked to move out on {{date}}. Waiting for {{ownerName}}.',
@@ -193,8 +202,8 @@ export const texts = {
     emptyMessage: 'Once you sign a lease, this is where you find your rent, your lease and your landlord.',
   },
   list: {
-    moveOutRequested: 'Move-out requested',
     movingOut: 'Moving out {{date}}',
+    search: 'Search by name or address',
     statusFilter: 'Status',
     status: { active: 'Active', ended: 'Ended' },
     balance: { due: 'Next due {{date}}', overdue: 'Overdue: {{date}}', paid: 'All paid', credit: 'In credit' },

@@ -14,7 +14,7 @@ export const texts: SpanishTexts<typeof english.texts> = {
   start: {
     write: { title: 'Recorres cada espacio', subtitle: 'Anota su estado y toma fotos.' },
     remark: {
-      title: '{{name}} añade comentarios',
+      title: 'La otra parte añade comentarios',
       subtitle: 'Ninguna parte puede cambiar los textos ni las fotos de la otra.',
     },
     confirm: {

@@ -16,7 +16,7 @@ export const texts: SpanishTexts<typeof english.texts> = {
   laterPayments: 'Cada mes siguiente',
   pdf: {
     title: 'PDF firmado',
-    filed: 'Sellado y guardado en tu Bóveda',
+    stored: 'Sellado y guardado en tu Bóveda',
     pending: 'En preparación. Aparecerá en tu Bóveda.',
   },
   signed: 'Contrato firmado',
@@ -71,6 +71,7 @@ export const texts: SpanishTexts<typeof english.texts> = {
     send: 'Enviar renovación',
     review: 'Revisar la renovación',
     signed: 'Renovación firmada',
+    afterMoveOut: 'No se cobra, debido a la salida',
     summary: '{{rent}} al mes desde el {{start}}',
     toSign: 'Lista para firmar',
     waiting: 'Pendiente de firma',

@@ -3,7 +3,14 @@ import type { SpanishTexts } from '../translated-texts';
 
 export const texts: SpanishTexts<typeof english.texts> = {
   title: 'Tu alquiler',
-  menu: { title: { renter: 'Tu hogar', owner: 'Alquiler' }, listing: 'Sobre esta vivienda' },
+  menuTitle: { renter: 'Tu hogar', owner: 'Alquiler' },
+  listing: 'Sobre esta vivienda',
+  prompts: {
+    renewal: 'Una renovación espera tu firma.',
+    sign: 'Leer y firmar',
+    report: 'Tienes un acta de estado por revisar.',
+    confirm: 'Leer y confirmar',
+  },
   end: {
     movingOut: 'Salida el {{date}}. La renta se cobra hasta ese día.',
     ended: 'Este alquiler terminó el {{date}}. Su contrato, pagos y depósito siguen aquí.',
@@ -115,7 +122,7 @@ export const texts: SpanishTexts<typeof english.texts> = {
     return: {
       title: 'Registrar devolución',
       caption: 'Regístrala cuando la hayas pagado. Después no podrás cambiar el depósito.',
-      unaccepted: 'El inquilino aún no aceptó las deducciones y puede objetarlas.',
+      unaccepted: 'El inquilino aún no aceptó las deducciones.',
       date: 'Fecha de devolución',
       submit: 'Marcar como devuelto',
     },
@@ -127,7 +134,7 @@ export const texts: SpanishTexts<typeof english.texts> = {
     explanation: 'Detalla lo que retienes del depósito. {{renterName}} podrá aceptarlo u objetarlo.',
     arrears: 'Rentas y cargos sin pagar',
     arrearsHint: 'Hay {{amount}} sin pagar. Lo que retengas contará como pagado al registrar la devolución.',
-    item: { label: 'Concepto', amount: 'Importe', add: 'Añadir deducción', remove: 'Quitar' },
+    item: { label: 'Concepto', amount: 'Importe', add: 'Añadir deducción' },
     remainder: 'Se devuelve al inquilino',
     submit: 'Enviar al inquilino',
     acceptance: {
@@ -139,6 +146,7 @@ export const texts: SpanishTexts<typeof english.texts> = {
   dispute: {
     open: 'Objetar',
     title: 'Objetar las deducciones',
+    edit: 'Editar motivo',
     reason: '¿Con qué no estás de acuerdo?',
     submit: 'Enviar objeción',
     quote: '{{renterName}}: “{{reason}}”',
@@ -160,6 +168,7 @@ export const texts: SpanishTexts<typeof english.texts> = {
         'Nada cambia hasta que tu arrendador confirme. Tu contrato o la ley local pueden exigir además un aviso por escrito.',
       submit: 'Enviar petición',
     },
+    requestedLabel: 'Petición de salida',
     requested: {
       owner: '{{renterName}} pide dejar la vivienda el {{date}}.',
       renter: 'Pediste dejar la vivienda el {{date}}. Falta la respuesta de {{ownerName}}.',
@@ -197,8 +206,8 @@ export const texts: SpanishTexts<typeof english.texts> = {
     emptyMessage: 'Cuando firmes, aquí encontrarás tu renta, tu contrato y a tu arrendador.',
   },
   list: {
-    moveOutRequested: 'Petición de salida',
     movingOut: 'Salida el {{date}}',
+    search: 'Buscar por nombre o dirección',
     statusFilter: 'Estado',
     status: { active: 'En curso', ended: 'Terminado' },
     balance: { due: 'Vence el {{date}}', overdue: 'Vencido: {{date}}', paid: 'Todo pagado', credit: 'Saldo a favor' },

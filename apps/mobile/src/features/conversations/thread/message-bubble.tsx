@@ -54,7 +54,11 @@ export function MessageBubble({ message }: { message: ThreadMessage }): ReactNod
     >
       {attachmentDocumentId ? <MessageAttachment documentId={attachmentDocumentId} /> : null}
       <Row shouldWrap gap="none" align="flex-end">
-        {text ? <Text selectable>{text}</Text> : null}
+        {text ? (
+          <Text selectable style={styles.text}>
+            {text}
+          </Text>
+        ) : null}
         <MessageStatus message={message} />
       </Row>
     </Column>
@@ -72,5 +76,6 @@ const useStyles = createStylesHook((colors) => ({
   },
   own: { alignSelf: 'flex-end', borderBottomRightRadius: spacing.xs, backgroundColor: colors.accentTint },
   refused: { backgroundColor: colors.dangerTint },
+  text: { maxWidth: '100%' },
   status: { marginLeft: 'auto', paddingLeft: spacing.sm },
 }));

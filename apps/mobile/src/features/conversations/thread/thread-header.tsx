@@ -5,44 +5,41 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCommand } from '../../../data/use-command';
 import { useFormat } from '../../../i18n/use-format';
-import { Button } from '../../../ui/button';
 import { ErrorBanner } from '../../../ui/error-banner';
 import { Icon } from '../../../ui/icon';
+import { InlineButton } from '../../../ui/inline-button';
 import { Column, Row } from '../../../ui/layout';
 import { Text } from '../../../ui/text';
 import { createStylesHook } from '../../../ui/theme';
 import { MIN_TARGET_SIZE, radii, spacing } from '../../../ui/tokens';
 import { Touchable } from '../../../ui/touchable';
-import { useIsOwner } from '../../leases/use-party';
+import { useIsOwner, useListingPath } from '../../leases/use-party';
 import { ListingPhoto } from '../../listings/listing-photo';
 import { VerifiedBadge } from '../../listings/verified-badge';
 import { IssueStatusChip } from '../issue-status-chip';
 
 function IssueHeader({ issue, listingTitle }: { issue: Conversation; listingTitle?: string }): ReactNode {
   const { t } = useTranslation();
+  const styles = useStyles();
   const setStatus = useCommand((api, status: IssueStatus) =>
     api.conversations.setIssueStatus({ id: issue.id, status }),
   );
   const isOpen = issue.issueStatus === 'open';
   return (
-    <Column gap="sm" style={useStyles().header}>
-      <Row>
-        <Column gap="xs" flex={1}>
-          <Text role="heading" variant="strong" numberOfLines={3}>
-            {issue.issueTitle}
-          </Text>
-          <Row gap="sm">
-            <IssueStatusChip conversation={issue} />
-            <Text variant="caption" color="neutral" numberOfLines={1}>
-              {listingTitle}
-            </Text>
-          </Row>
-        </Column>
+    <Column gap="none" style={styles.header}>
+      <Text role="heading" variant="strong" numberOfLines={2}>
+        {issue.issueTitle}
+      </Text>
+      <Row gap="sm">
+        <IssueStatusChip conversation={issue} />
+        <Text variant="caption" color="neutral" numberOfLines={1} style={{ flex: 1 }}>
+          {listingTitle}
+        </Text>
         {!issue.readOnlyReason && (
-          <Button
-            variant="secondary"
-            label={t(isOpen ? 'conversations.issues.resolve' : 'conversations.issues.reopen')}
-            isBusy={setStatus.isRunning}
+          <InlineButton
+            icon={isOpen ? 'checkmark-circle-outline' : 'refresh-outline'}
+            text={t(isOpen ? 'conversations.issues.resolve' : 'conversations.issues.reopen')}
+            isDisabled={setStatus.isRunning}
             onPress={() => setStatus.run(isOpen ? 'resolved' : 'open')}
           />
         )}
@@ -56,7 +53,7 @@ function ListingHeader({ listing }: { listing: Listing }): ReactNode {
   const styles = useStyles();
   const { formatMoney } = useFormat();
   const isOwner = useIsOwner();
-  const path = isOwner ? `/my-listings/${listing.id}` : `/listings/${listing.id}`;
+  const path = useListingPath(listing.id);
   return (
     <Touchable label={listing.title} onPress={() => router.navigate(path)} style={styles.header}>
       <Row>

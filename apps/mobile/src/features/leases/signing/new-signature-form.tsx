@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import type { Command } from '../../../data/use-command';
 import { Button } from '../../../ui/button';
+import { Divider } from '../../../ui/divider';
 import { SubmitButton } from '../../../ui/form/submit-button';
 import { SwitchField } from '../../../ui/form/switch-field';
 import { TextField } from '../../../ui/form/text-field';
@@ -31,6 +32,7 @@ export function NewSignatureForm({ initialFields, command }: NewSignatureFormPro
   const [name, path, hasConsented] = useWatch({ control, name: ['name', 'path', 'hasConsented'] });
   const [method, setMethod] = useState<SignatureMethod>('draw');
   const [isDrawing, setIsDrawing] = useState(false);
+  const isConsentRequired = !initialFields.hasConsented;
   const clearPath = (): void => form.setValue('path', null);
 
   function changeMethod(nextMethod: SignatureMethod): void {
@@ -50,7 +52,7 @@ export function NewSignatureForm({ initialFields, command }: NewSignatureFormPro
       <ScrollView
         scrollEnabled={!isDrawing}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={{ gap: spacing.lg, paddingHorizontal: spacing.lg }}
+        contentContainerStyle={{ gap: spacing.lg, padding: spacing.lg, paddingTop: 0 }}
       >
         <TextField
           control={control}
@@ -79,19 +81,20 @@ export function NewSignatureForm({ initialFields, command }: NewSignatureFormPro
             {t(`leases.signing.hints.${method}`)}
           </Text>
         </Column>
-        {!initialFields.hasConsented && (
-          <SwitchField
-            control={control}
-            name="hasConsented"
-            label={t('leases.signing.consent')}
-            hint={t('leases.signing.consentHint')}
-          />
-        )}
+        <Column gap="xs">
+          {isConsentRequired && (
+            <Text variant="caption" color="neutral">
+              {t('leases.signing.consentHint')}
+            </Text>
+          )}
+          <Text variant="caption" color="neutral">
+            {t('leases.signing.binding')}
+          </Text>
+        </Column>
       </ScrollView>
+      <Divider />
       <Column gap="sm" padding="lg">
-        <Text variant="caption" color="neutral">
-          {t('leases.signing.binding')}
-        </Text>
+        {isConsentRequired && <SwitchField control={control} name="hasConsented" label={t('leases.signing.consent')} />}
         <SubmitButton
           label={t('leases.signing.confirm')}
           form={form}

@@ -8,6 +8,7 @@ import { createStylesHook, useColors } from '../../../ui/theme';
 import { radii, spacing } from '../../../ui/tokens';
 
 const { width, height } = SIGNATURE_SIZE;
+const MAX_LARGE_NAME_LENGTH = 30;
 
 /** Shows the drawing, or the name in italics if the signature was typed. */
 export function SignatureImage({ signature: { name, path } }: { signature: Signature }): ReactNode {
@@ -17,7 +18,13 @@ export function SignatureImage({ signature: { name, path } }: { signature: Signa
   return (
     <View accessible role="img" aria-label={t('leases.signing.signatureOf', { name })} style={styles.frame}>
       {path === null ? (
-        <Text variant="title" align="center" numberOfLines={2} adjustsFontSizeToFit style={styles.typedName}>
+        <Text
+          variant={name.length > MAX_LARGE_NAME_LENGTH ? 'body' : 'title'}
+          align="center"
+          numberOfLines={3}
+          adjustsFontSizeToFit
+          style={styles.typedName}
+        >
           {name}
         </Text>
       ) : (
@@ -45,5 +52,5 @@ const useStyles = createStylesHook((colors) => ({
     borderColor: colors.controlBorder,
     backgroundColor: colors.surface,
   },
-  typedName: { padding: spacing.md, fontStyle: 'italic', fontWeight: '400' },
+  typedName: { margin: spacing.md, fontStyle: 'italic', fontWeight: '400' },
 }));

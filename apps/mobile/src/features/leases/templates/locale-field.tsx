@@ -6,7 +6,7 @@ import { useLanguage } from '../../../i18n/use-language';
 import { SearchPicker } from '../../../ui/form/search-picker';
 import type { FormControl } from '../../../ui/form/use-schema-form';
 import { matchesSearch } from '../../../ui/search-input';
-import { listTemplateLocales } from './locale-names';
+import { getLocaleName, listTemplateLocales } from './locale-names';
 
 export function LocaleField({ control }: { control: FormControl<TemplateFields> }): ReactNode {
   const { t } = useTranslation();
@@ -17,7 +17,7 @@ export function LocaleField({ control }: { control: FormControl<TemplateFields> 
   return (
     <SearchPicker
       label={t('leases.templates.language')}
-      valueText={locales.find(({ id }) => id === field.value)?.title}
+      valueText={field.value ? getLocaleName(field.value, language) : undefined}
       query={query}
       onQueryChange={setQuery}
       options={locales.filter(({ title }) => matchesSearch(title, query))}

@@ -10,8 +10,10 @@ const localeNames: Record<Language, Record<string, string>> = {
   es: spanishLanguages.main.es.localeDisplayNames.languages,
 };
 
+/** Not every language has a name for every regional variant: German has none for `en-GB`. */
 export function getLocaleName(locale: string, language: Language): string {
-  return localeNames[language][locale] ?? locale;
+  const names = localeNames[language];
+  return names[locale] ?? names[locale.replace(/-.*/, '')] ?? locale;
 }
 
 export function listTemplateLocales(language: Language): { id: string; title: string }[] {

@@ -6,10 +6,10 @@ import { useTranslation } from 'react-i18next';
 import { useRecords } from '../../../data/use-records';
 import { languageOptions } from '../../../i18n/display-names';
 import { Banner } from '../../../ui/banner';
-import { Button } from '../../../ui/button';
 import { ChoiceField } from '../../../ui/form/choice-field';
 import { SearchPicker } from '../../../ui/form/search-picker';
 import type { FormControl } from '../../../ui/form/use-schema-form';
+import { InlineButton } from '../../../ui/inline-button';
 import { Column } from '../../../ui/layout';
 import { matchesSearch } from '../../../ui/search-input';
 
@@ -51,9 +51,9 @@ export function TemplateField({ control }: { control: FormControl<OfferFields> }
       {isOpenEnded && template?.text.includes(formatPlaceholder('endDate')) && (
         <Banner tone="neutral" message={t('leases.templates.hasEndDate')} />
       )}
-      <Button
-        variant="plain"
-        label={t('leases.templates.manage')}
+      <InlineButton
+        icon="create-outline"
+        text={t('leases.templates.manage')}
         onPress={() => router.navigate('/lease-templates')}
       />
     </Column>

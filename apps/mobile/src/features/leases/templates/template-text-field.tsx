@@ -11,10 +11,11 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { Banner } from '../../../ui/banner';
-import { Button } from '../../../ui/button';
 import { RowGroup } from '../../../ui/card';
 import { TextField } from '../../../ui/form/text-field';
 import type { Form } from '../../../ui/form/use-schema-form';
+import { InlineButton } from '../../../ui/inline-button';
+import { Row } from '../../../ui/layout';
 import { ListRow } from '../../../ui/list-row';
 import { Sheet } from '../../../ui/sheet';
 import { CONTROL_HEIGHT } from '../../../ui/tokens';
@@ -61,8 +62,10 @@ export function TemplateTextField({ form: { control, setValue, trigger } }: { fo
         style={{ minHeight: 5 * CONTROL_HEIGHT }}
         onSelectionChange={(event) => setSelection(event.nativeEvent.selection)}
       />
-      <Button variant="secondary" icon="add" label={t('leases.templates.insert')} onPress={showPlaceholders} />
-      <Button variant="secondary" icon="eye-outline" label={t('leases.templates.preview')} onPress={showPreview} />
+      <Row gap="none" justify="space-between" shouldWrap>
+        <InlineButton icon="add" text={t('leases.templates.insert')} onPress={showPlaceholders} />
+        <InlineButton icon="eye-outline" text={t('leases.templates.preview')} onPress={showPreview} />
+      </Row>
       {openSheet === 'placeholders' && (
         <Sheet title={t('leases.templates.insert')} onClose={() => setOpenSheet(null)}>
           <RowGroup>

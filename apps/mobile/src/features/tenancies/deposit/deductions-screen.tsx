@@ -15,6 +15,7 @@ import { SubmitButton } from '../../../ui/form/submit-button';
 import { TextField } from '../../../ui/form/text-field';
 import { useLeaveGuard } from '../../../ui/form/use-leave-guard';
 import { useSchemaForm, type FormControl } from '../../../ui/form/use-schema-form';
+import { InlineButton } from '../../../ui/inline-button';
 import { Column } from '../../../ui/layout';
 import { Screen } from '../../../ui/screen';
 import { Text } from '../../../ui/text';
@@ -30,7 +31,7 @@ function DeductionItems({ control, currency }: { control: FormControl<DeductionF
         <Card key={id}>
           <TextField control={control} name={`deductions.${index}.label`} label={texts.label} />
           <AmountField control={control} name={`deductions.${index}.amount`} label={texts.amount} currency={currency} />
-          <Button variant="plain" label={texts.remove} onPress={() => remove(index)} />
+          <InlineButton icon="trash-outline" text={t('common.remove')} onPress={() => remove(index)} />
         </Card>
       ))}
       {fields.length < MAX_DEDUCTION_COUNT && (

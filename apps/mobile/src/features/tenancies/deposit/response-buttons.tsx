@@ -48,7 +48,12 @@ export function ResponseButtons({ deposit, tenancy }: DepositProps): ReactNode {
     <>
       <ErrorBanner error={acceptance.error} />
       <Row gap="sm" align="stretch">
-        <Button variant="secondary" flex={1} label={t('tenancies.dispute.open')} onPress={() => setIsDisputing(true)} />
+        <Button
+          variant="secondary"
+          flex={1}
+          label={t(deposit.response === 'disputed' ? 'tenancies.dispute.edit' : 'tenancies.dispute.open')}
+          onPress={() => setIsDisputing(true)}
+        />
         <Button
           flex={1}
           label={question.confirmLabel}

@@ -24,8 +24,8 @@ export function useDepositSummary(deposit: Deposit, tenancy: Tenancy): DepositSu
     returned: calculateReturnAmount(deposit),
   };
   const isDue = amounts.due > 0;
-  const paidInStage = deposit.status === 'returned' ? 'returned' : 'held';
-  const stage = isDue ? 'due' : paidInStage;
+  const receivedStage = deposit.status === 'returned' ? 'returned' : 'held';
+  const stage = isDue ? 'due' : receivedStage;
   return {
     label: t(`tenancies.deposit.stages.${stage}`),
     amountText: formatMoney(amounts[stage], tenancy.currency),

@@ -11,7 +11,14 @@ import { spacing } from '../../../ui/tokens';
 import { useConfirm } from '../../../ui/use-confirm';
 import { useIsOwner } from '../../leases/use-party';
 
-export function EntryRow({ entry, currency }: { entry: LedgerEntry; currency: string }): ReactNode {
+interface EntryRowProps {
+  entry: LedgerEntry;
+  currency: string;
+  /** Names the entry's payment, in a list that mixes payments. */
+  paymentTitle?: string;
+}
+
+export function EntryRow({ entry, currency, paymentTitle }: EntryRowProps): ReactNode {
   const { t } = useTranslation();
   const { formatDate, formatMoney } = useFormat();
   const confirmAction = useConfirm();
@@ -24,7 +31,7 @@ export function EntryRow({ entry, currency }: { entry: LedgerEntry; currency: st
     <>
       <AmountRow
         title={t(`tenancies.entries.kinds.${entry.kind}`)}
-        subtitle={[date, entry.note].filter(Boolean).join(' · ')}
+        subtitle={[date, paymentTitle, entry.note].filter(Boolean).join(' · ')}
         amountText={amount}
         isCancelled={entry.isReversed}
         status={entry.isReversed ? { label: t('tenancies.entries.reversed'), tone: 'neutral' } : undefined}

@@ -1,20 +1,19 @@
-import type { Tenancy } from '@rental/domain/tenancies';
+import type { LedgerEntry, Tenancy } from '@rental/domain/tenancies';
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePagedRecords, useRecord } from '../../../data/use-records';
 import { EmptyState } from '../../../ui/empty-state';
 import { FallbackScreen } from '../../../ui/fallback-screen';
-import { Column } from '../../../ui/layout';
+import { FilterBar } from '../../../ui/filter-bar';
 import { List } from '../../../ui/list';
 import { Screen } from '../../../ui/screen';
-import { ChipGroup } from '../../../ui/toggle-chip';
-import { spacing } from '../../../ui/tokens';
 import { useCurrentTime } from '../use-current-time';
 import { usePayments } from '../use-payments';
 import { EntryRow } from './entry-row';
 import { PaymentRow } from './payment-row';
 import { StatementButtons } from './statement-buttons';
+import { usePaymentTitle } from './use-payment-title';
 
 const VIEWS = ['schedule', 'history'] as const;
 
@@ -31,6 +30,11 @@ function PaymentList({ tenancy }: { tenancy: Tenancy }): ReactNode {
   );
 }
 
+function HistoryRow({ entry, currency }: { entry: LedgerEntry; currency: string }): ReactNode {
+  const paymentTitle = usePaymentTitle(useRecord('payments', entry.paymentId));
+  return <EntryRow entry={entry} currency={currency} paymentTitle={paymentTitle} />;
+}
+
 function EntryList({ tenancy }: { tenancy: Tenancy }): ReactNode {
   const { t } = useTranslation();
   const { records, loadMore } = usePagedRecords('ledgerEntries', {
@@ -43,7 +47,7 @@ function EntryList({ tenancy }: { tenancy: Tenancy }): ReactNode {
       items={records}
       onEndReached={loadMore}
       emptyState={<EmptyState icon="wallet-outline" {...t('tenancies.entries.empty', { returnObjects: true })} />}
-      renderItem={(entry) => <EntryRow entry={entry} currency={tenancy.currency} />}
+      renderItem={(entry) => <HistoryRow entry={entry} currency={tenancy.currency} />}
     />
   );
 }
@@ -59,14 +63,12 @@ export function LedgerScreen(): ReactNode {
   }
   return (
     <Screen title={t('tenancies.payments.title')} layout="fixed" footer={<StatementButtons tenancy={tenancy} />}>
-      <Column padding="lg" style={{ paddingVertical: spacing.sm }}>
-        <ChipGroup
-          label={t('tenancies.ledger.view')}
-          options={VIEWS.map((value) => ({ value, label: t(`tenancies.ledger.views.${value}`) }))}
-          value={view}
-          onChange={setView}
-        />
-      </Column>
+      <FilterBar
+        label={t('tenancies.ledger.view')}
+        options={VIEWS.map((value) => ({ value, label: t(`tenancies.ledger.views.${value}`) }))}
+        value={view}
+        onChange={setView}
+      />
       {view === 'schedule' ? <PaymentList tenancy={tenancy} /> : <EntryList tenancy={tenancy} />}
     </Screen>
   );

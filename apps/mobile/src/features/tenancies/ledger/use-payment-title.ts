@@ -4,14 +4,14 @@ import { useFormat } from '../../../i18n/use-format';
 
 const DAY_AND_MONTH: Intl.DateTimeFormatOptions = { day: 'numeric', month: 'short' };
 
-export function usePaymentTitle({ periodStart, periodEnd, note }: Payment): string {
+export function usePaymentTitle(payment: Payment | null | undefined): string {
   const { t } = useTranslation();
   const { formatDate } = useFormat();
-  if (!periodStart || !periodEnd) {
-    return note ?? '';
+  if (!payment?.periodStart || !payment.periodEnd) {
+    return payment?.note ?? '';
   }
   return t('tenancies.payments.rent', {
-    start: formatDate(periodStart, DAY_AND_MONTH),
-    end: formatDate(periodEnd, DAY_AND_MONTH),
+    start: formatDate(payment.periodStart, DAY_AND_MONTH),
+    end: formatDate(payment.periodEnd, DAY_AND_MONTH),
   });
 }

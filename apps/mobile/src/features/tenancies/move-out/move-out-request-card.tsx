@@ -7,6 +7,7 @@ import { Button } from '../../../ui/button';
 import { Card } from '../../../ui/card';
 import { ErrorBanner } from '../../../ui/error-banner';
 import { Row } from '../../../ui/layout';
+import { StatusChip } from '../../../ui/status-chip';
 import { Text } from '../../../ui/text';
 import { useConfirm } from '../../../ui/use-confirm';
 import { useParty } from '../../leases/use-party';
@@ -27,7 +28,8 @@ export function MoveOutRequestCard({ tenancy }: { tenancy: Tenancy }): ReactNode
   const question = t(`tenancies.moveOut.closing.${party}`, { returnObjects: true });
   return (
     <Card>
-      <Text variant="strong">{t(`tenancies.moveOut.requested.${party}`, { renterName, ownerName, date })}</Text>
+      <StatusChip tone="warning" icon="exit-outline" label={t('tenancies.moveOut.requestedLabel')} />
+      <Text>{t(`tenancies.moveOut.requested.${party}`, { renterName, ownerName, date })}</Text>
       <ErrorBanner error={closing.error} />
       <Row gap="sm" align="stretch">
         <Button

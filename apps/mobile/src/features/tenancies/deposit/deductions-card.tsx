@@ -6,12 +6,11 @@ import { Banner } from '../../../ui/banner';
 import { Card } from '../../../ui/card';
 import { DetailRow } from '../../../ui/detail-row';
 import { Divider } from '../../../ui/divider';
-import { Section } from '../../../ui/section';
 import { StatusChip } from '../../../ui/status-chip';
 import type { DepositProps } from './deposit-props';
 import { useDepositSummary } from './use-deposit-summary';
 
-export function DeductionsSection({ deposit, tenancy }: DepositProps): ReactNode {
+export function DeductionsCard({ deposit, tenancy }: DepositProps): ReactNode {
   const { currency, renterName } = tenancy;
   const { t } = useTranslation();
   const { formatMoney } = useFormat();
@@ -22,20 +21,18 @@ export function DeductionsSection({ deposit, tenancy }: DepositProps): ReactNode
   const deductions = listDeductions(deposit, t('tenancies.deductions.arrears'));
 
   return (
-    <Section title={t('tenancies.deductions.title')}>
-      <Card>
-        <StatusChip {...responseChip} />
-        <DetailRow label={t('tenancies.deposit.title')} value={formatMoney(deposit.heldAmount, currency)} />
-        {deductions.map(({ label, amount }, index) => (
-          <DetailRow key={index} label={label} value={formatMoney(-amount, currency)} />
-        ))}
-        <Divider />
-        <DetailRow
-          isTotal
-          label={t('tenancies.deductions.remainder')}
-          value={formatMoney(calculateReturnAmount(deposit), currency)}
-        />
-      </Card>
+    <Card>
+      <StatusChip {...responseChip} />
+      <DetailRow label={t('tenancies.deposit.title')} value={formatMoney(deposit.heldAmount, currency)} />
+      {deductions.map(({ label, amount }, index) => (
+        <DetailRow key={index} label={label} value={formatMoney(-amount, currency)} />
+      ))}
+      <Divider />
+      <DetailRow
+        isTotal
+        label={t('tenancies.deductions.remainder')}
+        value={formatMoney(calculateReturnAmount(deposit), currency)}
+      />
       {deposit.disputeReason !== null && (
         <Banner
           tone="neutral"
@@ -43,6 +40,6 @@ export function DeductionsSection({ deposit, tenancy }: DepositProps): ReactNode
           message={t('tenancies.dispute.quote', { renterName, reason: deposit.disputeReason })}
         />
       )}
-    </Section>
+    </Card>
   );
 }
