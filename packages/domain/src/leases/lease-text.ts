@@ -1,5 +1,5 @@
 import type { Fee } from '../listings/index.ts';
-import { formatMoney } from '../values/index.ts';
+import { formatMoney, getDateFormat } from '../values/index.ts';
 import type { LeaseFacts } from './lease-facts.ts';
 import { MAX_LEASE_TEXT_LENGTH, type OfferFields } from './schemas.ts';
 import {
@@ -20,7 +20,7 @@ export type LeaseSource = Omit<
 const EMPTY_VALUE = '—';
 
 function getPlaceholderValues(source: LeaseSource, { text, locale }: TemplateText): Record<PlaceholderName, string> {
-  const dateFormat = new Intl.DateTimeFormat(locale, {
+  const dateFormat = getDateFormat(locale, {
     day: 'numeric',
     month: 'long',
     year: 'numeric',

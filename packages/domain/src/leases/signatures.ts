@@ -1,5 +1,5 @@
 import { PersonName } from '../accounts/index.ts';
-import { getPortableTimeZone, Id, Instant, type } from '../values/index.ts';
+import { getDateFormat, Id, Instant, type } from '../values/index.ts';
 
 /** The coordinate space of every signature path. */
 export const SIGNATURE_SIZE = { width: 600, height: 240 };
@@ -20,7 +20,7 @@ export type SavedSignature = typeof SavedSignature.infer;
 
 function isTimeZone(timeZone: string): boolean {
   try {
-    return Boolean(new Intl.DateTimeFormat('en', { timeZone: getPortableTimeZone(timeZone) }));
+    return Boolean(getDateFormat('en', { timeZone }));
   } catch {
     return false;
   }

@@ -5,11 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { usePagedRecords, useRecordCount } from '../../data/use-records';
 import { EmptyState } from '../../ui/empty-state';
 import { FilterBar } from '../../ui/filter-bar';
-import { Column } from '../../ui/layout';
 import { List } from '../../ui/list';
 import { Screen } from '../../ui/screen';
-import { matchesSearch, SearchInput } from '../../ui/search-input';
-import { spacing } from '../../ui/tokens';
+import { SearchBar } from '../../ui/search-bar';
+import { matchesSearch } from '../../ui/search-input';
 import { TenancyRow } from './tenancy-row';
 import { useCurrentTime } from './use-current-time';
 
@@ -43,9 +42,7 @@ export function TenanciesScreen(): ReactNode {
   return (
     <Screen title={t('navigation.tabs.tenancies')} layout="fixed">
       {(statusCount >= MIN_COUNT_FOR_SEARCH || isSearching) && (
-        <Column padding="lg" style={{ paddingVertical: spacing.sm }}>
-          <SearchInput label={t('tenancies.list.search')} value={query} onChangeText={setQuery} />
-        </Column>
+        <SearchBar label={t('tenancies.list.search')} value={query} onChangeText={setQuery} />
       )}
       {endedCount > 0 && (
         <FilterBar

@@ -1,5 +1,6 @@
 import type { Language } from '@rental/domain/accounts';
 import { isolateText } from '@rental/domain/leases';
+import { getDateFormat } from '@rental/domain/values';
 
 const dateLocales: Record<Language, string> = { en: 'en-GB', de: 'de', es: 'es' };
 
@@ -9,7 +10,7 @@ export function formatName(name: string): string {
 }
 
 export function formatZonedTime(instant: string, timeZone: string, language: Language): string {
-  const format = new Intl.DateTimeFormat(dateLocales[language], {
+  const format = getDateFormat(dateLocales[language], {
     day: 'numeric',
     month: 'short',
     year: 'numeric',
@@ -24,7 +25,5 @@ export function formatZonedTime(instant: string, timeZone: string, language: Lan
 
 /** Formats a `YYYY-MM-DD` date. */
 export function formatDate(date: string, language: Language): string {
-  return new Intl.DateTimeFormat(dateLocales[language], { dateStyle: 'medium', timeZone: 'UTC' }).format(
-    new Date(date),
-  );
+  return getDateFormat(dateLocales[language], { dateStyle: 'medium', timeZone: 'UTC' }).format(new Date(date));
 }

@@ -1,6 +1,6 @@
 import type { ErrorCode } from '@rental/contract';
 import type { Message, ThreadAddress } from '@rental/domain/conversations';
-import { getPortableTimeZone } from '@rental/domain/values';
+import { getCalendarDate } from '@rental/domain/values';
 import { useState } from 'react';
 import type { OutboxMessage } from '../../../data/outbox-table';
 import { queryRecords } from '../../../data/records';
@@ -57,9 +57,7 @@ function convertUnsentMessage({ id, text, attachmentDocumentId, queuedAt, errorC
 }
 
 function markDayStarts(messages: ThreadMessage[], timeZone: string): ThreadItem[] {
-  // `getCalendarDate` would create a formatter for each message.
-  const dayFormat = new Intl.DateTimeFormat('en-US', { timeZone: getPortableTimeZone(timeZone) });
-  const days = messages.map(({ sentAt }) => dayFormat.format(new Date(sentAt)));
+  const days = messages.map(({ sentAt }) => getCalendarDate(new Date(sentAt), timeZone));
   return messages.map((message, index) => ({ ...message, isFirstOfDay: days[index] !== days[index - 1] }));
 }
 
