@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
-import { ActivityIndicator } from 'react-native';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 import { Icon, type IconName } from './icon';
+import { Row } from './layout';
 import { Text } from './text';
 import { createStylesHook, useColors } from './theme';
 import { CONTROL_HEIGHT, radii, spacing } from './tokens';
@@ -39,10 +40,14 @@ export function Button({
       aria-busy={isBusy}
       style={[styles.button, styles[variant], isDisabled && styles.disabled, { flex }]}
     >
-      {isBusy ? <ActivityIndicator color={colors[color]} /> : icon && <Icon name={icon} color={color} size={20} />}
-      <Text variant="strong" color={color} align="center">
-        {label}
-      </Text>
+      {/* The label keeps its space behind the spinner, so that the button keeps its size. */}
+      <Row gap="sm" justify="center" style={isBusy && { opacity: 0 }}>
+        {icon && <Icon name={icon} color={color} size={20} />}
+        <Text variant="strong" color={color} align="center">
+          {label}
+        </Text>
+      </Row>
+      {isBusy && <ActivityIndicator color={colors[color]} style={StyleSheet.absoluteFill} />}
     </Touchable>
   );
 }
@@ -58,9 +63,6 @@ export function IconButton({ label, icon, onPress }: { label: string; icon: Icon
 const useStyles = createStylesHook((colors) => ({
   button: {
     minHeight: CONTROL_HEIGHT,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
     borderRadius: radii.md,
