@@ -17,12 +17,14 @@ function ProblemCard({ problem: { cause, field, text, rowNumbers } }: { problem:
       <Text variant="strong">
         {t(`imports.problems.${cause}`, { field: field ? t(`imports.fields.${field}`) : '' })}
       </Text>
-      <Text>
-        {t('imports.problems.rows', {
-          count: rowNumbers.length,
-          rowNumbers: rowNumbers.slice(0, visibleCount).join(', '),
-        })}
-      </Text>
+      {(text === '' || rowNumbers.length > 1) && (
+        <Text>
+          {t('imports.problems.rows', {
+            count: rowNumbers.length,
+            rowNumbers: rowNumbers.slice(0, visibleCount).join(', '),
+          })}
+        </Text>
+      )}
       {text !== '' && (
         <Text variant="caption" color="neutral">
           {t('imports.problems.example', { rowNumber: String(rowNumbers[0]), text })}

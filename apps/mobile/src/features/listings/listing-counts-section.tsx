@@ -12,8 +12,10 @@ import { Touchable } from '../../ui/touchable';
 
 function StatusCount({ status }: { status: ListingStatus }): ReactNode {
   const { t } = useTranslation();
+  const { formatNumber } = useFormat();
+  const listingCount = useRecordCount('listings', { status });
   const label = t(`listings.status.${status}`);
-  const countText = useFormat().formatNumber(useRecordCount('listings', { status }) ?? 0);
+  const countText = listingCount === undefined ? '–' : formatNumber(listingCount);
   return (
     <Touchable
       label={`${label}: ${countText}`}

@@ -31,6 +31,7 @@ async function openEditor(part, fields) {
   const device = await renderApp({ user: owner, path: `/my-listings/${id}` });
   await pressControl('Edit');
   await pressControl(part);
+  await screen.findByRole('radio', { name: part, checked: true });
   return { id, device };
 }
 
@@ -90,7 +91,7 @@ describe('the editor', () => {
   });
 
   test('adds a photo from the library', async () => {
-    const { id, device } = await openEditor('Photos and text');
+    const { id, device } = await openEditor('Photos & text');
     device.files.setNextPick([{ name: 'kitchen.jpg', content: await createImage() }]);
 
     await pressControl('Add photos');
@@ -101,7 +102,7 @@ describe('the editor', () => {
   });
 
   test('offers a photo that was taken while Android had ended the app', async () => {
-    const { files } = (await openEditor('Photos and text')).device;
+    const { files } = (await openEditor('Photos & text')).device;
     files.setNextPick([{ name: 'camera.jpg', content: await createImage() }]);
     jest.spyOn(files, 'recoverPickedFiles').mockResolvedValueOnce(await files.pick());
 
@@ -113,7 +114,7 @@ describe('the editor', () => {
 
   test('makes another photo the cover', async () => {
     const [firstId, secondId] = [await createPhoto(owner), await createPhoto(owner)];
-    const { id } = await openEditor('Photos and text', { photoIds: [firstId, secondId] });
+    const { id } = await openEditor('Photos & text', { photoIds: [firstId, secondId] });
 
     await pressControl('Photo 2 of 2');
     await pressControl('Make it the cover');
@@ -122,7 +123,7 @@ describe('the editor', () => {
   });
 
   test('a failed save keeps the input', async () => {
-    const { device } = await openEditor('Photos and text');
+    const { device } = await openEditor('Photos & text');
     await fillField('Title', 'Renovated flat');
     device.network.setState('offline');
 

@@ -1,5 +1,4 @@
 import { canApplyListingEvent, type Listing } from '@rental/domain/listings';
-import type { Tenancy } from '@rental/domain/tenancies';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,31 +9,18 @@ import { Column, Row } from '../../ui/layout';
 import { Screen } from '../../ui/screen';
 import { TextButton } from '../../ui/text-button';
 import { ListingApplicantsSection } from '../applications/listing-applicants-section';
-import { LetAgainButton } from './let-again-button';
 import { LettingRows } from './letting-rows';
 import { ListingActions } from './listing-actions';
 import { ListingHeadline } from './listing-headline';
 import { ListingPhoto } from './listing-photo';
 import { ListingStatusChip } from './listing-status-chip';
-import { PublishButton } from './publish-button';
+import { PublishFooter } from './publish-footer';
 import { ShareButton } from './share-button';
-
-function PublishFooter({ listing, tenancy }: { listing: Listing; tenancy: Tenancy | undefined }): ReactNode {
-  const isDateOutdated = tenancy && (tenancy.endDate === null || listing.availableFrom <= tenancy.endDate);
-  return isDateOutdated ? (
-    <LetAgainButton listing={listing} tenancy={tenancy} />
-  ) : (
-    <PublishButton listingId={listing.id} />
-  );
-}
 
 function CoverPhoto({ listing: { id, photoIds, coverThumbhash } }: { listing: Listing }): ReactNode {
   const { t } = useTranslation();
   if (photoIds.length === 0) {
-    const action = {
-      label: t('listings.photos.add'),
-      onPress: () => router.navigate(`/my-listings/${id}/edit?step=photos`),
-    };
+    const action = { label: t('listings.photos.add'), onPress: () => router.navigate(`/my-listings/${id}/edit`) };
     return <Banner tone="neutral" icon="camera-outline" message={t('listings.photos.missing')} action={action} />;
   }
   return <ListingPhoto photoId={photoIds[0]} thumbhash={coverThumbhash} size="card" style={{ aspectRatio: 2 }} />;

@@ -3,7 +3,7 @@ import type { Verification } from '@rental/domain/verifications';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useFormat } from '../../i18n/use-format';
+import { useRecentTimeFormat } from '../../i18n/use-recent-time-format';
 import { Avatar } from '../../ui/avatar';
 import { ListRow } from '../../ui/list-row';
 import { Text } from '../../ui/text';
@@ -17,7 +17,8 @@ interface QueueRowProps {
 }
 
 function QueueRow({ professionalName, createdAt, path, ...text }: QueueRowProps): ReactNode {
-  const date = useFormat().formatInstant(createdAt, { day: 'numeric', month: 'short' });
+  const { formatDay } = useRecentTimeFormat();
+  const date = formatDay(createdAt);
   return (
     <ListRow
       {...text}

@@ -17,10 +17,11 @@ const ASPECT_RATIOS: Record<VerificationFileField, number> = { idDocFileId: 1, s
 function FileTile({ verification, field }: { verification: Verification; field: VerificationFileField }): ReactNode {
   const { t } = useTranslation();
   const colors = useColors();
-  const [hasImageFailed, setHasImageFailed] = useState(false);
+  const [imageStatus, setImageStatus] = useState<'loading' | 'loaded' | 'failed'>('loading');
   const documentId = verification[field];
   const pages = useSharedPages(documentId);
   const pageUrl = pages.data?.pageUrls[0];
+  const status = pages.error ? 'failed' : imageStatus;
   const name = t(`verifications.fields.${field}`);
   return (
     <Touchable
@@ -39,17 +40,15 @@ function FileTile({ verification, field }: { verification: Verification; field: 
           backgroundColor: colors.neutralTint,
         }}
       >
-        {pages.error || hasImageFailed ? (
-          <Icon name="cloud-offline-outline" />
-        ) : (
-          <ActivityIndicator color={colors.neutral} />
-        )}
+        {status === 'loading' && <ActivityIndicator color={colors.neutral} />}
+        {status === 'failed' && <Icon name="cloud-offline-outline" />}
         {pageUrl !== undefined && (
           <PrivateImage
             url={pageUrl}
             contentFit="contain"
             refreshUrl={pages.refetch}
-            onError={() => setHasImageFailed(true)}
+            onLoad={() => setImageStatus('loaded')}
+            onError={() => setImageStatus('failed')}
           />
         )}
       </Column>

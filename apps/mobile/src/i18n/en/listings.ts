@@ -127,7 +127,7 @@ export const texts = {
       message: 'Renters see the monthly total and what is due at move-in.',
     },
     photos: {
-      label: 'Photos and text',
+      label: 'Photos & text',
       heading: 'Show it at its best',
       message: 'Nothing is public until you publish it.',
     },

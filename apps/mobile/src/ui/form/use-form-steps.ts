@@ -23,10 +23,9 @@ export function useFormSteps<Output extends FieldValues, Step extends FormStep<O
   form: Form<Output>,
   steps: readonly [Step, ...Step[]],
   command: Command<NoInfer<Output>>,
-  initialStep = steps[0],
 ): FormSteps<Step> {
   const { control, getFieldState, handleSubmit, subscribe, trigger } = form;
-  const [step, setStep] = useState(initialStep);
+  const [step, setStep] = useState(steps[0]);
   const { errors } = useFormState({ control });
   const stepIndex = steps.indexOf(step);
   const previousStep = steps[stepIndex - 1];

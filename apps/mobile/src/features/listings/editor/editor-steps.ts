@@ -12,10 +12,35 @@ interface EditorStep extends FormStep<ListingFields, 'location' | 'home' | 'feat
   Fields: ComponentType<ListingEditor>;
 }
 
-export const EDITOR_STEPS: [EditorStep, ...EditorStep[]] = [
-  { name: 'location', Fields: LocationStep, fieldNames: ['cityId', 'addressLine', 'district'] },
-  { name: 'home', Fields: HomeStep, fieldNames: ['beds', 'baths', 'sizeM2', 'furnished', 'petsAllowed'] },
-  { name: 'features', Fields: FeaturesStep, fieldNames: ['amenities', 'building'] },
-  { name: 'costs', Fields: CostsStep, fieldNames: ['currency', 'rent', 'deposit', 'availableFrom', 'fees'] },
-  { name: 'photos', Fields: PhotosStep, fieldNames: ['photoIds', 'title', 'description'] },
-];
+type EditorSteps = [EditorStep, ...EditorStep[]];
+
+const locationStep: EditorStep = {
+  name: 'location',
+  Fields: LocationStep,
+  fieldNames: ['cityId', 'addressLine', 'district'],
+};
+const homeStep: EditorStep = {
+  name: 'home',
+  Fields: HomeStep,
+  fieldNames: ['beds', 'baths', 'sizeM2', 'furnished', 'petsAllowed'],
+};
+const featuresStep: EditorStep = {
+  name: 'features',
+  Fields: FeaturesStep,
+  fieldNames: ['amenities', 'building'],
+};
+const costsStep: EditorStep = {
+  name: 'costs',
+  Fields: CostsStep,
+  fieldNames: ['currency', 'rent', 'deposit', 'availableFrom', 'fees'],
+};
+const photosStep: EditorStep = {
+  name: 'photos',
+  Fields: PhotosStep,
+  fieldNames: ['photoIds', 'title', 'description'],
+};
+
+export const CREATION_STEPS: EditorSteps = [locationStep, homeStep, featuresStep, costsStep, photosStep];
+
+/** Starts with the parts that change most often. */
+export const EDITING_STEPS: EditorSteps = [photosStep, costsStep, homeStep, featuresStep, locationStep];

@@ -1,6 +1,6 @@
 import type { City } from '@rental/domain/cities';
 import type { ListingFields } from '@rental/domain/listings';
-import { getCalendarDate, getCountryCurrency } from '@rental/domain/values';
+import { getCalendarDate, getCountryCurrency, getLatestDate } from '@rental/domain/values';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,7 +12,7 @@ import { useFormSteps } from '../../../ui/form/use-form-steps';
 import { StepScreen } from '../../../ui/step-screen';
 import { useDeviceCountry } from '../../cities/use-device-country';
 import { useLatestListing } from '../use-latest-listing';
-import { EDITOR_STEPS } from './editor-steps';
+import { CREATION_STEPS } from './editor-steps';
 import { useListingEditor, type ListingFormValues } from './use-listing-editor';
 
 const emptyFields = {
@@ -49,7 +49,7 @@ function NewListingForm({
       router.replace(`/my-listings/${id}`);
     },
   });
-  const { step, isLastStep, screenProps } = useFormSteps(editor.form, EDITOR_STEPS, save);
+  const { step, isLastStep, screenProps } = useFormSteps(editor.form, CREATION_STEPS, save);
 
   return (
     <StepScreen
@@ -72,9 +72,11 @@ export function NewListingScreen(): ReactNode {
   const deviceCountry = useDeviceCountry();
   const source = useRecord('listings', sourceId);
   const latestListing = useLatestListing();
+  const today = getCalendarDate(clock.now(), locale.timeZone);
 
   if (source) {
-    return <NewListingForm initialValues={source} initialCity={source.city} />;
+    const availableFrom = getLatestDate(source.availableFrom, today);
+    return <NewListingForm initialValues={{ ...source, availableFrom }} initialCity={source.city} />;
   }
   if (sourceId || latestListing === undefined) {
     return <FallbackScreen isMissing={source === null} />;
@@ -84,7 +86,7 @@ export function NewListingScreen(): ReactNode {
     ...emptyFields,
     cityId: latestListing?.cityId ?? null,
     currency: latestListing?.currency ?? getCountryCurrency(deviceCountry),
-    availableFrom: getCalendarDate(clock.now(), locale.timeZone),
+    availableFrom: today,
   };
   return <NewListingForm initialValues={initialValues} initialCity={latestListing?.city} />;
 }
