@@ -40,7 +40,9 @@ test('check 1: a new renter who saves preferences sees the empty state', async (
 
   await pickOption('Country', 'Portugal');
   await pickOption('City', 'lisboa', 'Lisbon');
+  await pressControl('Continue');
   await fillField('Maximum rent', '1500');
+  await pressControl('Continue');
   await pressControl('2+');
   await pressControl('Show matches');
 

@@ -86,7 +86,9 @@ test('a renter goes from sign-up to the first rent due', async ({ openPhone, ser
   await test.step('a renter signs up and finds it', async () => {
     await signUp(renter, server.mailer, { email: 'rita@example.com', role: 'Renter', name: 'Rita Okafor' });
     await renter.pickOption('City', 'berl', /^Berlin/);
+    await renter.pressControl('Continue');
     await renter.fillField('Maximum rent', '1500');
+    await renter.pressControl('Continue');
     await renter.pickDate('Move-in date', '2027-02-01');
     await renter.takeScreenshot('journey-07-preferences');
     await renter.pressControl('Show matches');

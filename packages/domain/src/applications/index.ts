@@ -1,5 +1,6 @@
 export * from './application-machine.ts';
 export * from './income.ts';
+export * from './order.ts';
 export * from './readiness.ts';
 export * from './schemas.ts';
 export * from './timeline.ts';

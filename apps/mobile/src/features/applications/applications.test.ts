@@ -3,7 +3,8 @@ import { renderApp } from '@rental/mobile/testing/render-app';
 import { createRenter } from '@rental/server/testing/factories/accounts';
 import { createSubmittedApplication } from '@rental/server/testing/factories/applications';
 import { createDocument, createImage } from '@rental/server/testing/factories/documents';
-import { createActiveListing } from '@rental/server/testing/factories/listings';
+import { cityIds, createActiveListing } from '@rental/server/testing/factories/listings';
+import { createRenterWithPreference } from '@rental/server/testing/factories/matches';
 import { buildProfileFacts, createReadyRenter } from '@rental/server/testing/factories/profiles';
 import { createVerifiedProfessional } from '@rental/server/testing/factories/verifications';
 import { pullRecords } from '@rental/server/testing/pull-records';
@@ -47,6 +48,14 @@ describe('a renter', () => {
     await waitUntilTextIsGone('Personal details');
 
     expect(await pullRecords(renter, 'profiles')).toMatchObject([{ phone: '+49 1512 3456789' }]);
+  });
+
+  test("who searches abroad enters the income in the device's currency", async () => {
+    const renter = await createRenterWithPreference({ cityId: cityIds.toronto, currency: 'CAD' });
+
+    await renderApp({ user: renter, path: '/edit-profile' });
+
+    expect(await screen.findByRole('button', { name: 'Currency' })).toHaveTextContent(/Euro/);
   });
 
   test('reaches the form after filling in a missing field', async () => {

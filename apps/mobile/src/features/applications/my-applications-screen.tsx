@@ -1,4 +1,4 @@
-import type { Application } from '@rental/domain/applications';
+import { sortOpenFirst, type Application } from '@rental/domain/applications';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -55,7 +55,7 @@ export function MyApplicationsScreen(): ReactNode {
   return (
     <Screen title={t('navigation.tabs.applications')} layout="fixed">
       <List
-        items={records}
+        items={records && sortOpenFirst(records)}
         estimatedItemSize={96}
         header={<ApplicationsHeader />}
         onEndReached={loadMore}

@@ -16,8 +16,9 @@ interface CityPickerProps {
   onChange(city: City): void;
 }
 
+/** Leaves out a region that only repeats the name, such as "State of Berlin". */
 function formatCity({ name, region }: City): string {
-  return region && region !== name ? `${name}, ${region}` : name;
+  return region && !region.endsWith(name) ? `${name}, ${region}` : name;
 }
 
 export function CityPicker({ country, city, error, onChange }: CityPickerProps): ReactNode {

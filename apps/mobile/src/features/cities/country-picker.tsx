@@ -1,21 +1,23 @@
 import { COUNTRY_CODES } from '@rental/domain/values';
-import { useMemo, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getCountryName } from '../../i18n/display-names';
 import { useLanguage } from '../../i18n/use-language';
 import { SearchPicker } from '../../ui/form/search-picker';
-import { matchesSearch } from '../../ui/search-input';
+import { useCodeOptions } from './use-code-options';
+import { useDeviceCountry } from './use-device-country';
 
 export function CountryPicker({ country, onChange }: { country: string; onChange(country: string): void }): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
+  const deviceCountry = useDeviceCountry();
   const [query, setQuery] = useState('');
-  const options = useMemo(() => {
-    const collator = new Intl.Collator(language);
-    return COUNTRY_CODES.map((id) => ({ id, title: getCountryName(id, language) }))
-      .filter(({ id, title }) => matchesSearch(`${title} ${id}`, query))
-      .sort((left, right) => collator.compare(left.title, right.title));
-  }, [language, query]);
+  const options = useCodeOptions({
+    codes: COUNTRY_CODES,
+    preferredCodes: [country, deviceCountry],
+    getName: getCountryName,
+    query,
+  });
 
   return (
     <SearchPicker

@@ -1,14 +1,16 @@
-import { PreferenceFields, type SearchPreference } from '@rental/domain/matches';
+import type { PreferenceFields, SearchPreference } from '@rental/domain/matches';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCommand } from '../../data/use-command';
 import { FormSheet } from '../../ui/form/form-sheet';
-import { useSchemaForm } from '../../ui/form/use-schema-form';
-import { PreferenceForm } from './preference-form';
+import { Column } from '../../ui/layout';
+import { Section } from '../../ui/section';
+import { BudgetFields, HomeFields, LocationFields } from './preference-fields';
+import { usePreferenceForm } from './use-preference-form';
 
 export function FilterSheet({ preference, onClose }: { preference: SearchPreference; onClose(): void }): ReactNode {
   const { t } = useTranslation();
-  const form = useSchemaForm(PreferenceFields, preference);
+  const { form, citySelection } = usePreferenceForm(preference, preference.city);
   const save = useCommand((api, fields: PreferenceFields) => api.matches.savePreference(fields), {
     onSuccess: onClose,
   });
@@ -21,7 +23,17 @@ export function FilterSheet({ preference, onClose }: { preference: SearchPrefere
       command={save}
       onClose={onClose}
     >
-      <PreferenceForm form={form} initialCity={preference.city} />
+      <Column gap="xl">
+        <Section title={t('matches.sections.location')}>
+          <LocationFields form={form} citySelection={citySelection} />
+        </Section>
+        <Section title={t('matches.sections.budget')}>
+          <BudgetFields control={form.control} />
+        </Section>
+        <Section title={t('matches.sections.home')}>
+          <HomeFields control={form.control} />
+        </Section>
+      </Column>
     </FormSheet>
   );
 }

@@ -7,6 +7,7 @@ import { View } from 'react-native';
 import { useServices } from '../../data/use-runtime';
 import { useFormat } from '../../i18n/use-format';
 import { Icon } from '../../ui/icon';
+import { joinFacts } from '../../ui/join-facts';
 import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { createStylesHook } from '../../ui/theme';
@@ -31,17 +32,18 @@ export function ListingCard({ listing, markActions }: ListingCardProps): ReactNo
   const { formatDate, formatMoney } = useFormat();
   const { title, rent, currency, availableFrom } = listing;
   const rooms = useListingFormat().formatRooms(listing, listing.country);
-  const location = [listing.district, listing.cityName].filter(Boolean).join(', ');
+
   const availability =
     availableFrom <= getCalendarDate(clock.now(), locale.timeZone)
       ? t('matches.availableNow')
       : t('matches.availableFrom', { date: formatDate(availableFrom) });
+  const facts = [listing.district, listing.cityName, availability].filter(Boolean);
 
   return (
     <View style={styles.card}>
       <Touchable
         label={title}
-        aria-valuetext={[formatMoney(rent, currency), rooms, location, availability, t('listings.verified')].join(', ')}
+        aria-valuetext={[formatMoney(rent, currency), rooms, ...facts, t('listings.verified')].join(', ')}
         onPress={() => router.navigate(`/listings/${listing.id}`)}
       >
         <ListingPhoto photoId={listing.coverPhotoId} thumbhash={listing.coverThumbhash} size="card" />
@@ -55,7 +57,9 @@ export function ListingCard({ listing, markActions }: ListingCardProps): ReactNo
           <Text color="neutral" numberOfLines={1}>
             {title}
           </Text>
-          <Text variant="caption" color="neutral">{`${location} · ${availability}`}</Text>
+          <Text variant="caption" color="neutral">
+            {joinFacts(facts)}
+          </Text>
         </Column>
       </Touchable>
       <Row gap="none" style={styles.actions}>

@@ -1,6 +1,7 @@
 import type { ProfileFacts } from '@rental/domain/profiles';
 import { getCountryCurrency } from '@rental/domain/values';
 import { useRecord } from '../../data/use-records';
+import { useServices } from '../../data/use-runtime';
 import { useUser } from '../../data/use-user';
 import { useDeviceCountry } from '../cities/use-device-country';
 
@@ -10,6 +11,7 @@ export function useProfileFacts(): ProfileFacts | undefined {
   const user = useRecord('users', id);
   const profile = useRecord('profiles', id);
   const preference = useRecord('preferences', id);
+  const { timeZone } = useServices().locale;
   const deviceCountry = useDeviceCountry();
 
   if (profile !== null) {
@@ -18,6 +20,8 @@ export function useProfileFacts(): ProfileFacts | undefined {
   if (!user || preference === undefined) {
     return undefined;
   }
+  // A renter who searches from another time zone is probably moving, and still earns at home.
+  const isSearchingLocally = preference?.city.timeZone === timeZone;
   return {
     legalName: user.displayName,
     dob: null,
@@ -25,7 +29,7 @@ export function useProfileFacts(): ProfileFacts | undefined {
     currentAddress: '',
     employer: '',
     monthlyIncome: null,
-    incomeCurrency: preference?.currency ?? getCountryCurrency(deviceCountry),
+    incomeCurrency: isSearchingLocally ? preference.currency : getCountryCurrency(deviceCountry),
     occupants: null,
     pets: preference?.pets ?? null,
     bio: '',

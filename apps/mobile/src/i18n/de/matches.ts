@@ -3,14 +3,16 @@ import type { GermanTexts } from '../translated-texts';
 
 export const texts: GermanTexts<typeof english.texts> = {
   onboarding: {
-    title: 'Was suchen Sie?',
-    message: 'Sie sehen nur passende Wohnungen. Das können Sie jederzeit ändern.',
+    title: 'Ihre Suche',
+    location: 'Wählen Sie die Stadt, in der Sie wohnen möchten, egal in welchem Land.',
+    budget: 'Sie sehen Wohnungen in dieser Währung, die in Ihr Budget passen.',
+    home: 'Sie sehen nur passende Wohnungen. Das können Sie jederzeit ändern.',
   },
-  sections: { location: 'Wo', budget: 'Budget pro Monat', home: 'Die Wohnung' },
+  sections: { location: 'Wohnort', budget: 'Budget pro Monat', home: 'Die Wohnung' },
   fields: {
     maxRent: 'Höchstmiete',
     minBeds: 'Schlafzimmer',
-    anyBeds: 'Jede Größe',
+    anyBeds: 'Alle',
     atLeast: '{{bedCount}}+',
     moveIn: 'Einzugsdatum',
     pets: 'Ich habe Haustiere',

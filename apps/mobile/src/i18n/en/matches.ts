@@ -1,13 +1,15 @@
 export const texts = {
   onboarding: {
-    title: 'What are you looking for?',
-    message: "You'll only see homes that fit. You can change this at any time.",
+    title: 'Your search',
+    location: 'Choose the city that you want to live in, in any country.',
+    budget: "You'll see homes that are priced in this currency and within your budget.",
+    home: "You'll only see homes that fit. You can change all of this at any time.",
   },
-  sections: { location: 'Where', budget: 'Monthly budget', home: 'The home' },
+  sections: { location: 'Location', budget: 'Monthly budget', home: 'The home' },
   fields: {
     maxRent: 'Maximum rent',
     minBeds: 'Bedrooms',
-    anyBeds: 'Any size',
+    anyBeds: 'Any',
     atLeast: '{{bedCount}}+',
     moveIn: 'Move-in date',
     pets: 'I have pets',

@@ -2,12 +2,17 @@ import type * as english from '../en/matches';
 import type { SpanishTexts } from '../translated-texts';
 
 export const texts: SpanishTexts<typeof english.texts> = {
-  onboarding: { title: '¿Qué buscas?', message: 'Solo verás viviendas que encajen. Puedes cambiarlo cuando quieras.' },
-  sections: { location: 'Dónde', budget: 'Presupuesto mensual', home: 'La vivienda' },
+  onboarding: {
+    title: 'Tu búsqueda',
+    location: 'Elige la ciudad donde quieres vivir, en cualquier país.',
+    budget: 'Verás viviendas con precio en esta moneda y dentro de tu presupuesto.',
+    home: 'Solo verás viviendas que encajen. Puedes cambiarlo cuando quieras.',
+  },
+  sections: { location: 'Ubicación', budget: 'Presupuesto mensual', home: 'La vivienda' },
   fields: {
     maxRent: 'Renta máxima',
     minBeds: 'Dormitorios',
-    anyBeds: 'Sin mínimo',
+    anyBeds: 'Todos',
     atLeast: '{{bedCount}}+',
     moveIn: 'Fecha de entrada',
     pets: 'Tengo mascotas',
