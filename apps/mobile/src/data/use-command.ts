@@ -1,5 +1,6 @@
 import type { ApiClient } from '@rental/contract';
 import { useMutation } from '@tanstack/react-query';
+import { useNavigation, useRoute } from 'expo-router';
 import { useRef } from 'react';
 import { useRuntime } from './use-runtime';
 
@@ -11,7 +12,17 @@ export interface Command<Input> {
   error: Error | null;
 }
 
-/** Sends a write to the server. The local records include its result by the time `onSuccess` runs. */
+/** Returns a function that tells whether the calling component's screen is still in its navigator. */
+function useIsScreenOpen(): () => boolean {
+  const navigation = useNavigation();
+  const { key } = useRoute();
+  return () => Boolean(navigation.getState()?.routes.some((route) => route.key === key));
+}
+
+/**
+ * Sends a write to the server. The local records include its result by the time `onSuccess` runs. If the user has
+ * closed the screen by then, `onSuccess` does not run, because its navigation would act on another screen.
+ */
 export function useCommand<Input = void, Output = unknown>(
   send: (api: ApiClient, input: Input) => Promise<Output>,
   callbacks: { onSuccess?(output: Output, input: Input): unknown; onError?(error: Error, input: Input): unknown } = {},
@@ -26,7 +37,8 @@ export function useCommand<Input = void, Output = unknown>(
       }
       return output;
     },
-    ...callbacks,
+    onSuccess: (output, input) => isScreenOpen() && callbacks.onSuccess?.(output, input),
+    onError: callbacks.onError,
     onSettled() {
       isRunningRef.current = false;
     },
