@@ -28,6 +28,7 @@ export function useCommand<Input = void, Output = unknown>(
   callbacks: { onSuccess?(output: Output, input: Input): unknown; onError?(error: Error, input: Input): unknown } = {},
 ): Command<Input> {
   const { api, session, sync } = useRuntime();
+  const isScreenOpen = useIsScreenOpen();
   const isRunningRef = useRef(false);
   const mutation = useMutation({
     async mutationFn(input: Input) {
