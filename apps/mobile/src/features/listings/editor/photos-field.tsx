@@ -30,13 +30,12 @@ function AddFirstPhotoButton({ onPress }: { onPress(): void }): ReactNode {
   );
 }
 
-export function PhotosField({
-  control,
-  uploads,
-}: {
+interface PhotosFieldProps {
   control: FormControl<ListingFields>;
   uploads: Uploads;
-}): ReactNode {
+}
+
+export function PhotosField({ control, uploads }: PhotosFieldProps): ReactNode {
   const { t } = useTranslation();
   const { value: photoIds, onChange } = useController({ control, name: 'photoIds' }).field;
   const [isPicking, setIsPicking] = useState(false);
