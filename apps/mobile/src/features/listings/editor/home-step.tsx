@@ -7,9 +7,9 @@ import { SwitchField } from '../../../ui/form/switch-field';
 import { Column, Row } from '../../../ui/layout';
 import type { ListingEditor } from './use-listing-editor';
 
-export function HomeStep({ form: { control }, country }: ListingEditor): ReactNode {
+export function HomeStep({ form: { control }, citySelection }: ListingEditor): ReactNode {
   const { t } = useTranslation();
-  const areaUnit = getAreaUnit(country);
+  const areaUnit = getAreaUnit(citySelection.country);
 
   return (
     <Column gap="lg">

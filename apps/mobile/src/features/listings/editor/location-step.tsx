@@ -3,24 +3,16 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { TextField } from '../../../ui/form/text-field';
 import { Column } from '../../../ui/layout';
-import { CityPicker } from '../../cities/city-picker';
-import { CountryPicker } from '../../cities/country-picker';
+import { CityFields } from '../../cities/city-fields';
 import type { ListingEditor } from './use-listing-editor';
 
-export function LocationStep({
-  form: { control },
-  country,
-  city,
-  changeCountry,
-  changeCity,
-}: ListingEditor): ReactNode {
+export function LocationStep({ form: { control }, citySelection }: ListingEditor): ReactNode {
   const { t } = useTranslation();
   const { error: cityError } = useController({ control, name: 'cityId' }).fieldState;
 
   return (
     <Column gap="lg">
-      <CountryPicker country={country} onChange={changeCountry} />
-      <CityPicker country={country} city={city} error={cityError?.message} onChange={changeCity} />
+      <CityFields selection={citySelection} error={cityError?.message} />
       <TextField control={control} name="addressLine" label={t('listings.fields.addressLine')} autoCapitalize="words" />
       <TextField
         control={control}
