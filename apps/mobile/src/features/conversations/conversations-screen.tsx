@@ -1,8 +1,6 @@
-import type { Conversation } from '@rental/domain/conversations';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { RecordQuery } from '../../data/records';
 import { useOutboxMessages } from '../../data/use-outbox-messages';
 import { usePagedRecords, useRecords } from '../../data/use-records';
 import { useUser } from '../../data/use-user';
@@ -12,17 +10,9 @@ import { List } from '../../ui/list';
 import { Screen } from '../../ui/screen';
 import { NotificationsButton } from '../notifications/notifications-button';
 import { PushPermissionBanner } from '../notifications/push-permission-banner';
+import { CONVERSATION_FILTERS, filterConditions, type ConversationFilter } from './conversation-filters';
 import { ConversationRow } from './conversation-row';
 import { UnsentThreadRows } from './unsent-thread-rows';
-
-const FILTERS = ['all', 'unread', 'issues'] as const;
-export type ConversationFilter = (typeof FILTERS)[number];
-
-const filterConditions: Record<ConversationFilter, RecordQuery<Conversation>['where']> = {
-  all: {},
-  unread: { isUnread: true },
-  issues: { issueStatus: 'open' },
-};
 
 function NoConversations(): ReactNode {
   const { t } = useTranslation();
@@ -53,7 +43,7 @@ function ConversationList(): ReactNode {
     <>
       <FilterBar
         label={t('conversations.list.filter')}
-        options={FILTERS.map((value) => ({ value, label: t(`conversations.list.filters.${value}`) }))}
+        options={CONVERSATION_FILTERS.map((value) => ({ value, label: t(`conversations.list.filters.${value}`) }))}
         value={filter}
         onChange={(value) => router.setParams({ filter: value })}
       />

@@ -1,11 +1,11 @@
 import type { Conversation } from '@rental/domain/conversations';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { Button } from '../../ui/button';
 import { RowGroup } from '../../ui/card';
+import { ListRow } from '../../ui/list-row';
 import { Section } from '../../ui/section';
+import type { ConversationFilter } from './conversation-filters';
 import { ConversationRow } from './conversation-row';
-import type { ConversationFilter } from './conversations-screen';
 
 const MAX_ROW_COUNT = 3;
 
@@ -30,9 +30,9 @@ export function ConversationsSection({ title, conversations, seeAll }: Conversat
           <ConversationRow key={conversation.id} conversation={conversation} />
         ))}
         {conversations.length > MAX_ROW_COUNT && (
-          <Button
-            variant="plain"
-            label={seeAll.label}
+          <ListRow
+            icon="list-outline"
+            title={seeAll.label}
             onPress={() => router.navigate(`/messages?filter=${seeAll.filter}`)}
           />
         )}

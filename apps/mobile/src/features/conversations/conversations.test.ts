@@ -101,7 +101,7 @@ test('a new photo reaches the recipient as an attachment', async () => {
 test('a refused first message stays reachable from the thread list', async () => {
   const { renter, professional, listing } = await createThreadScenario({ renter: await createRenterWithPreference() });
   await renderApp({ user: renter, path: `/listing-conversation/${listing.id}` });
-  await screen.findByText('Ask Paul Weber about this home');
+  await screen.findByText('Ask about this home');
   await professional.api.listings.archive({ id: listing.id });
   await sendText('Is there a cellar?');
   await screen.findByText('Not sent');
@@ -174,4 +174,16 @@ test('the owner resolves an issue from the dashboard', async () => {
   await pressControl('Resolve');
 
   expect(await screen.findByText('Issue resolved')).toBeOnTheScreen();
+});
+
+test("an issue leaves the dashboard when its renter's account is deleted", async () => {
+  const { renter, professional, listing } = await createTenancy();
+  await createIssue(renter, listing);
+  await renderApp({ user: professional });
+  await screen.findByText('Open issues');
+
+  await renter.api.privacy.deleteAccount({ code: await requestCode(renter.email, 'delete_account') });
+
+  await waitUntilTextIsGone('Open issues');
+  expect(screen.queryByText(/No hot water/)).toBeNull();
 });

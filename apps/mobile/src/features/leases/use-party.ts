@@ -13,7 +13,3 @@ export function useIsOwner(): boolean {
 export function useCounterpartName({ renterName, ownerName }: Pick<Lease, 'renterName' | 'ownerName'>): string {
   return useIsOwner() ? renterName : ownerName;
 }
-
-export function useListingPath(listingId: string): string {
-  return useIsOwner() ? `/my-listings/${listingId}` : `/listings/${listingId}`;
-}

@@ -9,12 +9,12 @@ import { EmptyState } from '../../ui/empty-state';
 import { FallbackScreen } from '../../ui/fallback-screen';
 import { Screen } from '../../ui/screen';
 import { Section } from '../../ui/section';
+import { useCurrentTime } from '../../ui/use-current-time';
 import { ReportIssueButton } from '../conversations/report-issue-button';
 import { VaultRow } from '../documents/vault-row';
 import { NotificationsButton } from '../notifications/notifications-button';
 import { TenancyOverview } from './tenancy-overview';
 import { TenancyRow } from './tenancy-row';
-import { useCurrentTime } from './use-current-time';
 
 function EmptyHome(): ReactNode {
   const { t } = useTranslation();

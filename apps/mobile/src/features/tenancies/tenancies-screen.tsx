@@ -9,8 +9,8 @@ import { List } from '../../ui/list';
 import { Screen } from '../../ui/screen';
 import { SearchBar } from '../../ui/search-bar';
 import { matchesSearch } from '../../ui/search-input';
+import { useCurrentTime } from '../../ui/use-current-time';
 import { TenancyRow } from './tenancy-row';
-import { useCurrentTime } from './use-current-time';
 
 const MIN_COUNT_FOR_SEARCH = 8;
 

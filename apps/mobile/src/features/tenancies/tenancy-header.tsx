@@ -7,8 +7,8 @@ import { Icon } from '../../ui/icon';
 import { Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { Touchable } from '../../ui/touchable';
-import { useListingPath } from '../leases/use-party';
 import { ListingPhoto } from '../listings/listing-photo';
+import { useListingPath } from '../listings/use-listing-path';
 
 export function TenancyHeader({ tenancy: { listingId, address } }: { tenancy: Tenancy }): ReactNode {
   const { t } = useTranslation();

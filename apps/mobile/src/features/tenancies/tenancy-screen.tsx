@@ -5,11 +5,11 @@ import { useRecord } from '../../data/use-records';
 import { useRuntime } from '../../data/use-runtime';
 import { FallbackScreen } from '../../ui/fallback-screen';
 import { Screen } from '../../ui/screen';
+import { useCurrentTime } from '../../ui/use-current-time';
 import { ReportIssueButton } from '../conversations/report-issue-button';
 import { useIsOwner } from '../leases/use-party';
 import { RecordPaymentButton, RecordRefundButton } from './ledger/record-buttons';
 import { TenancyOverview } from './tenancy-overview';
-import { useCurrentTime } from './use-current-time';
 import { usePayments } from './use-payments';
 
 export function TenancyScreen(): ReactNode {

@@ -1,6 +1,6 @@
 import type { Viewing, ViewingSlot } from '@rental/domain/viewings';
 import { usePagedRecords, useRecords } from '../../data/use-records';
-import { useCurrentTime } from '../tenancies/use-current-time';
+import { useCurrentTime } from '../../ui/use-current-time';
 
 /** Selects the records that have not ended, soonest first. */
 function useUpcomingQuery(): { orderBy: 'endsAt'; startAfter: string } {

@@ -19,7 +19,7 @@ export const texts: GermanTexts<typeof english.texts> = {
     unreadCount: '{{count}} ungelesen',
   },
   thread: {
-    startTitle: 'Fragen Sie {{name}} zu dieser Wohnung',
+    startTitle: 'Ihre Frage zu dieser Wohnung',
     startMessage: 'Halten Sie Dokumente und Absprachen in diesem Chat fest, damit beide Seiten einen Nachweis haben.',
     readOnly: {
       account_deleted: 'Die andere Person hat ihr Konto gelöscht. Sie können den Chat weiterhin lesen.',

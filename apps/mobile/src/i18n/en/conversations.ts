@@ -17,7 +17,7 @@ export const texts = {
     unreadCount: '{{count}} unread',
   },
   thread: {
-    startTitle: 'Ask {{name}} about this home',
+    startTitle: 'Ask about this home',
     startMessage: 'Keep documents and agreements in this thread, so that you both have a record.',
     readOnly: {
       account_deleted: 'The other person deleted their account. You can still read this thread.',

@@ -19,7 +19,7 @@ export const texts: SpanishTexts<typeof english.texts> = {
     unreadCount: '{{count}} sin leer',
   },
   thread: {
-    startTitle: 'Pregunta a {{name}} por esta vivienda',
+    startTitle: 'Pregunta por esta vivienda',
     startMessage: 'Guarda documentos y acuerdos en este chat para que ambas partes tengan constancia.',
     readOnly: {
       account_deleted: 'La otra persona eliminó su cuenta. Aún puedes leer este chat.',

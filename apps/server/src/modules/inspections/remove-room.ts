@@ -1,5 +1,5 @@
 import type { ApiInputs } from '@rental/contract';
-import { canRemoveRoom, type Room } from '@rental/domain/inspections';
+import { canRemoveRoom } from '@rental/domain/inspections';
 import { ApiError } from '../../infrastructure/api-error.ts';
 import type { UserContext } from '../../infrastructure/context.ts';
 import { assertAuthor } from './assert-author.ts';

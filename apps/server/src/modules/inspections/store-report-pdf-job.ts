@@ -1,5 +1,4 @@
 import { listReportPhotos } from '@rental/domain/inspections';
-import { run } from 'graphile-worker';
 import { appendSyncChanges } from '../../infrastructure/change-log.ts';
 import type { AppContext } from '../../infrastructure/context.ts';
 import type { Job } from '../../infrastructure/jobs.ts';

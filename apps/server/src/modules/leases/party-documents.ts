@@ -1,6 +1,5 @@
 import type { Language } from '@rental/domain/accounts';
 import type { Lease, LeaseParty } from '@rental/domain/leases';
-import type { Id } from '@rental/domain/values';
 import type { SyncChange } from '../../infrastructure/change-log.ts';
 import type { AppContext } from '../../infrastructure/context.ts';
 import type { Database, Transaction } from '../../infrastructure/database/connection.ts';

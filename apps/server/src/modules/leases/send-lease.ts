@@ -1,7 +1,6 @@
 import type { ApiInputs } from '@rental/contract';
 import { getNextApplicationStatus } from '@rental/domain/applications';
 import { getApplicationFacts, type Lease } from '@rental/domain/leases';
-import type { Listing } from '@rental/domain/listings';
 import { ApiError } from '../../infrastructure/api-error.ts';
 import { appendSyncChanges } from '../../infrastructure/change-log.ts';
 import type { UserContext } from '../../infrastructure/context.ts';

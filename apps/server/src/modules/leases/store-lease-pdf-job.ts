@@ -1,4 +1,3 @@
-import { run } from 'graphile-worker';
 import { appendSyncChanges } from '../../infrastructure/change-log.ts';
 import type { Job } from '../../infrastructure/jobs.ts';
 import { createLeasePdfData } from './lease-pdf-data.ts';

@@ -45,7 +45,7 @@ export async function updateDeposit(
   return createPartyChange(tenancy, 'deposits', tenancy.id);
 }
 
-/** Removes the proposed deductions, if the deposit has any and has not been returned. */
+/** Removes the proposed deductions, unless the deposit has been returned. */
 export async function clearDeductions(transaction: Transaction, tenancy: Schema['tenancy']): Promise<SyncChange[]> {
   const deposits = await transaction
     .updateTable('deposit')

@@ -1,5 +1,3 @@
-import type { Lease } from '@rental/domain/leases';
-import type { Listing } from '@rental/domain/listings';
 import { canRenewTenancy, isValidRenewalStart } from '@rental/domain/tenancies';
 import { ApiError } from '../../infrastructure/api-error.ts';
 import type { SyncChange } from '../../infrastructure/change-log.ts';

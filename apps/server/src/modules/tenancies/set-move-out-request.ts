@@ -1,4 +1,3 @@
-import type { Tenancy } from '@rental/domain/tenancies';
 import { ApiError } from '../../infrastructure/api-error.ts';
 import { appendSyncChanges } from '../../infrastructure/change-log.ts';
 import type { UserContext } from '../../infrastructure/context.ts';

@@ -13,8 +13,9 @@ import { Text } from '../../../ui/text';
 import { createStylesHook } from '../../../ui/theme';
 import { MIN_TARGET_SIZE, radii, spacing } from '../../../ui/tokens';
 import { Touchable } from '../../../ui/touchable';
-import { useIsOwner, useListingPath } from '../../leases/use-party';
+import { useIsOwner } from '../../leases/use-party';
 import { ListingPhoto } from '../../listings/listing-photo';
+import { useListingPath } from '../../listings/use-listing-path';
 import { VerifiedBadge } from '../../listings/verified-badge';
 import { IssueStatusChip } from '../issue-status-chip';
 
@@ -67,11 +68,14 @@ function ListingHeader({ listing }: { listing: Listing }): ReactNode {
           <Text variant="label" numberOfLines={1}>
             {listing.title}
           </Text>
-          <Text variant="caption" color="neutral" numberOfLines={1}>
-            {`${formatMoney(listing.rent, listing.currency)} · ${listing.city.name}`}
-          </Text>
+          <Row gap="sm" shouldWrap style={{ rowGap: 0 }}>
+            <Text variant="caption" color="neutral">
+              {formatMoney(listing.rent, listing.currency)}
+            </Text>
+            {!isOwner && listing.isOwnerVerified && <VerifiedBadge />}
+          </Row>
         </Column>
-        {!isOwner && listing.isOwnerVerified ? <VerifiedBadge /> : <Icon name="chevron-forward" size={18} />}
+        <Icon name="chevron-forward" size={18} />
       </Row>
     </Touchable>
   );

@@ -47,7 +47,7 @@ export function Thread({ conversation, listing, ...destination }: ThreadProps): 
       {items?.length === 0 && (
         <EmptyState
           icon="chatbubbles-outline"
-          title={t('conversations.thread.startTitle', { name: destination.counterpartName })}
+          title={t('conversations.thread.startTitle')}
           message={t('conversations.thread.startMessage')}
         />
       )}

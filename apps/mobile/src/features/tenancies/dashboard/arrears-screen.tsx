@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../../ui/empty-state';
 import { List } from '../../../ui/list';
 import { Screen } from '../../../ui/screen';
-import { useCurrentTime } from '../use-current-time';
+import { useCurrentTime } from '../../../ui/use-current-time';
 import { ArrearsRow } from './arrears-row';
 import { useTenanciesInArrears } from './use-tenancies-in-arrears';
 

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { RowGroup } from '../../../ui/card';
 import { ListRow } from '../../../ui/list-row';
 import { Section } from '../../../ui/section';
-import { useCurrentTime } from '../use-current-time';
+import { useCurrentTime } from '../../../ui/use-current-time';
 import { ArrearsRow } from './arrears-row';
 import { useTenanciesInArrears } from './use-tenancies-in-arrears';
 

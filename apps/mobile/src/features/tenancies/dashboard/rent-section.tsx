@@ -7,7 +7,7 @@ import { Card } from '../../../ui/card';
 import { Figure } from '../../../ui/figure';
 import { Section } from '../../../ui/section';
 import { ChipGroup } from '../../../ui/toggle-chip';
-import { useCurrentTime } from '../use-current-time';
+import { useCurrentTime } from '../../../ui/use-current-time';
 import { RentChart } from './rent-chart';
 import { useRentTotals, type RentTotal } from './use-rent-totals';
 

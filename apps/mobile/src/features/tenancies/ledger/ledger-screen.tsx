@@ -8,7 +8,7 @@ import { FallbackScreen } from '../../../ui/fallback-screen';
 import { FilterBar } from '../../../ui/filter-bar';
 import { List } from '../../../ui/list';
 import { Screen } from '../../../ui/screen';
-import { useCurrentTime } from '../use-current-time';
+import { useCurrentTime } from '../../../ui/use-current-time';
 import { usePayments } from '../use-payments';
 import { EntryRow } from './entry-row';
 import { PaymentRow } from './payment-row';

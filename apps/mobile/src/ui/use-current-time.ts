@@ -1,7 +1,7 @@
 import { MINUTE_MS } from '@rental/domain/values';
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useState } from 'react';
-import { useServices } from '../../data/use-runtime';
+import { useServices } from '../data/use-runtime';
 
 /** Updates on focus and then every minute, so that a payment turns overdue on a screen that stays mounted. */
 export function useCurrentTime(): Date {
