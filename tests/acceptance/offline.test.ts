@@ -85,6 +85,8 @@ describe('a cold start', () => {
     device.network.setState('offline');
 
     await renderApp({ device, path: '/home' });
+    // The loading screen has a banner too, which goes when Home replaces it.
+    await screen.findByText(/Paul-Lincke-Ufer 12/);
 
     expect(await screen.findByText("You're offline. Showing saved information.")).toBeOnTheScreen();
   });

@@ -1,7 +1,7 @@
 import { HOUR_MS } from '@rental/domain/values';
 import { fillField, pressControl, waitUntilTextIsGone } from '@rental/mobile/testing/interactions';
 import { renderApp } from '@rental/mobile/testing/render-app';
-import { createVerifier } from '@rental/server/testing/factories/accounts';
+import { createVerifier, requestCode } from '@rental/server/testing/factories/accounts';
 import {
   createIssue,
   createThreadScenario,

@@ -146,7 +146,7 @@ export const texts: GermanTexts<typeof english.texts> = {
     },
   },
   dispute: {
-    open: 'Widersprechen',
+    open: 'Widerspruch',
     title: 'Abzügen widersprechen',
     edit: 'Grund ändern',
     reason: 'Womit sind Sie nicht einverstanden?',
