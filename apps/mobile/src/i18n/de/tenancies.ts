@@ -193,7 +193,7 @@ export const texts: GermanTexts<typeof english.texts> = {
       confirmLabel: 'Auszug absagen',
     },
   },
-  relist: { title: 'Erneut inserieren', availableFrom: 'Frei ab {{date}}' },
+  relist: 'Erneut inserieren',
   rent: {
     title: 'Miete',
     currency: 'Währung',

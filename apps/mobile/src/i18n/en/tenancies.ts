@@ -180,7 +180,7 @@ export const texts = {
       confirmLabel: 'Call off the move-out',
     },
   },
-  relist: { title: 'List this home again', availableFrom: 'Available from {{date}}' },
+  relist: 'List this home again',
   rent: {
     title: 'Rent',
     currency: 'Currency',

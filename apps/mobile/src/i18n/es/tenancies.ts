@@ -183,7 +183,7 @@ export const texts: SpanishTexts<typeof english.texts> = {
       confirmLabel: 'Cancelar la salida',
     },
   },
-  relist: { title: 'Volver a anunciar', availableFrom: 'Disponible desde el {{date}}' },
+  relist: 'Volver a anunciar',
   rent: {
     title: 'Renta',
     currency: 'Moneda',

@@ -71,6 +71,7 @@ describe('after a move-out on 31 March with half of the last rent unpaid', () =>
     await openTenancy();
 
     await pressControl('List this home again');
+    await pressControl('Let again');
     await pressControl('Publish');
 
     await waitFor(async () =>
