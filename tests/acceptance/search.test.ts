@@ -12,7 +12,7 @@ import { createActiveListing, createDraftListing } from '@rental/server/testing/
 import { createRenterWithPreference } from '@rental/server/testing/factories/matches';
 import { createPendingVerification, createVerifiedProfessional } from '@rental/server/testing/factories/verifications';
 import { getTestServer } from '@rental/server/testing/test-server';
-import { screen, within } from '@testing-library/react-native';
+import { screen, userEvent, waitFor, within } from '@testing-library/react-native';
 
 const EMPTY_TEXT = 'No units match yet — widen your rent or area';
 
@@ -119,6 +119,21 @@ test('hiding a listing can be undone', async () => {
   await pressControl('Undo');
 
   expect(await screen.findByRole('button', { name: 'Canal flat' })).toBeOnTheScreen();
+});
+
+test('a second listing is saved while the first is still being sent', async () => {
+  const { id } = await createActiveListing(owner, { cityId, title: 'Attic' });
+  await createActiveListing(owner, { cityId, title: 'Loft' });
+  const device = await renderApp({ user: renter });
+  const firstResponse = Promise.withResolvers();
+  device.network.intercept(`/listings/${id}/mark`, (sendRequest) => firstResponse.promise.then(sendRequest));
+
+  // `pressControl` would wait for the response.
+  await userEvent.press(await screen.findByRole('checkbox', { name: 'Save Attic' }));
+  await pressControl('Save Loft');
+  firstResponse.resolve();
+
+  await waitFor(() => expect(screen.getAllByRole('checkbox', { checked: true, disabled: false })).toHaveLength(2));
 });
 
 test('a saved listing shows that its rent dropped', async () => {

@@ -101,6 +101,7 @@ describe('in German on a British phone', () => {
     const listing = await createDraftListing(user, { currency: 'KWD' });
     await renderApp({ user, path: `/my-listings/${listing.id}/edit`, device });
 
+    await pressControl('Kosten');
     await fillField('Monatsmiete', '1.400');
     await pressControl('Speichern');
 

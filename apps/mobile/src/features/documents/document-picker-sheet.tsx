@@ -58,8 +58,8 @@ export function DocumentPickerSheet({ title, category, onPick, onClose }: Docume
     }
   }
 
-  const isUploading = uploads.items.length > 0;
-  const hasList = !isUploading && records?.length !== 0;
+  const isUploading = uploads.items.some((upload) => !upload.error);
+  const hasList = uploads.items.length === 0 && records?.length !== 0;
   const fileSources = (
     <FileSources
       maxCount={1}

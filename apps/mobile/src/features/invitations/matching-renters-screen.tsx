@@ -29,7 +29,6 @@ function RenterRow({ listingId, summary }: { listingId: string; summary: RenterS
   const householdFacts = useHouseholdFacts(summary);
   return (
     <ListRow
-      icon="person-outline"
       title={t('invitations.renters.moveIn', { date: formatDate(summary.moveIn) })}
       subtitle={joinFacts(householdFacts)}
       trailing={
