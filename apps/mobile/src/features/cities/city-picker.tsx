@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useRuntime } from '../../data/use-runtime';
 import { ErrorState } from '../../ui/error-state';
 import { SearchPicker } from '../../ui/form/search-picker';
+import { Column } from '../../ui/layout';
 import { LoadingState } from '../../ui/loading-state';
 import { Text } from '../../ui/text';
 import { spacing } from '../../ui/tokens';
@@ -52,9 +53,14 @@ export function CityPicker({ country, city, error, onChange }: CityPickerProps):
       onSelect={onChange}
       emptyState={renderEmptyState()}
       footer={
-        <Text variant="caption" color="neutral" style={{ paddingTop: spacing.lg }}>
-          {`${t('cities.typeCity')}\n${t('cities.credit')}`}
-        </Text>
+        <Column gap="sm" style={{ paddingTop: spacing.lg }}>
+          <Text variant="caption" color="neutral">
+            {t('cities.typeCity')}
+          </Text>
+          <Text variant="caption" color="neutral">
+            {t('cities.credit')}
+          </Text>
+        </Column>
       }
     />
   );
