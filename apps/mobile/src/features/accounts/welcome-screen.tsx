@@ -33,9 +33,12 @@ export function WelcomeScreen(): ReactNode {
   );
 
   async function sendCode(purpose: EmailCodePurpose): Promise<void> {
+    const email = form.getValues('email');
+    // Only a touched field clears its error while the user corrects it.
+    form.setValue('email', email, { shouldTouch: true });
     if (await form.trigger('email', { shouldFocus: true })) {
       signIn.reset();
-      requestCode.run({ email: Email.assert(form.getValues('email')), purpose });
+      requestCode.run({ email: Email.assert(email), purpose });
     }
   }
 

@@ -10,11 +10,14 @@ interface SelectionFooterProps {
 
 export function SelectionFooter({ listingId, selectedIds, onDecided }: SelectionFooterProps): ReactNode {
   const undecidedApplications = useRecords('applications', { where: { id: selectedIds, status: 'submitted' } }) ?? [];
+  // The query returns its previous result while it runs again.
+  const undecidedIds = undecidedApplications.map(({ id }) => id).filter((id) => selectedIds.includes(id));
+
   return (
     <DecisionButtons
       listingId={listingId}
       applicationIds={selectedIds}
-      undecidedIds={undecidedApplications.map(({ id }) => id)}
+      undecidedIds={undecidedIds}
       onDecided={onDecided}
     />
   );
