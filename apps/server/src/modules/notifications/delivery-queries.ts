@@ -20,6 +20,7 @@ export async function findDeliveries(database: Database, notificationIds: string
     .where('notification.id', '=', sql<string>`ANY(${notificationIds})`)
     .where('readAt', 'is', null)
     .where('deletedAt', 'is', null)
+    .where('suspendedAt', 'is', null)
     .execute();
   return rows.filter(({ type, disabledCategories }) => !disabledCategories?.includes(getNotificationCategory(type)));
 }

@@ -116,6 +116,15 @@ describe('push', () => {
 });
 
 describe('email', () => {
+  test('a suspended user gets no email', async () => {
+    await sendMessage(renter, thread);
+    await getTestServer().context.pool.query('UPDATE "user" SET suspended_at = now() WHERE id = $1', [professional.id]);
+
+    await runQueuedJobs();
+
+    expect(getThreadMails()).toEqual([]);
+  });
+
   test('a user with push gets no email', async () => {
     await registerToken(professional);
 
