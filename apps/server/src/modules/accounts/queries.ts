@@ -23,6 +23,10 @@ export function findUser(database: Database, userId: string): Promise<User | und
   return selectUsers(database).where('id', '=', userId).executeTakeFirst();
 }
 
+export async function getUser(database: Database, userId: string): Promise<User> {
+  return requireFound(await findUser(database, userId), 'User', userId);
+}
+
 export function findUserByEmail(database: Database, email: string): Promise<User | undefined> {
   return selectUsers(database).where('email', '=', email).executeTakeFirst();
 }
@@ -30,7 +34,7 @@ export function findUserByEmail(database: Database, email: string): Promise<User
 export async function lockUser(transaction: Transaction, userId: string): Promise<User> {
   await transaction.selectFrom('user').select('id').where('id', '=', userId).forNoKeyUpdate().execute();
   // A statement that waited for a lock still sees other tables as they were before the wait, so read afterwards.
-  return requireFound(await findUser(transaction, userId), 'User', userId);
+  return getUser(transaction, userId);
 }
 
 export async function findPasswordHash(database: Database, userId: string): Promise<string | undefined> {
