@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Banner } from './banner';
 import { Button } from './button';
-import { ErrorBanner } from './error-banner';
+import { FormErrorBanner } from './form/form-error-banner';
 import { Column, Row } from './layout';
 import { ProgressBar } from './progress-bar';
 import { Screen } from './screen';
 import { Text } from './text';
+import { useAndroidBack } from './use-android-back';
 
 export interface StepActions {
   command: { isRunning: boolean; error: unknown };
@@ -34,11 +34,7 @@ function StepFooter(props: StepScreenProps): ReactNode {
   return (
     <>
       {banner}
-      {hasInvalidFields ? (
-        <Banner tone="danger" message={t('common.validation.summary')} />
-      ) : (
-        <ErrorBanner error={command.error} />
-      )}
+      <FormErrorBanner hasInvalidFields={hasInvalidFields} error={command.error} />
       <Row gap="sm">
         {onBack && (
           <Button
@@ -62,8 +58,9 @@ function StepFooter(props: StepScreenProps): ReactNode {
 
 /** One step of a task that is too long for one screen. */
 export function StepScreen(props: StepScreenProps): ReactNode {
-  const { title, stepNumber, stepCount, heading, message, children } = props;
+  const { title, stepNumber, stepCount, heading, message, command, onBack, children } = props;
   const { t } = useTranslation();
+  useAndroidBack(command.isRunning ? undefined : onBack);
   return (
     // The key makes each step start at the top.
     <Screen key={stepNumber} title={title} footer={<StepFooter {...props} />}>

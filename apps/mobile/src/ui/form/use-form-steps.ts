@@ -26,7 +26,8 @@ export function useFormSteps<Output extends FieldValues, Step extends FormStep<O
 ): FormSteps<Step> {
   const { control, getFieldState, handleSubmit, subscribe, trigger } = form;
   const [step, setStep] = useState(steps[0]);
-  const { errors } = useFormState({ control });
+  const [refusedStep, setRefusedStep] = useState<Step>();
+  const { errors, isSubmitted } = useFormState({ control });
   const stepIndex = steps.indexOf(step);
   const previousStep = steps[stepIndex - 1];
   const followingStep = steps[stepIndex + 1];
@@ -48,6 +49,8 @@ export function useFormSteps<Output extends FieldValues, Step extends FormStep<O
   async function openStep(nextStep: Step): Promise<void> {
     if (await trigger(step.fieldNames, { shouldFocus: true })) {
       setStep(nextStep);
+    } else {
+      setRefusedStep(step);
     }
   }
 
@@ -64,7 +67,7 @@ export function useFormSteps<Output extends FieldValues, Step extends FormStep<O
     screenProps: {
       stepNumber: stepIndex + 1,
       stepCount: steps.length,
-      hasInvalidFields: Object.keys(errors).length > 0,
+      hasInvalidFields: (isSubmitted || refusedStep === step) && Object.keys(errors).length > 0,
       command,
       onBack: previousStep && (() => goBack(previousStep)),
       onContinue: followingStep ? () => openStep(followingStep) : handleSubmit((values) => command.run(values)),

@@ -27,7 +27,7 @@ export function DefaultsStep(props: DefaultsStepProps): ReactNode {
   const { t } = useTranslation();
   const { control } = form;
   const country = useWatch({ control, name: 'country' }) ?? '';
-  const { errors } = useFormState({ control });
+  const { errors, isSubmitted } = useFormState({ control });
   const periodOptions = RENT_PERIODS.map((value) => ({ value, label: t(`imports.defaults.${value}`) }));
   const unitOptions = AREA_UNITS.map((value) => ({ value, label: t(`listings.${value}`) }));
   const fields: Record<keyof ImportDefaults, ReactNode> = {
@@ -64,7 +64,7 @@ export function DefaultsStep(props: DefaultsStepProps): ReactNode {
       stepNumber={2}
       heading={t('imports.defaults.heading')}
       message={t('imports.defaults.message')}
-      hasInvalidFields={Object.keys(errors).length > 0}
+      hasInvalidFields={isSubmitted && Object.keys(errors).length > 0}
       command={command}
       onBack={onBack}
       onContinue={form.handleSubmit((defaults) => command.run(defaults))}
