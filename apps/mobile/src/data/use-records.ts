@@ -43,6 +43,15 @@ export function useRecords<Name extends CollectionName>(
   return useLocalQuery(collection, ['list', query], (database) => queryRecords(database, collection, query));
 }
 
+/** Returns null if no record matches. */
+export function useFirstRecord<Name extends CollectionName>(
+  collection: Name,
+  query: RecordQuery<CollectionRecord<Name>>,
+): CollectionRecord<Name> | null | undefined {
+  const records = useRecords(collection, { ...query, limit: 1 });
+  return records && (records[0] ?? null);
+}
+
 /** Returns null if the user has no such record. Stays undefined while `id` is, so that lookups can be chained. */
 export function useRecord<Name extends CollectionName>(
   collection: Name,

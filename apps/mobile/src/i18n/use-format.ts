@@ -3,8 +3,10 @@ import { useServices } from '../data/use-runtime';
 import { createDateFormat } from './date-format';
 import { useLanguage } from './use-language';
 
-const DATE_OPTIONS: Intl.DateTimeFormatOptions = { day: 'numeric', month: 'short', year: 'numeric' };
-const DATE_TIME_OPTIONS: Intl.DateTimeFormatOptions = { ...DATE_OPTIONS, hour: 'numeric', minute: '2-digit' };
+export const DAY_AND_MONTH_OPTIONS: Intl.DateTimeFormatOptions = { day: 'numeric', month: 'short' };
+export const TIME_OPTIONS: Intl.DateTimeFormatOptions = { hour: 'numeric', minute: '2-digit' };
+const DATE_OPTIONS: Intl.DateTimeFormatOptions = { ...DAY_AND_MONTH_OPTIONS, year: 'numeric' };
+const DATE_TIME_OPTIONS: Intl.DateTimeFormatOptions = { ...DATE_OPTIONS, ...TIME_OPTIONS };
 
 interface Formatters {
   formatMoney(amount: number, currency: string): string;

@@ -1,7 +1,7 @@
 import { countDaysBetween, getCalendarDate } from '@rental/domain/values';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../data/use-runtime';
-import { useFormat } from './use-format';
+import { TIME_OPTIONS, useFormat } from './use-format';
 
 const DAYS_PER_WEEK = 7;
 
@@ -23,7 +23,7 @@ export function useRecentTimeFormat(): RecentTimeFormatters {
       getCalendarDate(new Date(instant), locale.timeZone),
       getCalendarDate(clock.now(), locale.timeZone),
     );
-  const formatTime = (instant: string): string => formatInstant(instant, { hour: 'numeric', minute: '2-digit' });
+  const formatTime = (instant: string): string => formatInstant(instant, TIME_OPTIONS);
 
   function formatDay(instant: string): string {
     const dayCount = countDaysSince(instant);

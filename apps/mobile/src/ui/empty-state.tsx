@@ -19,7 +19,7 @@ export function EmptyState({ icon, title, message, action }: EmptyStateProps): R
       <Column padding="xl" style={{ borderRadius: radii.full, backgroundColor: useColors().accentTint }}>
         <Icon name={icon} color="accent" size={36} />
       </Column>
-      <Column gap="sm">
+      <Column gap="sm" style={{ alignSelf: 'stretch' }}>
         <Text role="heading" variant="heading" align="center">
           {title}
         </Text>

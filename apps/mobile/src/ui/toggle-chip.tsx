@@ -39,7 +39,7 @@ export function ToggleChip({ label, role, isSelected, onPress }: ToggleChipProps
 interface ChipGroupProps<Value> {
   label: string;
   options: Option<Value>[];
-  value: Value;
+  value: Value | undefined;
   onChange(value: Value): void;
 }
 
@@ -47,9 +47,9 @@ interface ChipGroupProps<Value> {
 export function ChipGroup<Value>({ label, options, value, onChange }: ChipGroupProps<Value>): ReactNode {
   return (
     <Row role="radiogroup" aria-label={label} gap="sm" shouldWrap>
-      {options.map((option) => (
+      {options.map((option, index) => (
         <ToggleChip
-          key={option.label}
+          key={index}
           role="radio"
           label={option.label}
           isSelected={option.value === value}

@@ -1,7 +1,7 @@
 import type { Language } from '@rental/domain/accounts';
 import { useMemo } from 'react';
 import { useLanguage } from '../../i18n/use-language';
-import { matchesSearch } from '../../ui/search-input';
+import { matchesSearch } from '../../ui/matches-search';
 
 interface CodeOptionsQuery {
   /** ISO codes of countries or currencies. */

@@ -58,7 +58,7 @@ export function DocumentPickerSheet({ title, category, onPick, onClose }: Docume
     }
   }
 
-  const isUploading = uploads.items.some((upload) => !upload.error);
+  const isUploading = uploads.isRunning;
   const hasList = uploads.items.length === 0 && records?.length !== 0;
   const fileSources = (
     <FileSources

@@ -17,6 +17,11 @@ function RetryControl({ upload, onRetry }: { upload: UploadState; onRetry(upload
     case 'FILE_DAMAGED':
     case 'FILE_NOT_ALLOWED':
     case 'IMAGE_TOO_LARGE':
+    case 'IMPORT_EMPTY':
+    case 'IMPORT_TOO_LARGE':
+    case 'IMPORT_TOO_MANY_COLUMNS':
+    case 'IMPORT_TOO_MANY_ROWS':
+    case 'IMPORT_UNREADABLE':
     case 'PDF_TOO_LONG':
       return null;
     case 'PDF_PASSWORD_INVALID':

@@ -18,6 +18,9 @@ export interface UploadState {
 export interface Uploads {
   /** The uploads that are waiting, running or have failed. */
   items: UploadState[];
+  isRunning: boolean;
+  /** True for a failed upload too, until it is retried or removed. */
+  hasUnfinished: boolean;
   add(files: LocalFile[]): void;
   retry(upload: UploadState): void;
   cancel(upload: UploadState): void;
@@ -89,5 +92,12 @@ export function useUploads(confirmUpload: (upload: UploadState) => Promise<void>
     }
   }
 
-  return { items, add: addFiles, retry: enqueueUpload, cancel: cancelUpload };
+  return {
+    items,
+    isRunning: items.some(({ error }) => !error),
+    hasUnfinished: items.length > 0,
+    add: addFiles,
+    retry: enqueueUpload,
+    cancel: cancelUpload,
+  };
 }

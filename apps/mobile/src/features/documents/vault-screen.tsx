@@ -36,7 +36,7 @@ export function VaultScreen(): ReactNode {
     orderBy: 'createdAt',
     direction: 'desc',
   });
-  useLeaveGuard(uploads.items.some((upload) => !upload.error));
+  useLeaveGuard(uploads.isRunning);
 
   /** Clears the filter if it would hide a document that was just added. */
   function revealDocument(document: Document): void {

@@ -6,7 +6,7 @@ import { usePagedRecords, useRecordCount } from '../../data/use-records';
 import { EmptyState } from '../../ui/empty-state';
 import { Row } from '../../ui/layout';
 import { List } from '../../ui/list';
-import { matchesSearch } from '../../ui/search-input';
+import { matchesSearch } from '../../ui/matches-search';
 import { StatusChip } from '../../ui/status-chip';
 import { ListingRow } from './listing-row';
 import { ListingStatusChip } from './listing-status-chip';

@@ -6,9 +6,9 @@ import { usePagedRecords, useRecordCount } from '../../data/use-records';
 import { EmptyState } from '../../ui/empty-state';
 import { FilterBar } from '../../ui/filter-bar';
 import { List } from '../../ui/list';
+import { matchesSearch } from '../../ui/matches-search';
 import { Screen } from '../../ui/screen';
 import { SearchBar } from '../../ui/search-bar';
-import { matchesSearch } from '../../ui/search-input';
 import { useCurrentTime } from '../../ui/use-current-time';
 import { TenancyRow } from './tenancy-row';
 

@@ -27,7 +27,7 @@ export function AmountField<Values extends FieldValues>(props: FieldProps<Values
   return (
     <NumericField
       {...fieldProps}
-      hint={isLarge ? formatMoney(value, currency) : props.hint}
+      hint={isLarge ? [formatMoney(value, currency), props.hint].filter(Boolean).join('\n') : props.hint}
       unit={currency}
       decimalCount={decimalCount}
       formatValue={formatAmount}

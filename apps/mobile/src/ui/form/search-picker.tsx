@@ -1,9 +1,8 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Column } from '../layout';
 import { List } from '../list';
 import { ListRow } from '../list-row';
-import { SearchInput } from '../search-input';
+import { SearchBar } from '../search-bar';
 import { Sheet } from '../sheet';
 import { Text } from '../text';
 import { Field } from './field';
@@ -56,9 +55,7 @@ export function SearchPicker<Option extends SearchOption>(props: SearchPickerPro
       />
       {isOpen && (
         <Sheet title={label} layout="fixed" onClose={closeSheet}>
-          <Column padding="lg" style={{ paddingTop: 0 }}>
-            <SearchInput autoFocus label={t('common.search')} value={query} onChangeText={onQueryChange} />
-          </Column>
+          <SearchBar autoFocus label={t('common.search')} value={query} onChangeText={onQueryChange} />
           <List
             items={options}
             estimatedItemSize={56}

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
-import { useFormat } from '../../i18n/use-format';
+import { TIME_OPTIONS, useFormat } from '../../i18n/use-format';
 import type { FieldProps } from './field';
 import { PickerField } from './picker-field';
 
@@ -16,9 +16,7 @@ export function TimeField<Values extends FieldValues>(props: FieldProps<Values>)
     <PickerField
       {...props}
       mode="time"
-      formatValue={(time) =>
-        formatInstant(convertToInstant(time), { hour: 'numeric', minute: '2-digit', timeZone: 'UTC' })
-      }
+      formatValue={(time) => formatInstant(convertToInstant(time), { ...TIME_OPTIONS, timeZone: 'UTC' })}
       convertToDate={(time) => new Date(convertToInstant(time ?? '12:00'))}
       convertFromDate={(date) => date.toISOString().slice(11, 16)}
     />

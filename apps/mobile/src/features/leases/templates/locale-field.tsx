@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useLanguage } from '../../../i18n/use-language';
 import { SearchPicker } from '../../../ui/form/search-picker';
 import type { FormControl } from '../../../ui/form/use-schema-form';
-import { matchesSearch } from '../../../ui/search-input';
+import { matchesSearch } from '../../../ui/matches-search';
 import { getLocaleName, listTemplateLocales } from './locale-names';
 
 export function LocaleField({ control }: { control: FormControl<TemplateFields> }): ReactNode {

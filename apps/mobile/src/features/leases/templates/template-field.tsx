@@ -11,7 +11,7 @@ import { SearchPicker } from '../../../ui/form/search-picker';
 import type { FormControl } from '../../../ui/form/use-schema-form';
 import { InlineButton } from '../../../ui/inline-button';
 import { Column } from '../../../ui/layout';
-import { matchesSearch } from '../../../ui/search-input';
+import { matchesSearch } from '../../../ui/matches-search';
 
 export function TemplateField({ control }: { control: FormControl<OfferFields> }): ReactNode {
   const { t } = useTranslation();
