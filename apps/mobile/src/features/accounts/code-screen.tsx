@@ -33,12 +33,15 @@ export function CodeScreen(): ReactNode {
   const [registration, setRegistration] = useState<Registration>();
 
   const signIn = useCommand(
-    (api, { password, ...fields }: SignInInput) => {
+    async (api, { password, ...fields }: SignInInput) => {
       const input = { ...fields, email, deviceName: services.deviceName };
-      return password ? api.accounts.resetPassword({ ...input, password }) : api.accounts.signInWithCode(input);
+      const request = password
+        ? api.accounts.resetPassword({ ...input, password })
+        : api.accounts.signInWithCode(input);
+      // The code is spent by then, so the session must start even if the user has left this screen.
+      await session.start(await request);
     },
     {
-      onSuccess: session.start,
       onError(error, input) {
         setRegistration(input.registration);
         if (getErrorCode(error)) {

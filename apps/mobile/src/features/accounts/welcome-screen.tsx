@@ -26,11 +26,9 @@ export function WelcomeScreen(): ReactNode {
     (api, input: { email: string; purpose: EmailCodePurpose }) => api.accounts.requestCode({ ...input, language }),
     { onSuccess: (_output, params) => router.navigate({ pathname: '/code', params }) },
   );
-  const signIn = useCommand(
-    (api, fields: PasswordCredentials) =>
-      api.accounts.signInWithPassword({ ...fields, deviceName: services.deviceName }),
-    { onSuccess: session.start },
-  );
+  const signIn = useCommand(async (api, fields: PasswordCredentials) => {
+    await session.start(await api.accounts.signInWithPassword({ ...fields, deviceName: services.deviceName }));
+  });
 
   async function sendCode(purpose: EmailCodePurpose): Promise<void> {
     const email = form.getValues('email');

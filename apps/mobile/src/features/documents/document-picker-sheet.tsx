@@ -9,12 +9,12 @@ import { List } from '../../ui/list';
 import { Sheet } from '../../ui/sheet';
 import { Text } from '../../ui/text';
 import { DocumentRow } from './document-row';
-import { DOCUMENT_MIME_TYPES } from './file-source-sheet';
 import { FileSources } from './file-sources';
 import { ProtectedView } from './lock/screen-protection';
 import { UnlockPanel } from './lock/unlock-panel';
 import { useHasBeenUnlocked } from './lock/use-has-been-unlocked';
 import { useVaultLock } from './lock/vault-lock-provider';
+import { DOCUMENT_MIME_TYPES } from './mime-types';
 import { UploadList } from './upload-list';
 import { useDocumentUploads } from './use-document-uploads';
 

@@ -3,9 +3,6 @@ import type { LocalFile } from '../../device/files';
 import { Sheet } from '../../ui/sheet';
 import { FileSources, type FileSourcesProps } from './file-sources';
 
-export const IMAGE_MIME_TYPES = ['image/jpeg', 'image/png', 'image/heic', 'image/heif'];
-export const DOCUMENT_MIME_TYPES = ['application/pdf', ...IMAGE_MIME_TYPES];
-
 interface FileSourceSheetProps extends FileSourcesProps {
   title: string;
   onClose(): void;

@@ -13,9 +13,10 @@ import { List } from '../../ui/list';
 import { Screen } from '../../ui/screen';
 import { ChipGroup } from '../../ui/toggle-chip';
 import { DocumentRow } from './document-row';
-import { DOCUMENT_MIME_TYPES, FileSourceSheet } from './file-source-sheet';
+import { FileSourceSheet } from './file-source-sheet';
 import { useHasBeenUnlocked } from './lock/use-has-been-unlocked';
 import { VaultGate } from './lock/vault-gate';
+import { DOCUMENT_MIME_TYPES } from './mime-types';
 import { UploadList } from './upload-list';
 import { useCategoryOptions } from './use-category-options';
 import { useDocumentUploads } from './use-document-uploads';
@@ -65,6 +66,7 @@ export function VaultScreen(): ReactNode {
           />
 
           <List
+            key={category}
             items={records}
             onEndReached={loadMore}
             header={

@@ -1,7 +1,7 @@
 import type { SearchPreference } from '@rental/domain/matches';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useFormat } from '../../i18n/use-format';
+import { DAY_AND_MONTH_OPTIONS, useFormat } from '../../i18n/use-format';
 import { RowGroup } from '../../ui/card';
 import { Icon } from '../../ui/icon';
 import { joinFacts } from '../../ui/join-facts';
@@ -16,7 +16,7 @@ export function FilterButton({ preference, onPress }: { preference: SearchPrefer
   const summary = joinFacts([
     t('matches.upTo', { amount: formatMoney(maxRent, currency) }),
     ...(minBeds > 0 ? [t('matches.minBeds', { bedCount: minBeds })] : []),
-    formatDate(moveIn, { day: 'numeric', month: 'short' }),
+    formatDate(moveIn, DAY_AND_MONTH_OPTIONS),
   ]);
   return (
     <Touchable

@@ -26,6 +26,7 @@ export function MarkedListingsScreen(): ReactNode {
     <Screen title={t('matches.marks.title')} layout="fixed" footer={markActions.notice}>
       <FilterBar label={t('matches.marks.title')} options={kindOptions} value={kind} onChange={setKind} />
       <List
+        key={kind}
         items={records}
         renderItem={(mark) => <MarkedListingRow mark={mark} markActions={markActions} />}
         onEndReached={loadMore}

@@ -6,6 +6,7 @@ import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { TextField } from '../../ui/form/text-field';
 import type { FormControl } from '../../ui/form/use-schema-form';
+import { InlineButton } from '../../ui/inline-button';
 import { Section } from '../../ui/section';
 import { Text } from '../../ui/text';
 
@@ -35,7 +36,11 @@ export function ReferencesSection({ control }: { control: FormControl<ProfileFac
             autoCapitalize="none"
             autoCorrect={false}
           />
-          <Button variant="plain" label={t('profiles.references.remove')} onPress={() => references.remove(index)} />
+          <InlineButton
+            icon="trash-outline"
+            text={t('profiles.references.remove')}
+            onPress={() => references.remove(index)}
+          />
         </Card>
       ))}
       {references.fields.length < MAX_REFERENCE_COUNT && (

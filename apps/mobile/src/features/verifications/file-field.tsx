@@ -10,7 +10,8 @@ import type { FormControl } from '../../ui/form/use-schema-form';
 import { Icon, type IconName } from '../../ui/icon';
 import { ListRow } from '../../ui/list-row';
 import { Text } from '../../ui/text';
-import { DOCUMENT_MIME_TYPES, FileSourceSheet, IMAGE_MIME_TYPES } from '../documents/file-source-sheet';
+import { FileSourceSheet } from '../documents/file-source-sheet';
+import { DOCUMENT_MIME_TYPES, IMAGE_MIME_TYPES } from '../documents/mime-types';
 import { UploadList } from '../documents/upload-list';
 import { useDocumentUploads } from '../documents/use-document-uploads';
 

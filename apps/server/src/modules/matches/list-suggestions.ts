@@ -4,13 +4,11 @@ import {
   type SearchPreference,
   type Suggestion,
 } from '@rental/domain/matches';
-import { getCountryCurrency, MAX_AMOUNT } from '@rental/domain/values';
+import { getCountryCurrency, MAX_AMOUNT, MAX_CALENDAR_DATE } from '@rental/domain/values';
 import type { UserContext } from '../../infrastructure/context.ts';
 import type { Database } from '../../infrastructure/database/connection.ts';
 import { findPreference } from './queries.ts';
 import { summarizeAddedListings, type AddedListings } from './suggestion-queries.ts';
-
-const LATEST_DATE = '2199-12-31';
 
 interface PreferenceChange {
   kind: Suggestion['kind'];
@@ -33,7 +31,7 @@ async function findPreferenceChanges(database: Database, preference: SearchPrefe
     changes.push({ kind: 'beds', fields: { minBeds: preference.minBeds - 1 } });
   }
 
-  const availableLater = await summarizeChange({ moveIn: LATEST_DATE });
+  const availableLater = await summarizeChange({ moveIn: MAX_CALENDAR_DATE });
   if (availableLater) {
     changes.push({ kind: 'date', fields: { moveIn: availableLater.earliestDate } });
   }

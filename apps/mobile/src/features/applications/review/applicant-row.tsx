@@ -3,7 +3,7 @@ import type { Listing } from '@rental/domain/listings';
 import type { ComponentProps, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRecord } from '../../../data/use-records';
-import { useFormat } from '../../../i18n/use-format';
+import { DAY_AND_MONTH_OPTIONS, useFormat } from '../../../i18n/use-format';
 import { Avatar } from '../../../ui/avatar';
 import { Icon } from '../../../ui/icon';
 import { joinFacts } from '../../../ui/join-facts';
@@ -29,9 +29,7 @@ export function ApplicantRow({ application, listing, isStandalone, ...rowProps }
   const noteText = useRecord('applicationNotes', id)?.text;
   const incomeText = useIncomeText(application, listing);
   const householdFacts = useHouseholdFacts(profileSnapshot);
-  const moveInText = t('applications.review.moveInFrom', {
-    date: formatDate(moveIn, { day: 'numeric', month: 'short' }),
-  });
+  const moveInText = t('applications.review.moveInFrom', { date: formatDate(moveIn, DAY_AND_MONTH_OPTIONS) });
   const incomeSource = profileSnapshot?.employer || findSupportDocument(application)?.name;
   const isNew = isUnviewedApplication(application);
   const statusText = t(isNew ? 'applications.list.unviewed' : `applications.status.${status}`);

@@ -2,7 +2,7 @@ import { canApplyApplicationEvent, type Application } from '@rental/domain/appli
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useRecords } from '../../../data/use-records';
+import { useFirstRecord } from '../../../data/use-records';
 import { Button } from '../../../ui/button';
 import { ListRow } from '../../../ui/list-row';
 import { OpenLeaseButton } from '../../leases/open-lease-button';
@@ -11,7 +11,7 @@ import { DecisionButtons } from './decision-buttons';
 /** A listing has one pending lease at most. While another applicant has it, this leads to them instead. */
 function OfferButton({ application: { id, listingId } }: { application: Application }): ReactNode {
   const { t } = useTranslation();
-  const offeredApplication = useRecords('applications', { where: { listingId, status: 'offered' }, limit: 1 })?.[0];
+  const offeredApplication = useFirstRecord('applications', { where: { listingId, status: 'offered' } });
 
   if (offeredApplication) {
     return (
