@@ -11,6 +11,7 @@ import type { DocumentCategory } from '@rental/domain/documents';
 import type { Profile } from '@rental/domain/profiles';
 import { ApiError } from '../../infrastructure/api-error.ts';
 import { appendSyncChanges } from '../../infrastructure/change-log.ts';
+import { claimRecordId } from '../../infrastructure/claim-record-id.ts';
 import { getInstant } from '../../infrastructure/clock.ts';
 import type { UserContext } from '../../infrastructure/context.ts';
 import { lockUser } from '../accounts/queries.ts';
@@ -43,6 +44,7 @@ export function submitApplication(
 ): Promise<Application> {
   const { id, listingId, moveIn, documentIds, ...facts } = input;
   return context.database.transaction().execute(async (transaction) => {
+    await claimRecordId(transaction, context, input);
     const renter = await lockUser(transaction, context.user.id);
     await assertNotSuspended(transaction, renter.id);
     const listing = await lockReadableListing(transaction, listingId, renter.id);

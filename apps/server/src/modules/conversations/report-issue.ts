@@ -2,6 +2,7 @@ import type { ApiInputs } from '@rental/contract';
 import type { Conversation } from '@rental/domain/conversations';
 import { requireFound } from '../../infrastructure/api-error.ts';
 import { appendSyncChanges, type SyncChange } from '../../infrastructure/change-log.ts';
+import { claimRecordId } from '../../infrastructure/claim-record-id.ts';
 import type { UserContext } from '../../infrastructure/context.ts';
 import { deriveId } from '../../infrastructure/derive-id.ts';
 import { consumeRateLimit } from '../../infrastructure/rate-limit.ts';
@@ -21,11 +22,13 @@ import {
 /** Opens a thread for the issue. Its description, or else its title, and each photo become the first messages. */
 export async function reportIssue(
   context: UserContext,
-  { id, listingId, title, description, isUrgent, documentIds }: ApiInputs['conversations']['reportIssue'],
+  input: ApiInputs['conversations']['reportIssue'],
 ): Promise<Conversation> {
+  const { id, listingId, title, description, isUrgent, documentIds } = input;
   const renterId = context.user.id;
   await consumeRateLimit(context, MESSAGE_LIMIT, renterId);
   return context.database.transaction().execute(async (transaction) => {
+    await claimRecordId(transaction, context, input);
     const parties = requireFound(await findTenancyParties(transaction, listingId, renterId), 'Listing', listingId);
     await lockPartiesForShare(transaction, parties);
     await lockListings(transaction, [listingId]);

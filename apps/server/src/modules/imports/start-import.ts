@@ -1,4 +1,5 @@
 import type { ApiInputs } from '@rental/contract';
+import { claimRecordId } from '../../infrastructure/claim-record-id.ts';
 import { getInstant } from '../../infrastructure/clock.ts';
 import type { UserContext } from '../../infrastructure/context.ts';
 import { deleteFilesJob } from '../../infrastructure/files/delete-files-job.ts';
@@ -15,11 +16,12 @@ export async function startImport(context: UserContext, input: ApiInputs['import
   const { id, fileName } = input;
   const ownerId = context.user.id;
   if (await findImportReport(context.database, id, ownerId)) {
-    return;
+    return claimRecordId(context.database, context, input);
   }
   const { rows, rejections } = await planImport(context, input);
 
   await context.database.transaction().execute(async (transaction) => {
+    await claimRecordId(transaction, context, input);
     await lockUser(transaction, ownerId);
     // A retry can have committed while this request read the file.
     if (await findImportReport(transaction, id, ownerId)) {

@@ -2,6 +2,7 @@ import type { ApiInputs } from '@rental/contract';
 import { getRenewalFacts, type Lease } from '@rental/domain/leases';
 import { ApiError } from '../../infrastructure/api-error.ts';
 import { appendSyncChanges } from '../../infrastructure/change-log.ts';
+import { claimRecordId } from '../../infrastructure/claim-record-id.ts';
 import type { UserContext } from '../../infrastructure/context.ts';
 import { lockRenewableTenancy } from '../tenancies/renew-tenancy.ts';
 import { lockVerifiedProfessional } from '../verifications/queries.ts';
@@ -11,9 +12,11 @@ import { findPartyLease, lockPartyLease } from './queries.ts';
 /** Sends a renewal. The tenancy changes only once both parties have signed it. */
 export function renewLease(
   context: UserContext,
-  { id, previousLeaseId, offer }: ApiInputs['leases']['renew'],
+  input: ApiInputs['leases']['renew'],
 ): Promise<Lease> {
+  const { id, previousLeaseId, offer } = input;
   return context.database.transaction().execute(async (transaction) => {
+    await claimRecordId(transaction, context, input);
     const owner = await lockVerifiedProfessional(transaction, context.user.id);
     const { listing, application, lease: previousLease } = await lockPartyLease(transaction, previousLeaseId, owner.id);
     const existingLease = await findPartyLease(transaction, id, owner.id);

@@ -3,6 +3,7 @@ import { getNextApplicationStatus } from '@rental/domain/applications';
 import { getApplicationFacts, type Lease } from '@rental/domain/leases';
 import { ApiError } from '../../infrastructure/api-error.ts';
 import { appendSyncChanges } from '../../infrastructure/change-log.ts';
+import { claimRecordId } from '../../infrastructure/claim-record-id.ts';
 import type { UserContext } from '../../infrastructure/context.ts';
 import { createApplicationChange, lockPartyApplication, updateApplication } from '../applications/queries.ts';
 import { hasOverlappingTenancy } from '../tenancies/overlap-queries.ts';
@@ -12,9 +13,11 @@ import { findPartyLease } from './queries.ts';
 
 export function sendLease(
   context: UserContext,
-  { id, applicationId, offer }: ApiInputs['leases']['send'],
+  input: ApiInputs['leases']['send'],
 ): Promise<Lease> {
+  const { id, applicationId, offer } = input;
   return context.database.transaction().execute(async (transaction) => {
+    await claimRecordId(transaction, context, input);
     const owner = await lockVerifiedProfessional(transaction, context.user.id);
     const { listing, application } = await lockPartyApplication(transaction, applicationId, owner.id);
     const existingLease = await findPartyLease(transaction, id, owner.id);

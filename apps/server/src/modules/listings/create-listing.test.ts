@@ -23,7 +23,13 @@ test('a repeated request returns the first result', async () => {
   const input = { id: randomUUID(), ...buildListingFields() };
   const listing = await professional.api.listings.create(input);
 
-  expect(await professional.api.listings.create(input)).toEqual(listing);
+  expect(await professional.api.listings.create(input)).toEqual({ ...listing, updatedAt: expect.any(String) });
+});
+
+test('a retry saves what was edited since the first request', async () => {
+  const { id } = await createDraftListing(professional, { rent: 140_000 });
+
+  expect(await createDraftListing(professional, { id, rent: 150_000 })).toMatchObject({ id, rent: 150_000 });
 });
 
 test("the id of another owner's listing reveals nothing of it", async () => {

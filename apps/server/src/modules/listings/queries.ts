@@ -110,12 +110,15 @@ export async function findRelatedListingIds(database: Database, userId: string):
 }
 
 /** Does nothing if the id exists, so that a retried request creates one listing. */
-export async function insertListing(transaction: Transaction, listing: Insertable<Schema['listing']>): Promise<void> {
-  await transaction
+/** Returns false if the id exists. */
+export async function insertListing(transaction: Transaction, listing: Insertable<Schema['listing']>): Promise<boolean> {
+  const row = await transaction
     .insertInto('listing')
     .values(listing)
     .onConflict((conflict) => conflict.column('id').doNothing())
-    .execute();
+    .returning('id')
+    .executeTakeFirst();
+  return row !== undefined;
 }
 
 export async function updateListings(

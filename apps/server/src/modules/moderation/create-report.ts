@@ -1,5 +1,6 @@
 import type { ApiInputs } from '@rental/contract';
 import { ApiError } from '../../infrastructure/api-error.ts';
+import { claimRecordId } from '../../infrastructure/claim-record-id.ts';
 import { getInstant } from '../../infrastructure/clock.ts';
 import type { UserContext } from '../../infrastructure/context.ts';
 import { lockUser } from '../accounts/queries.ts';
@@ -10,6 +11,7 @@ import { hasReport, insertReport } from './report-queries.ts';
 export function createReport(context: UserContext, input: ApiInputs['moderation']['createReport']): Promise<void> {
   const { database, clock, user } = context;
   return database.transaction().execute(async (transaction) => {
+    await claimRecordId(transaction, context, input);
     await lockUser(transaction, user.id);
     const listing = await getReadableListing(transaction, input.listingId, user.id);
     await insertReport(transaction, {

@@ -12,6 +12,7 @@ type TableColumn = { [Table in keyof Schema]: [Table, keyof Schema[Table]] }[key
 /** The rows that only the user has a use for, as a table and its user id column, in foreign key order. */
 const ownRowColumns: TableColumn[] = [
   ['session', 'userId'],
+  ['recordIdClaim', 'userId'],
   ['profile', 'id'],
   ['savedSignature', 'id'],
   ['leaseTemplate', 'ownerId'],

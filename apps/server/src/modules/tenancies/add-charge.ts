@@ -1,6 +1,7 @@
 import type { ApiInputs } from '@rental/contract';
 import { createScheduledCharge, type Payment } from '@rental/domain/tenancies';
 import { appendSyncChanges } from '../../infrastructure/change-log.ts';
+import { claimRecordId } from '../../infrastructure/claim-record-id.ts';
 import type { UserContext } from '../../infrastructure/context.ts';
 import { notifyTenancyCounterpart } from './notify-counterpart.ts';
 import { buildUnpaidPayment, findPartyPayment, getPartyPayment, upsertPayments } from './payment-queries.ts';
@@ -10,6 +11,7 @@ import { reconcileTenancy } from './reconcile-tenancy.ts';
 export function addCharge(context: UserContext, input: ApiInputs['tenancies']['addCharge']): Promise<Payment> {
   const { id, tenancyId, ...fields } = input;
   return context.database.transaction().execute(async (transaction) => {
+    await claimRecordId(transaction, context, input);
     const tenancy = await lockPartyTenancy(transaction, tenancyId, context.user.id);
     const existingCharge = await findPartyPayment(transaction, id, context.user.id);
     if (existingCharge) {

@@ -2,6 +2,7 @@ import type { ApiInputs } from '@rental/contract';
 import type { Payment, Tenancy } from '@rental/domain/tenancies';
 import { getCalendarDate } from '@rental/domain/values';
 import { appendSyncChanges } from '../../infrastructure/change-log.ts';
+import { claimRecordId } from '../../infrastructure/claim-record-id.ts';
 import type { UserContext } from '../../infrastructure/context.ts';
 import type { Transaction } from '../../infrastructure/database/connection.ts';
 import { appendLedgerEntries } from './append-ledger-entries.ts';
@@ -30,6 +31,7 @@ async function appendEntryOnce(
 /** Records any amount for the payment. What exceeds its balance becomes credit. */
 export function recordAmount(context: UserContext, entry: ReceivedEntry): Promise<Payment> {
   return context.database.transaction().execute(async (transaction) => {
+    await claimRecordId(transaction, context, entry);
     const { tenancy } = await lockPartyPayment(transaction, entry.paymentId, context.user.id);
     await appendEntryOnce(transaction, context, tenancy, entry);
     return getPartyPayment(transaction, entry.paymentId, context.user.id);

@@ -3,6 +3,7 @@ import type { ApiInputs } from '@rental/contract';
 import { allocateAmount } from '@rental/domain/tenancies';
 import { ApiError } from '../../infrastructure/api-error.ts';
 import { appendSyncChanges } from '../../infrastructure/change-log.ts';
+import { claimRecordId } from '../../infrastructure/claim-record-id.ts';
 import type { UserContext } from '../../infrastructure/context.ts';
 import { appendLedgerEntries } from './append-ledger-entries.ts';
 import { hasLedgerEntry } from './ledger-queries.ts';
@@ -13,9 +14,11 @@ import { lockPartyTenancy } from './queries.ts';
 /** Records that the owner paid credit back, as one entry for each overpaid payment. The first entry has `id`. */
 export function recordRefund(
   context: UserContext,
-  { id, tenancyId, amount, ...fields }: ApiInputs['tenancies']['recordRefund'],
+  input: ApiInputs['tenancies']['recordRefund'],
 ): Promise<void> {
+  const { id, tenancyId, amount, ...fields } = input;
   return context.database.transaction().execute(async (transaction) => {
+    await claimRecordId(transaction, context, input);
     const tenancy = await lockPartyTenancy(transaction, tenancyId, context.user.id);
     if (await hasLedgerEntry(transaction, id)) {
       return;

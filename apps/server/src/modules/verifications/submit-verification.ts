@@ -2,6 +2,7 @@ import type { ApiInputs } from '@rental/contract';
 import type { Verification } from '@rental/domain/verifications';
 import { ApiError } from '../../infrastructure/api-error.ts';
 import { appendSyncChanges } from '../../infrastructure/change-log.ts';
+import { claimRecordId } from '../../infrastructure/claim-record-id.ts';
 import { getInstant } from '../../infrastructure/clock.ts';
 import type { UserContext } from '../../infrastructure/context.ts';
 import { lockUser } from '../accounts/queries.ts';
@@ -15,6 +16,7 @@ export function submitVerification(
   input: ApiInputs['verifications']['submit'],
 ): Promise<Verification> {
   return context.database.transaction().execute(async (transaction) => {
+    await claimRecordId(transaction, context, input);
     const user = await lockUser(transaction, context.user.id);
     const documentIds = [input.idDocFileId, input.selfieFileId, input.licenceFileId];
     const documents = await lockOwnerDocuments(transaction, documentIds, user.id);

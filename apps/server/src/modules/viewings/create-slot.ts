@@ -4,6 +4,7 @@ import { MINUTE_MS } from '@rental/domain/values';
 import type { ViewingSlot } from '@rental/domain/viewings';
 import { ApiError } from '../../infrastructure/api-error.ts';
 import { appendSyncChanges, type SyncChange } from '../../infrastructure/change-log.ts';
+import { claimRecordId } from '../../infrastructure/claim-record-id.ts';
 import { getInstant, type Clock } from '../../infrastructure/clock.ts';
 import type { UserContext } from '../../infrastructure/context.ts';
 import type { Transaction } from '../../infrastructure/database/connection.ts';
@@ -34,6 +35,7 @@ async function notifyApplicants(transaction: Transaction, clock: Clock, { id, ti
 export function createSlot(context: UserContext, input: ApiInputs['viewings']['createSlot']): Promise<ViewingSlot> {
   const { date, time, durationMinutes, ...fields } = input;
   return context.database.transaction().execute(async (transaction) => {
+    await claimRecordId(transaction, context, input);
     const listing = await lockOwnerListing(transaction, fields.listingId, context.user.id);
     const [existingSlot] = await loadSyncedSlots(transaction, listing.ownerId, [fields.id]);
     if (existingSlot) {
