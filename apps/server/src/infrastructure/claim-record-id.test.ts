@@ -25,7 +25,8 @@ async function retryWithEdits(sendInput, input, edits) {
 
 const editedRetries = {
   application: () => createSubmittedApplication(renter, listing, { id: application.id, occupants: 3 }),
-  offer: () => professional.api.leases.send({ id: lease.id, applicationId: application.id, offer: buildOffer({ dueDay: 5 }) }),
+  offer: () =>
+    professional.api.leases.send({ id: lease.id, applicationId: application.id, offer: buildOffer({ dueDay: 5 }) }),
   async renewal() {
     const { id, startDate, endDate } = await createRenewal(professional, lease);
     const offer = buildOffer({ startDate, endDate, dueDay: 5 });

@@ -7,7 +7,11 @@ import { calculateHmac } from './hashing.ts';
  * Binds the client-generated `input.id` to the rest of `input`, and throws ALREADY_SAVED if an earlier request saved
  * other values under that id. Call it first in the transaction that creates the record, so that a rollback frees the id.
  */
-export async function claimRecordId(database: Database, { user, signingSecret }: UserContext, input: { id: string }): Promise<void> {
+export async function claimRecordId(
+  database: Database,
+  { user, signingSecret }: UserContext,
+  input: { id: string },
+): Promise<void> {
   const key = { userId: user.id, recordId: input.id };
   const inputHash = calculateHmac(signingSecret, 'record-input', JSON.stringify(input));
   await database

@@ -112,6 +112,7 @@ const ImportProblem = type({
     'unanswered',
     'other_currency',
     'duplicate',
+    'unknown_reference',
     'deleted',
     'extra_cells',
     'missing_cells',

@@ -1,4 +1,4 @@
-import { getLeaseParty, getOtherLeaseParty } from '../leases/index.ts';
+import { getCounterpartId, getLeaseParty, getOtherLeaseParty } from '../leases/index.ts';
 import type { Tenancy } from '../tenancies/index.ts';
 import type { ConditionReport, ReportPhoto, Room } from './schemas.ts';
 
@@ -49,8 +49,8 @@ export function countUserPhotos(report: ConditionReport, userId: string): number
 }
 
 /** Returns the id of the party who adds remarks. */
-export function getReviewerId({ authorId, renterId, ownerId }: ConditionReport): string {
-  return authorId === renterId ? ownerId : renterId;
+export function getReviewerId(report: ConditionReport): string {
+  return getCounterpartId(report, report.authorId);
 }
 
 /** Returns what `userId` wrote and photographed in `room`, or undefined if that is nothing. */

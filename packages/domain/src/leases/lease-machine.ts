@@ -1,8 +1,10 @@
 import { setup } from 'xstate';
+import type { Role } from '../accounts/index.ts';
 import { canTransition, getNextStatus } from '../values/index.ts';
 import type { Lease, LeaseStatus } from './schemas.ts';
 
 export type LeaseParty = 'renter' | 'owner';
+export type Parties = Pick<Lease, 'renterId' | 'ownerId'>;
 export type LeaseEvent = 'renterSign' | 'ownerSign' | 'void';
 
 export const PENDING_LEASE_STATUSES: LeaseStatus[] = ['sent', 'signed_by_renter'];
@@ -29,6 +31,14 @@ export function getNextLeaseStatus(status: LeaseStatus, event: LeaseEvent): Leas
 /** `userId` must be one of the two parties. */
 export function getLeaseParty(lease: Pick<Lease, 'renterId'>, userId: string): LeaseParty {
   return lease.renterId === userId ? 'renter' : 'owner';
+}
+
+export function getRoleParty(role: Role): LeaseParty {
+  return role === 'renter' ? 'renter' : 'owner';
+}
+
+export function getCounterpartId({ renterId, ownerId }: Parties, userId: string): string {
+  return userId === renterId ? ownerId : renterId;
 }
 
 export function getOtherLeaseParty(lease: Pick<Lease, 'renterId'>, userId: string): LeaseParty {

@@ -61,7 +61,7 @@ export const texts: GermanTexts<typeof english.texts> = {
     leftOut: 'Ausgelassen',
     roomsHint: 'Das Wohnzimmer zählt mit: Aus 2½ oder 3 Zimmern werden 2 Schlafzimmer.',
     incomplete: 'Wählen Sie die Spalten für Straße und Miete.',
-    updateOnly: 'Ohne Straße und Miete kann diese Datei nur vorhandene Inserate aktualisieren.',
+    updateOnly: 'Diese Datei kann nur vorhandene Inserate aktualisieren. Neue brauchen Straße und Miete.',
   },
   defaults: {
     heading: 'Lücken füllen',
@@ -118,6 +118,7 @@ export const texts: GermanTexts<typeof english.texts> = {
     unanswered: '{{field}}: Frage nicht beantwortet',
     other_currency: '{{field}}: nicht in der Währung des Inserats',
     duplicate: '{{field}}: schon in einer früheren Zeile verwendet',
+    unknown_reference: 'Keines Ihrer Inserate hat diese Objektnummer',
     deleted: 'Das Inserat wurde während des Imports gelöscht',
     extra_cells: 'Zu viele Zellen. Setzen Sie Werte, die das Trennzeichen enthalten, in Anführungszeichen.',
     missing_cells: 'Weniger Zellen als die anderen Zeilen. Ergänzen Sie die leeren Zellen oder Spaltennamen.',

@@ -57,7 +57,7 @@ export const texts = {
     leftOut: 'Left out',
     roomsHint: 'Rooms include the living room, so 2½ or 3 rooms become 2 bedrooms.',
     incomplete: 'Choose the columns for the street address and the rent.',
-    updateOnly: 'Without a street address and a rent, this file can only update listings that you already have.',
+    updateOnly: 'This file can only update listings that you already have. New ones need a street address and a rent.',
   },
   defaults: {
     heading: 'Fill in the gaps',
@@ -113,6 +113,7 @@ export const texts = {
     unanswered: '{{field}}: question not answered',
     other_currency: "{{field}}: not in the listing's currency",
     duplicate: '{{field}}: already used in an earlier row',
+    unknown_reference: 'None of your listings has this reference',
     deleted: 'The listing was deleted during the import',
     extra_cells: 'Too many cells. Put a value that contains the separator in quotation marks.',
     missing_cells: 'Fewer cells than the other rows. Add the empty cells, or a row of column names.',

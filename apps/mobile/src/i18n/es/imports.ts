@@ -62,7 +62,7 @@ export const texts: SpanishTexts<typeof english.texts> = {
     leftOut: 'Omitida',
     roomsHint: 'Los ambientes incluyen la sala, así que 2½ o 3 ambientes son 2 dormitorios.',
     incomplete: 'Elige las columnas de la dirección y la renta.',
-    updateOnly: 'Sin dirección y renta, este archivo solo puede actualizar anuncios que ya tienes.',
+    updateOnly: 'Este archivo solo puede actualizar anuncios que ya tienes. Los nuevos necesitan dirección y renta.',
   },
   defaults: {
     heading: 'Completa lo que falta',
@@ -120,6 +120,7 @@ export const texts: SpanishTexts<typeof english.texts> = {
     unanswered: '{{field}}: pregunta sin responder',
     other_currency: '{{field}}: no está en la moneda del anuncio',
     duplicate: '{{field}}: ya se usó en una fila anterior',
+    unknown_reference: 'Ninguno de tus anuncios tiene esta referencia',
     deleted: 'El anuncio se eliminó durante la importación',
     extra_cells: 'Sobran celdas. Pon entre comillas los valores que contengan el separador.',
     missing_cells: 'Hay menos celdas que en las demás filas. Añade las celdas vacías o los nombres de las columnas.',

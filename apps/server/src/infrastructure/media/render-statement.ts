@@ -21,6 +21,8 @@ const TEMPLATE = `
 #show-details(data.details)
 #block(above: 2em, text(fill: muted, data.total.label) + linebreak() + text(size: 18pt, weight: "bold", data.total.amount))
 #set text(size: 9pt)
+// A long payment reference must break, or it runs into the amounts.
+#show regex("[!-~]{28,}"): word => word.text.clusters().join(sym.zws)
 #set table(stroke: (x: none, y: rule), inset: (x, _) => (left: if x == 0 { 0pt } else { 10pt }, y: 6pt))
 #for (title, rows) in data.tables {
   heading(level: 2, title)

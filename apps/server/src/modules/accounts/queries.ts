@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { Language, Role, User } from '@rental/domain/accounts';
+import type { Parties } from '@rental/domain/leases';
 import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import { requireFound } from '../../infrastructure/api-error.ts';
 import type { SyncChange } from '../../infrastructure/change-log.ts';
@@ -35,6 +36,26 @@ export async function lockUser(transaction: Transaction, userId: string): Promis
   await transaction.selectFrom('user').select('id').where('id', '=', userId).forNoKeyUpdate().execute();
   // A statement that waited for a lock still sees other tables as they were before the wait, so read afterwards.
   return getUser(transaction, userId);
+}
+
+/**
+ * Holds off a verifier's decision, a rename or an account deletion until the transaction ends.
+ * The locks are shared, so that the threads of one agency do not wait for each other.
+ */
+export async function lockPartiesForShare(transaction: Transaction, { renterId, ownerId }: Parties): Promise<void> {
+  const users = transaction.selectFrom('user').select('id').where('id', 'in', [renterId, ownerId]);
+  await users.orderBy('id').forShare().execute();
+}
+
+/** Excludes the deletion of either account, and another run of the same job. */
+export async function lockPartiesForUpdate(transaction: Transaction, { renterId, ownerId }: Parties): Promise<void> {
+  await transaction
+    .selectFrom('user')
+    .select('id')
+    .where('id', 'in', [renterId, ownerId])
+    .orderBy('id')
+    .forNoKeyUpdate()
+    .execute();
 }
 
 export async function findPasswordHash(database: Database, userId: string): Promise<string | undefined> {

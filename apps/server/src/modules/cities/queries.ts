@@ -56,3 +56,11 @@ export async function searchCities(database: Database, country: string, query: s
   const isInRegion = (city: City): boolean => createSearchKey(city.region).startsWith(regionKey);
   return [...cities.filter(isInRegion), ...cities.filter((city) => !isInRegion(city))];
 }
+
+export function findCities(database: Database, cityIds: number[]): Promise<City[]> {
+  return database
+    .selectFrom('city')
+    .selectAll()
+    .where('id', '=', sql<number>`ANY(${cityIds}::bigint[])`)
+    .execute();
+}

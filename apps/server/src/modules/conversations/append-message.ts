@@ -1,4 +1,5 @@
 import type { NewMessage } from '@rental/domain/conversations';
+import { getCounterpartId } from '@rental/domain/leases';
 import type { SyncChange } from '../../infrastructure/change-log.ts';
 import { getInstant } from '../../infrastructure/clock.ts';
 import type { UserContext } from '../../infrastructure/context.ts';
@@ -7,7 +8,7 @@ import { deriveId } from '../../infrastructure/derive-id.ts';
 import { copyDocument } from '../documents/copy-document.ts';
 import { lockOwnerDocument } from '../documents/queries.ts';
 import { findRecipientDocumentId, insertMessage } from './message-queries.ts';
-import { getCounterpartId, type ConversationRow } from './queries.ts';
+import type { ConversationRow } from './queries.ts';
 
 /** Gives the other party a copy, unless they still have one. Copies are outside quotas, so repeats must not add up. */
 async function shareDocument(

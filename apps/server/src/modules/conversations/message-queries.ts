@@ -1,10 +1,11 @@
 import type { Message } from '@rental/domain/conversations';
 import type { Document } from '@rental/domain/documents';
+import { getCounterpartId } from '@rental/domain/leases';
 import { sql, type Insertable } from 'kysely';
 import type { SyncChange } from '../../infrastructure/change-log.ts';
 import type { Database, Transaction } from '../../infrastructure/database/connection.ts';
 import type { Schema } from '../../infrastructure/database/schema.ts';
-import { createConversationChange, getCounterpartId, hasParty, type ConversationRow } from './queries.ts';
+import { createConversationChange, hasParty, type ConversationRow } from './queries.ts';
 
 export function createMessageChange({ renterId, ownerId }: ConversationRow, messageId: string): SyncChange {
   return { collection: 'messages', recordId: messageId, userIds: [renterId, ownerId] };

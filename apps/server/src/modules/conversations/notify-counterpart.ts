@@ -1,11 +1,12 @@
 import { getConversationPath } from '@rental/domain/conversations';
+import { getCounterpartId } from '@rental/domain/leases';
 import type { NotificationType } from '@rental/domain/notifications';
 import type { SyncChange } from '../../infrastructure/change-log.ts';
 import type { UserContext } from '../../infrastructure/context.ts';
 import type { Transaction } from '../../infrastructure/database/connection.ts';
 import { getReadableListing } from '../listings/queries.ts';
 import { createNotifications } from '../notifications/create-notifications.ts';
-import { getCounterpartId, type ConversationRow } from './queries.ts';
+import type { ConversationRow } from './queries.ts';
 
 export async function notifyCounterpart(
   transaction: Transaction,

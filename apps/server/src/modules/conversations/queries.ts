@@ -1,4 +1,5 @@
 import type { Conversation, IssueStatus, ThreadAddress } from '@rental/domain/conversations';
+import type { Parties } from '@rental/domain/leases';
 import { sql, type Insertable, type RawBuilder } from 'kysely';
 import { ApiError, requireFound } from '../../infrastructure/api-error.ts';
 import type { SyncChange } from '../../infrastructure/change-log.ts';
@@ -6,7 +7,6 @@ import type { Database, Transaction } from '../../infrastructure/database/connec
 import type { Schema } from '../../infrastructure/database/schema.ts';
 import { selectIsVerified } from '../accounts/queries.ts';
 
-type Parties = Pick<Conversation, 'renterId' | 'ownerId'>;
 export type ConversationParties = Parties & Pick<Conversation, 'listingId'>;
 export type ConversationRow = ConversationParties & Pick<Conversation, 'id' | 'issueTitle' | 'issueStatus'>;
 
@@ -18,10 +18,6 @@ END`;
 
 export function hasParty(userId: string): RawBuilder<boolean> {
   return sql`(conversation.renter_id = ${userId} OR conversation.owner_id = ${userId})`;
-}
-
-export function getCounterpartId({ renterId, ownerId }: Parties, userId: string): string {
-  return userId === renterId ? ownerId : renterId;
 }
 
 export async function loadSyncedConversations(
@@ -85,15 +81,6 @@ export function findTenancyParties(
     .select(['listingId', 'renterId', 'ownerId'])
     .where(({ and }) => and({ listingId, renterId }))
     .executeTakeFirst();
-}
-
-/**
- * Holds off a verifier's decision, a rename or an account deletion until the transaction ends.
- * The locks are shared, so that the threads of one agency do not wait for each other.
- */
-export async function lockPartiesForShare(transaction: Transaction, { renterId, ownerId }: Parties): Promise<void> {
-  const users = transaction.selectFrom('user').select('id').where('id', 'in', [renterId, ownerId]);
-  await users.orderBy('id').forShare().execute();
 }
 
 export async function lockConversation(

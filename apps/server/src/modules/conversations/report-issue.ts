@@ -6,6 +6,7 @@ import { claimRecordId } from '../../infrastructure/claim-record-id.ts';
 import type { UserContext } from '../../infrastructure/context.ts';
 import { deriveId } from '../../infrastructure/derive-id.ts';
 import { consumeRateLimit } from '../../infrastructure/rate-limit.ts';
+import { lockPartiesForShare } from '../accounts/queries.ts';
 import { lockListings } from '../listings/queries.ts';
 import { appendMessage } from './append-message.ts';
 import { MESSAGE_LIMIT } from './message-limit.ts';
@@ -16,7 +17,6 @@ import {
   findTenancyParties,
   getConversation,
   insertConversation,
-  lockPartiesForShare,
 } from './queries.ts';
 
 /** Opens a thread for the issue. Its description, or else its title, and each photo become the first messages. */

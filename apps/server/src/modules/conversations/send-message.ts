@@ -4,13 +4,14 @@ import { appendSyncChanges } from '../../infrastructure/change-log.ts';
 import type { UserContext } from '../../infrastructure/context.ts';
 import type { Transaction } from '../../infrastructure/database/connection.ts';
 import { consumeRateLimit } from '../../infrastructure/rate-limit.ts';
+import { lockPartiesForShare } from '../accounts/queries.ts';
 import { getReadableListing, lockReadableListing } from '../listings/queries.ts';
 import { appendMessage } from './append-message.ts';
 import { MESSAGE_LIMIT } from './message-limit.ts';
 import { findSentMessage } from './message-queries.ts';
 import { notifyCounterpart } from './notify-counterpart.ts';
 import { openGeneralConversation, type OpenedConversation } from './open-general-conversation.ts';
-import { assertWritable, findConversation, lockConversation, lockPartiesForShare } from './queries.ts';
+import { assertWritable, findConversation, lockConversation } from './queries.ts';
 
 /** Locks the addressed conversation. Only a renter can start one, and only the general one. */
 async function openConversation(

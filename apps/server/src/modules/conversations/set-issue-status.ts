@@ -6,6 +6,7 @@ import { appendSyncChanges } from '../../infrastructure/change-log.ts';
 import { getInstant } from '../../infrastructure/clock.ts';
 import type { UserContext } from '../../infrastructure/context.ts';
 import { consumeRateLimit } from '../../infrastructure/rate-limit.ts';
+import { lockPartiesForShare } from '../accounts/queries.ts';
 import { MESSAGE_LIMIT } from './message-limit.ts';
 import { insertMessage } from './message-queries.ts';
 import { notifyCounterpart } from './notify-counterpart.ts';
@@ -18,6 +19,7 @@ export async function setIssueStatus(
   const { database, clock, user } = context;
   await consumeRateLimit(context, MESSAGE_LIMIT, user.id);
   return database.transaction().execute(async (transaction) => {
+    await lockPartiesForShare(transaction, await getConversation(transaction, id, user.id));
     const conversation = await lockConversation(transaction, id, user.id);
     if (conversation.issueStatus === null) {
       throw new ApiError('NOT_FOUND', `Issue ${id} was not found`);

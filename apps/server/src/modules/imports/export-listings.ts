@@ -1,4 +1,5 @@
 import { convertToMajorUnits } from '@rental/domain/values';
+import { BYTE_ORDER_MARK } from '../../infrastructure/csv.ts';
 import type { Database } from '../../infrastructure/database/connection.ts';
 import { findOwnerListingIds } from '../listings/queries.ts';
 import { escapeCell } from './cells/escaping.ts';
@@ -7,8 +8,6 @@ import { findExportedListings, type ExportedListing } from './listing-queries.ts
 import { formatCsvRows } from './table/csv.ts';
 
 const PAGE_SIZE = 500;
-// Without it, Excel reads UTF-8 as the system's code page.
-const BYTE_ORDER_MARK = '\uFEFF';
 
 type CellValue = string | number | boolean | null;
 

@@ -1,11 +1,10 @@
 import type { ApiInputs } from '@rental/contract';
-import type { ImportDefaults, ImportField } from '@rental/domain/imports';
+import { canCreateListings, type ColumnMapping, type ImportDefaults, type ImportField } from '@rental/domain/imports';
 import type { ListingFields } from '@rental/domain/listings';
 import { getCalendarDate } from '@rental/domain/values';
-import { requireFound } from '../../infrastructure/api-error.ts';
 import type { UserContext } from '../../infrastructure/context.ts';
 import type { BatchRow, MappedFields } from '../../infrastructure/database/tables/imports.ts';
-import { findUser } from '../accounts/queries.ts';
+import { getUser } from '../accounts/queries.ts';
 import { assertCityExists } from '../cities/queries.ts';
 import { readUpload } from '../documents/read-upload.ts';
 import { shortenText, type CellFault, type Rejection } from './cells/cell.ts';
@@ -15,6 +14,7 @@ import type { NumberedRow } from './table/convert-table.ts';
 import { importTexts, type ImportTexts } from './texts.ts';
 
 interface PlanContext {
+  mapping: ColumnMapping;
   defaults: ImportDefaults;
   texts: ImportTexts;
   cities: Map<string, CityResolution>;
@@ -83,6 +83,9 @@ function planRow(row: NumberedRow, context: PlanContext): BatchRow | Rejection {
       ? { rowNumber, cause: 'other_currency', field: 'rent', text: row.currency }
       : { rowNumber, reference, changes };
   }
+  if (reference && !canCreateListings(context.mapping)) {
+    return { rowNumber, cause: 'unknown_reference', field: 'reference', text: reference };
+  }
   const draft = buildDraft(changes, context);
   return typeof draft === 'string'
     ? { rowNumber, cause: 'missing', field: draft, text: '' }
@@ -95,12 +98,12 @@ export async function planImport(
   { id, ...settings }: ApiInputs['imports']['preview'],
 ): Promise<{ rows: BatchRow[]; rejections: Rejection[] }> {
   const { database, user } = context;
-  const { defaults, answers } = settings;
+  const { mapping, defaults, answers } = settings;
   const content = await readUpload(context, id);
   if (defaults.cityId) {
     await assertCityExists(database, defaults.cityId);
   }
-  const texts = importTexts[requireFound(await findUser(database, user.id), 'User', user.id).language];
+  const texts = importTexts[(await getUser(database, user.id)).language];
   const today = getCalendarDate(context.clock.now(), 'UTC');
   const table = await context.media.run('convertTable', { ...settings, content, today, feeLabel: texts.feeLabel });
   const cityNames = table.rows.flatMap((row) => row.cityName ?? []);
@@ -111,7 +114,7 @@ export async function planImport(
   const rejections = [...table.rejections];
   const usedReferences = new Set<string | undefined>();
   for (const row of table.rows) {
-    const result = planRow(row, { defaults, texts, cities, listings });
+    const result = planRow(row, { mapping, defaults, texts, cities, listings });
     if ('cause' in result) {
       rejections.push(result);
     } else if (row.reference && usedReferences.has(row.reference)) {

@@ -4,10 +4,10 @@ import type { ListingFields } from '@rental/domain/listings';
 import { requireFound } from '../../infrastructure/api-error.ts';
 import type { UserContext } from '../../infrastructure/context.ts';
 import type { BatchRow } from '../../infrastructure/database/tables/imports.ts';
+import { findCities } from '../cities/queries.ts';
 import { getOwnerListing } from '../listings/queries.ts';
 import { findReferencedListings } from './listing-queries.ts';
 import { planImport } from './plan-import.ts';
-import { findCities } from './resolve-cities.ts';
 import { listProblems, listQuestions } from './summarize-rejections.ts';
 
 const SAMPLE_COUNT = 3;

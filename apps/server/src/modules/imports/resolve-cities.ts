@@ -1,6 +1,7 @@
 import type { City } from '@rental/domain/cities';
 import { sql } from 'kysely';
 import type { Database } from '../../infrastructure/database/connection.ts';
+import { findCities } from '../cities/queries.ts';
 import { createSearchKey } from '../cities/search-key.ts';
 import { shortenText, type Question } from './cells/cell.ts';
 import type { CityName } from './table/convert-row.ts';
@@ -15,14 +16,6 @@ export interface CityResolution {
 
 export function getCityQuestionId({ country, name, region, cityId }: CityName): string {
   return ['city', country, name, region, cityId].filter(Boolean).join(':').toLowerCase();
-}
-
-export function findCities(database: Database, cityIds: number[]): Promise<City[]> {
-  return database
-    .selectFrom('city')
-    .selectAll()
-    .where('id', '=', sql<number>`ANY(${cityIds}::bigint[])`)
-    .execute();
 }
 
 /** A region may have its own column, or follow the name after a comma. */

@@ -1,9 +1,11 @@
 import { createUnverifiedProfessional } from '@rental/server/testing/factories/accounts';
+import { createSubmittedApplication } from '@rental/server/testing/factories/applications';
 import { findUnusedCity } from '@rental/server/testing/factories/cities';
 import { readStoredFiles } from '@rental/server/testing/factories/documents';
 import { createImportInput, importTable } from '@rental/server/testing/factories/imports';
 import { createDraftListing } from '@rental/server/testing/factories/listings';
 import { createRenterWithPreference } from '@rental/server/testing/factories/matches';
+import { createReadyRenter } from '@rental/server/testing/factories/profiles';
 import { createVerifiedProfessional } from '@rental/server/testing/factories/verifications';
 import { pullRecords } from '@rental/server/testing/pull-records';
 import { getTestServer } from '@rental/server/testing/test-server';
@@ -181,4 +183,21 @@ describe('alerts', () => {
 
     expect(await pullRecords(renter, 'notifications')).toMatchObject([{ type: 'new_matches' }]);
   });
+});
+
+test('a new currency stops incomes in the old one from being compared', async () => {
+  await importTable(owner, TABLE);
+  const [{ id }] = await pullRecords(owner, 'listings');
+  const listing = await owner.api.listings.publish({ id });
+  await createSubmittedApplication(await createReadyRenter({ incomeCurrency: 'EUR' }), listing);
+
+  await importTable(owner, ['ref,rent,currency', 'A-1,1700,USD']);
+
+  expect(await pullRecords(owner, 'applications')).toMatchObject([{ comparableIncome: null }]);
+});
+
+test('a file that can only update reports a reference that no listing has', async () => {
+  const { problems } = await importTable(owner, ['ref,rent', 'Z-9,1700']);
+
+  expect(problems).toMatchObject([{ cause: 'unknown_reference', text: 'Z-9' }]);
 });

@@ -2,10 +2,9 @@ import type { ApiInputs } from '@rental/contract';
 import { claimRecordId } from '../../infrastructure/claim-record-id.ts';
 import { getInstant } from '../../infrastructure/clock.ts';
 import type { UserContext } from '../../infrastructure/context.ts';
-import { deleteFilesJob } from '../../infrastructure/files/delete-files-job.ts';
 import { enqueueJob } from '../../infrastructure/jobs.ts';
 import { lockUser } from '../accounts/queries.ts';
-import { claimUpload, getPrivateFileKey } from '../documents/upload-queries.ts';
+import { consumeUpload } from '../documents/consume-upload.ts';
 import { writeImportJob } from './jobs.ts';
 import { planImport } from './plan-import.ts';
 import { findImportReport, insertImport } from './queries.ts';
@@ -27,13 +26,9 @@ export async function startImport(context: UserContext, input: ApiInputs['import
     if (await findImportReport(transaction, id, ownerId)) {
       return;
     }
-    await claimUpload(transaction, id, ownerId);
+    await consumeUpload(transaction, id, ownerId);
     const problems = JSON.stringify(listProblems(rejections));
     await insertImport(transaction, { id, ownerId, fileName, problems, createdAt: getInstant(context.clock) }, rows);
     await enqueueJob(transaction, writeImportJob, { id, ownerId });
-    await enqueueJob(transaction, deleteFilesJob, {
-      store: 'privateFiles',
-      keys: [getPrivateFileKey({ ownerId, id })],
-    });
   });
 }

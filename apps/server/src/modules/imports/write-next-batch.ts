@@ -6,7 +6,8 @@ import type { Transaction } from '../../infrastructure/database/connection.ts';
 import type { BatchRow } from '../../infrastructure/database/tables/imports.ts';
 import { enqueueJobs } from '../../infrastructure/jobs.ts';
 import { lockUser } from '../accounts/queries.ts';
-import { getListingChanges, lockListings } from '../listings/queries.ts';
+import { refreshComparableIncomes } from '../applications/refresh-comparable-incomes.ts';
+import { getListingChanges, getOwnerListing, lockListings } from '../listings/queries.ts';
 import { createAlertsJob } from '../matches/jobs.ts';
 import type { Rejection } from './cells/cell.ts';
 import {
@@ -24,6 +25,7 @@ interface BatchPlan {
   drafts: ListingWrite[];
   updates: ListingWrite[];
   rentDrops: { listingId: string; previousRent: number }[];
+  currencyChangeIds: string[];
   rejections: Rejection[];
 }
 
@@ -41,13 +43,16 @@ async function lockReferencedListings(
 
 /** References are matched again here, because another import or a deletion can have run since this one started. */
 function planBatch(rows: BatchRow[], listings: Map<string, ReferencedListing>): BatchPlan {
-  const plan: BatchPlan = { drafts: [], updates: [], rentDrops: [], rejections: [] };
+  const plan: BatchPlan = { drafts: [], updates: [], rentDrops: [], currencyChangeIds: [], rejections: [] };
   for (const { rowNumber, reference, changes, draft } of rows) {
     const listing = reference && listings.get(reference);
     if (listing) {
       plan.updates.push({ id: listing.id, reference, fields: changes });
       if (changes.rent && changes.rent < listing.rent) {
         plan.rentDrops.push({ listingId: listing.id, previousRent: listing.rent });
+      }
+      if (changes.currency && changes.currency !== listing.currency) {
+        plan.currencyChangeIds.push(listing.id);
       }
     } else if (draft) {
       plan.drafts.push({ id: randomUUID(), reference, fields: draft });
@@ -68,7 +73,7 @@ export function writeNextBatch({ database, clock }: AppContext, importKey: Impor
       return false;
     }
     const listings = await lockReferencedListings(transaction, ownerId, rows);
-    const { drafts, updates, rentDrops, rejections } = planBatch(rows, listings);
+    const { drafts, updates, rentDrops, currencyChangeIds, rejections } = planBatch(rows, listings);
     const writes = [...drafts, ...updates];
     await insertDrafts(transaction, ownerId, drafts, getInstant(clock));
     await updateMappedFields(transaction, updates, getInstant(clock));
@@ -81,7 +86,12 @@ export function writeNextBatch({ database, clock }: AppContext, importKey: Impor
     });
     await enqueueJobs(transaction, createAlertsJob, rentDrops);
     const listingIds = writes.map((write) => write.id);
-    await appendSyncChanges(transaction, await getListingChanges(transaction, listingIds));
+    const changes = await getListingChanges(transaction, listingIds);
+    for (const listingId of currencyChangeIds) {
+      const listing = await getOwnerListing(transaction, listingId, ownerId);
+      changes.push(...(await refreshComparableIncomes(transaction, listing)));
+    }
+    await appendSyncChanges(transaction, changes);
     return true;
   });
 }

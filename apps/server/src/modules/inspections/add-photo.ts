@@ -3,10 +3,8 @@ import { countUserPhotos, listReportPhotos, MAX_PHOTO_COUNT_PER_PARTY } from '@r
 import { ApiError } from '../../infrastructure/api-error.ts';
 import type { UserContext } from '../../infrastructure/context.ts';
 import { deriveId } from '../../infrastructure/derive-id.ts';
-import { deleteFilesJob } from '../../infrastructure/files/delete-files-job.ts';
-import { enqueueJob } from '../../infrastructure/jobs.ts';
+import { consumeUpload } from '../documents/consume-upload.ts';
 import { readUpload } from '../documents/read-upload.ts';
-import { claimUpload, getPrivateFileKey } from '../documents/upload-queries.ts';
 import { storePhotoFiles } from './photo-files.ts';
 import { getPartyReport } from './queries.ts';
 import { getRoom, replaceRoom, reviseReport } from './revise-report.ts';
@@ -27,9 +25,7 @@ export async function addPhoto(
     if (countUserPhotos(report, uploaderId) >= MAX_PHOTO_COUNT_PER_PARTY) {
       throw new ApiError('TOO_MANY_REPORT_PHOTOS', `A party may add at most ${MAX_PHOTO_COUNT_PER_PARTY} photos`);
     }
-    await claimUpload(transaction, uploadId, uploaderId);
-    const uploadKey = getPrivateFileKey({ ownerId: uploaderId, id: uploadId });
-    await enqueueJob(transaction, deleteFilesJob, { store: 'privateFiles', keys: [uploadKey] });
+    await consumeUpload(transaction, uploadId, uploaderId);
 
     // With the revision in it, no request can repeat the id of another photo, or of one that was removed.
     const id = deriveId(context, 'report-photo', reportId, report.revision, uploadId);

@@ -27,7 +27,7 @@ export async function readPhotoFile(context: AppContext, photoId: string, size: 
   return requireFound(await context.privateFiles.read(getReportPhotoKey(photoId, size)), 'Photo', photoId);
 }
 
-export async function deletePhotoFiles(transaction: Transaction, photos: ReportPhoto[]): Promise<void> {
+export async function enqueuePhotoDeletion(transaction: Transaction, photos: ReportPhoto[]): Promise<void> {
   const keys = photos.flatMap(({ id }) => REPORT_PHOTO_SIZES.map((size) => getReportPhotoKey(id, size)));
   await enqueueJob(transaction, deleteFilesJob, { store: 'privateFiles', keys });
 }

@@ -32,7 +32,7 @@ export function findTenancyReport(
     .executeTakeFirst();
 }
 
-export function insertReport(
+export function insertConditionReport(
   transaction: Transaction,
   report: Insertable<Schema['conditionReport']>,
 ): Promise<ConditionReport> {

@@ -1,10 +1,10 @@
 import type { User } from '@rental/domain/accounts';
 import { listReportPhotos } from '@rental/domain/inspections';
-import { getOtherLeaseParty } from '@rental/domain/leases';
+import { getOtherLeaseParty, getRoleParty } from '@rental/domain/leases';
 import type { SyncChange } from '../../infrastructure/change-log.ts';
 import type { Transaction } from '../../infrastructure/database/connection.ts';
 import { findUser } from '../accounts/queries.ts';
-import { deletePhotoFiles } from './photo-files.ts';
+import { enqueuePhotoDeletion } from './photo-files.ts';
 import { createReportChange } from './queries.ts';
 
 /**
@@ -12,7 +12,7 @@ import { createReportChange } from './queries.ts';
  * with the other party, and is deleted with its photos if that account is gone too.
  */
 export async function releaseUserReports(transaction: Transaction, user: User): Promise<SyncChange[]> {
-  const party = user.role === 'renter' ? 'renter' : 'owner';
+  const party = getRoleParty(user.role);
   const reports = await transaction
     .updateTable('conditionReport')
     .set(`${party}DocumentId`, null)
@@ -23,7 +23,7 @@ export async function releaseUserReports(transaction: Transaction, user: User): 
     const otherUser = await findUser(transaction, report[`${getOtherLeaseParty(report, user.id)}Id`]);
     if (!otherUser) {
       await transaction.deleteFrom('conditionReport').where('id', '=', report.id).execute();
-      await deletePhotoFiles(transaction, listReportPhotos(report));
+      await enqueuePhotoDeletion(transaction, listReportPhotos(report));
     }
   }
   return reports.map(createReportChange);

@@ -2,7 +2,7 @@ import type { ApiInputs } from '@rental/contract';
 import { listReportPhotos } from '@rental/domain/inspections';
 import { ApiError } from '../../infrastructure/api-error.ts';
 import type { UserContext } from '../../infrastructure/context.ts';
-import { deletePhotoFiles } from './photo-files.ts';
+import { enqueuePhotoDeletion } from './photo-files.ts';
 import { reviseReport } from './revise-report.ts';
 
 export function removePhoto(
@@ -17,7 +17,7 @@ export function removePhoto(
     if (photo.uploaderId !== context.user.id) {
       throw new ApiError('FORBIDDEN', `Only the party who added photo ${photoId} may remove it`);
     }
-    await deletePhotoFiles(transaction, [photo]);
+    await enqueuePhotoDeletion(transaction, [photo]);
     return report.rooms.map((room) => ({ ...room, photos: room.photos.filter(({ id }) => id !== photoId) }));
   });
 }

@@ -3,7 +3,7 @@ import { canRemoveRoom } from '@rental/domain/inspections';
 import { ApiError } from '../../infrastructure/api-error.ts';
 import type { UserContext } from '../../infrastructure/context.ts';
 import { assertAuthor } from './assert-author.ts';
-import { deletePhotoFiles } from './photo-files.ts';
+import { enqueuePhotoDeletion } from './photo-files.ts';
 import { reviseReport } from './revise-report.ts';
 
 export function removeRoom(
@@ -16,7 +16,7 @@ export function removeRoom(
     if (room && !canRemoveRoom(report, room)) {
       throw new ApiError('ROOM_HAS_REMARKS', `Room ${roomId} holds the other party's remark or photos`);
     }
-    await deletePhotoFiles(transaction, room?.photos ?? []);
+    await enqueuePhotoDeletion(transaction, room?.photos ?? []);
     return report.rooms.filter(({ id }) => id !== roomId);
   });
 }

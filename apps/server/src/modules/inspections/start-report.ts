@@ -5,7 +5,7 @@ import { appendSyncChanges } from '../../infrastructure/change-log.ts';
 import { getInstant } from '../../infrastructure/clock.ts';
 import type { UserContext } from '../../infrastructure/context.ts';
 import { lockUnclosedTenancy } from './lock-report.ts';
-import { createReportChange, findTenancyReport, insertReport } from './queries.ts';
+import { createReportChange, findTenancyReport, insertConditionReport } from './queries.ts';
 
 /** A tenancy has one report of each kind, so a retry, or a second party who starts it, gets the existing one. */
 export function startReport(
@@ -20,7 +20,7 @@ export function startReport(
     }
     const moveInReport = await findTenancyReport(transaction, tenancyId, 'move_in');
     const rooms = moveInReport?.rooms ?? roomNames.map((name) => ({ id: randomUUID(), name }));
-    const report = await insertReport(transaction, {
+    const report = await insertConditionReport(transaction, {
       id: randomUUID(),
       tenancyId,
       kind,

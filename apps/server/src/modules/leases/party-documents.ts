@@ -1,5 +1,5 @@
 import type { Language } from '@rental/domain/accounts';
-import type { Lease, LeaseParty } from '@rental/domain/leases';
+import type { Lease, LeaseParty, Parties } from '@rental/domain/leases';
 import type { SyncChange } from '../../infrastructure/change-log.ts';
 import type { AppContext } from '../../infrastructure/context.ts';
 import type { Database, Transaction } from '../../infrastructure/database/connection.ts';
@@ -11,23 +11,11 @@ import { storeDocument } from '../documents/store-document.ts';
 // A document's name has at most 200 UTF-16 code units, and a character takes up to 2.
 const MAX_NAME_CHARACTERS = 100;
 
-type Parties = Pick<Lease, `${LeaseParty}Id`>;
 type DocumentIds = Pick<Lease, `${LeaseParty}DocumentId`>;
 
 /** Both parties get the same file, so its labels are in one language: the renter's. */
 export async function getDocumentLanguage(database: Database, { renterId }: Parties): Promise<Language> {
   return (await findUser(database, renterId))?.language ?? 'en';
-}
-
-/** Excludes the deletion of either account, and another run of the same job. */
-export async function lockPartiesForUpdate(transaction: Transaction, { renterId, ownerId }: Parties): Promise<void> {
-  await transaction
-    .selectFrom('user')
-    .select('id')
-    .where('id', 'in', [renterId, ownerId])
-    .orderBy('id')
-    .forNoKeyUpdate()
-    .execute();
 }
 
 /** Stores the PDF for each party that has an account and no copy yet. Read `record` after `lockPartiesForUpdate`. */

@@ -1,11 +1,12 @@
 import type { User } from '@rental/domain/accounts';
+import { getRoleParty } from '@rental/domain/leases';
 import type { SyncChange } from '../../infrastructure/change-log.ts';
 import type { Transaction } from '../../infrastructure/database/connection.ts';
 import { createLeaseChange } from './queries.ts';
 
 /** A step of account deletion. Clears the references that block the deletion of the user's lease PDFs. */
 export async function releaseLeaseDocuments(transaction: Transaction, user: User): Promise<SyncChange[]> {
-  const party = user.role === 'renter' ? 'renter' : 'owner';
+  const party = getRoleParty(user.role);
   const leases = await transaction
     .updateTable('lease')
     .set(`${party}DocumentId`, null)

@@ -115,3 +115,13 @@ test('a retry returns the first renewal', async () => {
 
   expect(await professional.api.leases.renew({ id: renewal.id, previousLeaseId: lease.id, offer })).toEqual(renewal);
 });
+
+test('the renter is told when a move-out voids a renewal', async () => {
+  const scenario = await createRenewalScenario();
+
+  await recordMoveOut(scenario);
+
+  expect(await pullRecords(scenario.renter, 'notifications')).toContainEqual(
+    expect.objectContaining({ type: 'lease_voided', path: `/leases/${scenario.renewal.id}` }),
+  );
+});

@@ -10,10 +10,7 @@ import { createLease } from './create-lease.ts';
 import { findPartyLease, lockPartyLease } from './queries.ts';
 
 /** Sends a renewal. The tenancy changes only once both parties have signed it. */
-export function renewLease(
-  context: UserContext,
-  input: ApiInputs['leases']['renew'],
-): Promise<Lease> {
+export function renewLease(context: UserContext, input: ApiInputs['leases']['renew']): Promise<Lease> {
   const { id, previousLeaseId, offer } = input;
   return context.database.transaction().execute(async (transaction) => {
     await claimRecordId(transaction, context, input);

@@ -11,10 +11,7 @@ import { lockVerifiedProfessional } from '../verifications/queries.ts';
 import { createLease } from './create-lease.ts';
 import { findPartyLease } from './queries.ts';
 
-export function sendLease(
-  context: UserContext,
-  input: ApiInputs['leases']['send'],
-): Promise<Lease> {
+export function sendLease(context: UserContext, input: ApiInputs['leases']['send']): Promise<Lease> {
   const { id, applicationId, offer } = input;
   return context.database.transaction().execute(async (transaction) => {
     await claimRecordId(transaction, context, input);

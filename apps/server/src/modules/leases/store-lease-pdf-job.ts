@@ -1,7 +1,8 @@
 import { appendSyncChanges } from '../../infrastructure/change-log.ts';
 import type { Job } from '../../infrastructure/jobs.ts';
+import { lockPartiesForUpdate } from '../accounts/queries.ts';
 import { createLeasePdfData } from './lease-pdf-data.ts';
-import { getDocumentLanguage, lockPartiesForUpdate, storePartyDocuments } from './party-documents.ts';
+import { getDocumentLanguage, storePartyDocuments } from './party-documents.ts';
 import { createLeaseChange, getPartyLease, updateLease } from './queries.ts';
 import { listLeaseSignatures } from './signature-queries.ts';
 

@@ -1,11 +1,9 @@
 import { PHOTO_SIZES } from '@rental/domain/listings';
 import { getInstant } from '../../infrastructure/clock.ts';
 import type { UserContext } from '../../infrastructure/context.ts';
-import { deleteFilesJob } from '../../infrastructure/files/delete-files-job.ts';
-import { enqueueJob } from '../../infrastructure/jobs.ts';
 import { lockUser } from '../accounts/queries.ts';
+import { consumeUpload } from '../documents/consume-upload.ts';
 import { readUpload } from '../documents/read-upload.ts';
-import { claimUpload, getPrivateFileKey } from '../documents/upload-queries.ts';
 import { findPhoto, getPhotoKey, insertPhoto } from './photo-queries.ts';
 
 /** Turns an upload into a public photo. The original, which can hold a GPS position, is deleted. */
@@ -19,10 +17,8 @@ export async function confirmPhoto(context: UserContext, photoId: string): Promi
   await context.database.transaction().execute(async (transaction) => {
     await lockUser(transaction, ownerId);
     // Claim before writing: a document shares its upload's key, and must never become public.
-    await claimUpload(transaction, photoId, ownerId);
+    await consumeUpload(transaction, photoId, ownerId);
     await insertPhoto(transaction, { id: photoId, ownerId, thumbhash, createdAt: getInstant(context.clock) });
     await Promise.all(PHOTO_SIZES.map((size) => context.publicFiles.create(getPhotoKey(photoId, size), files[size])));
-    const originalKey = getPrivateFileKey({ ownerId, id: photoId });
-    await enqueueJob(transaction, deleteFilesJob, { store: 'privateFiles', keys: [originalKey] });
   });
 }

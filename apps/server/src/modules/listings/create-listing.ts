@@ -16,8 +16,8 @@ function createDraft(context: UserContext, input: ApiInputs['listings']['create'
     const columns = await prepareListingColumns(transaction, fields, owner.id);
     const updatedAt = getInstant(context.clock);
     if (!(await insertListing(transaction, { ...columns, id, ownerId: owner.id, status: 'draft', updatedAt }))) {
- return undefined;
-}
+      return undefined;
+    }
     const listing = await getOwnerListing(transaction, id, owner.id);
     await appendSyncChanges(transaction, await getListingChanges(transaction, [id]));
     return listing;

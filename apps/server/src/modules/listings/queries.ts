@@ -111,7 +111,10 @@ export async function findRelatedListingIds(database: Database, userId: string):
 
 /** Does nothing if the id exists, so that a retried request creates one listing. */
 /** Returns false if the id exists. */
-export async function insertListing(transaction: Transaction, listing: Insertable<Schema['listing']>): Promise<boolean> {
+export async function insertListing(
+  transaction: Transaction,
+  listing: Insertable<Schema['listing']>,
+): Promise<boolean> {
   const row = await transaction
     .insertInto('listing')
     .values(listing)

@@ -10,9 +10,14 @@ import { findActiveListing } from './queries.ts';
 import { sharePageTexts } from './texts.ts';
 
 const PAGE_STYLE = `
-  body { max-width: 28rem; margin: 2rem auto; padding: 0 1rem; font: 1rem/1.5 system-ui }
-  img { width: 100%; border-radius: 1rem }
-  a { display: block; padding: 1rem; border-radius: 0.75rem; background: #096b66; color: #fff; text-align: center }
+  :root { color-scheme: light dark }
+  body { max-width: 28rem; margin: 1rem auto; padding: 0 1rem; font: 1rem/1.5 system-ui; overflow-wrap: anywhere }
+  h1 { font-size: 1.375rem; line-height: 1.25 }
+  img { width: 100%; aspect-ratio: 3 / 2; object-fit: cover; border-radius: 1rem }
+  a {
+    display: block; padding: 1rem; border-radius: 0.75rem; background: #096b66; color: #fff;
+    font-weight: 600; text-align: center; text-decoration: none
+  }
 `;
 
 // The page needs no session, so it leaves out the street address and the owner.

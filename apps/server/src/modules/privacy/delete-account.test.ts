@@ -6,10 +6,12 @@ import {
   requestCode,
   signIn,
 } from '@rental/server/testing/factories/accounts';
+import { buildApplicationInput } from '@rental/server/testing/factories/applications';
 import { addReportPhoto, confirmReport, createReportScenario } from '@rental/server/testing/factories/inspections';
 import { createLeaseScenario, createRenewal, createTemplate, signLease } from '@rental/server/testing/factories/leases';
-import { createDraftListing, createPhoto } from '@rental/server/testing/factories/listings';
+import { createActiveListing, createDraftListing, createPhoto } from '@rental/server/testing/factories/listings';
 import { createRenterWithPreference } from '@rental/server/testing/factories/matches';
+import { createReadyRenter } from '@rental/server/testing/factories/profiles';
 import { createTenancy } from '@rental/server/testing/factories/tenancies';
 import { createPendingVerification, createVerifiedProfessional } from '@rental/server/testing/factories/verifications';
 import { bookSlot, createSlot } from '@rental/server/testing/factories/viewings';
@@ -242,4 +244,14 @@ describe('a request that was authenticated before the deletion', () => {
 
     await expect(renter.api.moderation.createReport(report)).rejects.toMatchObject({ code: 'NOT_FOUND' });
   });
+});
+
+test("a deleted renter's draft application is not named to the landlord", async () => {
+  const renter = await createReadyRenter();
+  const listing = await createActiveListing(await createVerifiedProfessional());
+  const draft = await renter.api.applications.saveDraft(buildApplicationInput(renter, listing));
+
+  await deleteAccount(renter);
+
+  expect(await findTablesContaining(draft.id)).toEqual(new Set());
 });

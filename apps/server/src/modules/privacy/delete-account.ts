@@ -1,4 +1,3 @@
-import { requireFound } from '../../infrastructure/api-error.ts';
 import { appendSyncChanges, type SyncChange } from '../../infrastructure/change-log.ts';
 import { getInstant } from '../../infrastructure/clock.ts';
 import type { UserContext } from '../../infrastructure/context.ts';
@@ -7,7 +6,7 @@ import { deleteFilesJob } from '../../infrastructure/files/delete-files-job.ts';
 import { enqueueJob } from '../../infrastructure/jobs.ts';
 import { closeOpenRecords } from '../accounts/close-open-records.ts';
 import { redeemEmailCode } from '../accounts/email-codes.ts';
-import { createUserChange, findUser, lockUser } from '../accounts/queries.ts';
+import { createUserChange, getUser, lockUser } from '../accounts/queries.ts';
 import { getUserConversationChanges } from '../conversations/queries.ts';
 import { releaseUserReports } from '../inspections/release-user-reports.ts';
 import { releaseLeaseDocuments } from '../leases/release-lease-documents.ts';
@@ -30,7 +29,7 @@ async function archiveLetListings(transaction: Transaction, { clock, user }: Use
 }
 
 export async function deleteAccount(context: UserContext, code: string): Promise<void> {
-  const { email } = requireFound(await findUser(context.database, context.user.id), 'User', context.user.id);
+  const { email } = await getUser(context.database, context.user.id);
   await redeemEmailCode(context, { email, code, purpose: 'delete_account' }, async (transaction) => {
     const user = await lockUser(transaction, context.user.id);
     const closingChanges = [

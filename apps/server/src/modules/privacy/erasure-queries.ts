@@ -69,7 +69,7 @@ async function eraseRenterApplications(transaction: Transaction, renterId: strin
     .updateTable('application')
     .set({ profileSnapshot: null, comparableIncome: null, documents: '[]' })
     .where('renterId', '=', renterId)
-    .returning(['id', 'ownerId'])
+    .returning(['id', 'ownerId', 'submittedAt'])
     .execute();
   await sql`
     DELETE FROM application_note USING application
@@ -79,7 +79,9 @@ async function eraseRenterApplications(transaction: Transaction, renterId: strin
     DELETE FROM application
     WHERE renter_id = ${renterId} AND NOT EXISTS (SELECT FROM lease WHERE application_id = application.id)
   `.execute(transaction);
-  return applications.flatMap(({ id, ownerId }) => [
+  // An owner must not learn that a draft existed.
+  const submittedApplications = applications.filter(({ submittedAt }) => submittedAt !== null);
+  return submittedApplications.flatMap(({ id, ownerId }) => [
     { collection: 'applications', recordId: id, userIds: [ownerId] },
     { collection: 'applicationNotes', recordId: id, userIds: [ownerId] },
   ]);

@@ -1,8 +1,8 @@
+import { getCounterpartId } from '@rental/domain/leases';
 import { getCalendarDate } from '@rental/domain/values';
 import type { SyncChange } from '../../infrastructure/change-log.ts';
 import type { UserContext } from '../../infrastructure/context.ts';
 import type { Transaction } from '../../infrastructure/database/connection.ts';
-import { getCounterpartId } from '../conversations/queries.ts';
 import { createNotifications } from '../notifications/create-notifications.ts';
 import type { NewNotification } from '../notifications/queries.ts';
 import { getPartyTenancy, lockUnclosedTenancies, updateTenancy } from './queries.ts';

@@ -1,9 +1,8 @@
 import type { Language } from '@rental/domain/accounts';
 import { createStatementLines, type Deposit, type StatementLine, type Tenancy } from '@rental/domain/tenancies';
 import { getCalendarDate } from '@rental/domain/values';
-import { requireFound } from '../../infrastructure/api-error.ts';
 import type { AppContext } from '../../infrastructure/context.ts';
-import { findUser } from '../accounts/queries.ts';
+import { getUser } from '../accounts/queries.ts';
 import { getDeposit } from './deposit-queries.ts';
 import { listLedgerEntries } from './ledger-queries.ts';
 import { listPayments } from './payment-queries.ts';
@@ -23,7 +22,7 @@ export function loadStatement({ database, clock }: AppContext, tenancyId: string
     .transaction()
     .setIsolationLevel('repeatable read')
     .execute(async (transaction) => {
-      const { language } = requireFound(await findUser(transaction, userId), 'User', userId);
+      const { language } = await getUser(transaction, userId);
       const tenancy = await getPartyTenancy(transaction, tenancyId, userId);
       const payments = await listPayments(transaction, tenancyId);
       const lines = createStatementLines(payments, await listLedgerEntries(transaction, tenancyId));

@@ -1,11 +1,11 @@
 import type { ThreadEvent } from '@rental/domain/conversations';
+import { getCounterpartId } from '@rental/domain/leases';
 import type { Notification, NotificationType } from '@rental/domain/notifications';
 import type { Tenancy } from '@rental/domain/tenancies';
 import type { SyncChange } from '../../infrastructure/change-log.ts';
 import type { UserContext } from '../../infrastructure/context.ts';
 import type { Transaction } from '../../infrastructure/database/connection.ts';
 import { appendThreadEvents } from '../conversations/append-thread-events.ts';
-import { getCounterpartId } from '../conversations/queries.ts';
 import { createNotifications } from '../notifications/create-notifications.ts';
 
 export function notifyTenancyCounterpart(

@@ -5,6 +5,7 @@ import { appendSyncChanges } from '../../infrastructure/change-log.ts';
 import { getInstant } from '../../infrastructure/clock.ts';
 import type { UserContext } from '../../infrastructure/context.ts';
 import type { Transaction } from '../../infrastructure/database/connection.ts';
+import { announceEvents, type Announcement } from '../applications/announce-event.ts';
 import { getPartyLease, voidPendingLeases } from '../leases/queries.ts';
 import { assertMoveOutDate } from './assert-move-out-date.ts';
 import { clearDeductions } from './deposit-queries.ts';
@@ -22,6 +23,11 @@ async function assertNoOverlap(transaction: Transaction, tenancy: Tenancy): Prom
   ) {
     throw new ApiError('TENANCY_OVERLAP', `With endDate ${endDate}, tenancy ${id} overlaps the next lease`);
   }
+}
+
+function buildVoidAnnouncement({ listingId, ownerId, renterId, address }: Tenancy, leaseId: string): Announcement {
+  const listing = { id: listingId, ownerId, title: address };
+  return { event: 'lease_voided', path: `/leases/${leaseId}`, listing, renterId, recipient: 'renter' };
 }
 
 export function recordMoveOut(
@@ -44,11 +50,13 @@ export function recordMoveOut(
     await assertNoOverlap(transaction, { ...tenancy, endDate });
     await updateTenancy(transaction, id, { moveOutDate, endDate, requestedMoveOutDate: null });
     const depositChanges = moveOutDate === null ? await clearDeductions(transaction, tenancy) : [];
+    const announcements = renewalChanges.map(({ recordId }) => buildVoidAnnouncement(tenancy, recordId));
     const event = moveOutDate === null ? 'move_out_cancelled' : 'move_out_recorded';
     await appendSyncChanges(transaction, [
       ...renewalChanges,
       ...depositChanges,
       ...(await reconcileTenancy(transaction, clock, id)),
+      ...(await announceEvents(transaction, clock, announcements)),
       ...(await announceTenancyEvent(transaction, context, tenancy, event)),
     ]);
   });

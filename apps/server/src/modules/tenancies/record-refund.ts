@@ -12,10 +12,7 @@ import { listPayments } from './payment-queries.ts';
 import { lockPartyTenancy } from './queries.ts';
 
 /** Records that the owner paid credit back, as one entry for each overpaid payment. The first entry has `id`. */
-export function recordRefund(
-  context: UserContext,
-  input: ApiInputs['tenancies']['recordRefund'],
-): Promise<void> {
+export function recordRefund(context: UserContext, input: ApiInputs['tenancies']['recordRefund']): Promise<void> {
   const { id, tenancyId, amount, ...fields } = input;
   return context.database.transaction().execute(async (transaction) => {
     await claimRecordId(transaction, context, input);

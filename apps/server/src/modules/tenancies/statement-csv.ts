@@ -1,13 +1,8 @@
 import { convertToMajorUnits } from '@rental/domain/values';
 import Papa from 'papaparse';
+import { BYTE_ORDER_MARK, FORMULA_PATTERN } from '../../infrastructure/csv.ts';
 import type { Statement } from './load-statement.ts';
 import { statementTexts } from './texts.ts';
-
-/** Without it, Excel reads the file in the system's legacy encoding. */
-const BYTE_ORDER_MARK = '\uFEFF';
-
-// Papa Parse's default pattern misses a formula that contains a line break.
-const FORMULA_PATTERN = /^[=+\-@\t\r]/;
 
 /** Amounts are numbers in major units. Text that a spreadsheet would run as a formula gets a leading apostrophe. */
 export function formatStatementCsv({ tenancy: { currency }, lines, today, language }: Statement): string {

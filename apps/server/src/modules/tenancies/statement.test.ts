@@ -30,7 +30,7 @@ test.each([
   expect(await downloadCsv({ currency })).toContain(expectedCells);
 });
 
-test.each(['=1+1', '@SUM(A1)', '-1+1\n+2'])('the note %j stays text in a spreadsheet', async (note) => {
+test.each(['=1+1', '＝1+1', '@SUM(A1)', '-1+1\n+2'])('the note %j stays text in a spreadsheet', async (note) => {
   expect(await downloadCsv({ note })).toContain(`,"'${note}",`);
 });
 

@@ -1,3 +1,4 @@
+import type { LeaseParty } from '@rental/domain/leases';
 import type { Viewing } from '@rental/domain/viewings';
 import type { SyncChange } from '../../infrastructure/change-log.ts';
 import type { Clock } from '../../infrastructure/clock.ts';
@@ -13,7 +14,7 @@ export async function announceViewings(
   transaction: Transaction,
   clock: Clock,
   viewings: Viewing[],
-  { event, recipient }: { event: 'booked' | 'moved' | 'cancelled'; recipient: 'renter' | 'owner' },
+  { event, recipient }: { event: 'booked' | 'moved' | 'cancelled'; recipient: LeaseParty },
 ): Promise<SyncChange[]> {
   const mailPayloads = viewings.flatMap(({ id, renterId, ownerId }) => [
     { viewingId: id, userId: renterId },

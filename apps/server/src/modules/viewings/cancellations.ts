@@ -1,3 +1,4 @@
+import type { LeaseParty } from '@rental/domain/leases';
 import type { Viewing } from '@rental/domain/viewings';
 import type { SyncChange } from '../../infrastructure/change-log.ts';
 import { getInstant, type Clock } from '../../infrastructure/clock.ts';
@@ -11,7 +12,7 @@ export async function cancelViewings(
   transaction: Transaction,
   clock: Clock,
   viewings: Viewing[],
-  recipient: 'renter' | 'owner',
+  recipient: LeaseParty,
 ): Promise<SyncChange[]> {
   if (viewings.length === 0) {
     return [];

@@ -1,4 +1,5 @@
-const FORMULA_PATTERN = /^[=+\-@\t\r＝＋－＠]/;
+import { FORMULA_PATTERN } from '../../../infrastructure/csv.ts';
+
 const BLANK_PATTERN = /^(?:|null|nil|nan|n\/?a|#n\/a|\\n|k\. ?a\.|[-–—]+)$/i;
 
 export function isBlank(text: string): boolean {
