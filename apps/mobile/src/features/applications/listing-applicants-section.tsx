@@ -21,7 +21,7 @@ export function ListingApplicantsSection({ listing }: { listing: Listing }): Rea
   const { open: openCount, closed: closedCount } = useApplicantCounts(listing.id);
   const listPath = `/my-listings/${listing.id}/applicants`;
 
-  if (listing.status === 'draft' || !applications) {
+  if (!applications || (listing.status !== 'active' && openCount + closedCount === 0)) {
     return null;
   }
   return (

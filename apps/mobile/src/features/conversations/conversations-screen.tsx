@@ -2,7 +2,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useOutboxMessages } from '../../data/use-outbox-messages';
-import { usePagedRecords, useRecords } from '../../data/use-records';
+import { useFirstRecord, usePagedRecords } from '../../data/use-records';
 import { useUser } from '../../data/use-user';
 import { EmptyState } from '../../ui/empty-state';
 import { FilterBar } from '../../ui/filter-bar';
@@ -48,6 +48,7 @@ function ConversationList(): ReactNode {
         onChange={(value) => router.setParams({ filter: value })}
       />
       <List
+        key={filter}
         items={records}
         estimatedItemSize={88}
         header={filter === 'all' ? <UnsentThreadRows /> : undefined}
@@ -65,7 +66,7 @@ function ConversationList(): ReactNode {
 export function ConversationsScreen(): ReactNode {
   const { t } = useTranslation();
   const hasUnsentMessages = useOutboxMessages().length > 0;
-  const isEmpty = useRecords('conversations', { limit: 1 })?.length === 0 && !hasUnsentMessages;
+  const isEmpty = useFirstRecord('conversations', {}) === null && !hasUnsentMessages;
   return (
     <Screen
       title={t('navigation.tabs.messages')}

@@ -33,10 +33,9 @@ export function ReportIssueScreen(): ReactNode {
   const { uploads, addFiles } = useDocumentUploads((photo) =>
     setDocumentIds([...form.getValues('documentIds'), photo.id]),
   );
-  const isUploading = uploads.items.length > 0;
   const remainingPhotoCount = MAX_ISSUE_PHOTO_COUNT - documentIds.length - uploads.items.length;
 
-  const allowLeaving = useLeaveGuard(formState.isDirty || isUploading);
+  const allowLeaving = useLeaveGuard(formState.isDirty || uploads.hasUnfinished);
   const report = useCommand((api, fields: IssueFields) => api.conversations.reportIssue({ ...fields, id, listingId }), {
     onSuccess() {
       playSuccessHaptic();
@@ -49,7 +48,12 @@ export function ReportIssueScreen(): ReactNode {
     <Screen
       title={t('conversations.issues.report')}
       footer={
-        <SubmitButton label={t('conversations.issues.submit')} form={form} command={report} isDisabled={isUploading} />
+        <SubmitButton
+          label={t('conversations.issues.submit')}
+          form={form}
+          command={report}
+          isDisabled={uploads.hasUnfinished}
+        />
       }
     >
       <TextField

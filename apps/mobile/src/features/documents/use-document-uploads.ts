@@ -6,7 +6,7 @@ import { useRuntime } from '../../data/use-runtime';
 import type { LocalFile } from '../../device/files';
 import { useUploads, type Uploads } from './use-uploads';
 
-interface DocumentUploads {
+export interface DocumentUploads {
   uploads: Uploads;
   addFiles(files: LocalFile[], category: DocumentCategory): void;
 }

@@ -71,14 +71,19 @@ export function NewImportScreen(): ReactNode {
     },
   });
 
-  if (table) {
-    return <ImportWizard table={table} latestListing={latestListing} onBack={() => setTable(undefined)} />;
+  function discardTable({ id }: UploadedTable): void {
+    // If this request fails, the server's clean-up job deletes the upload.
+    api.documents.cancelUpload({ id }).catch(() => undefined);
+    setTable(undefined);
   }
-  const isUploading = uploads.items.some((upload) => !upload.error);
+
+  if (table) {
+    return <ImportWizard table={table} latestListing={latestListing} onBack={() => discardTable(table)} />;
+  }
   return (
     <Screen
       title={t('imports.title')}
-      footer={<Button label={t('imports.file.choose')} isBusy={isUploading} onPress={picker.mutate} />}
+      footer={<Button label={t('imports.file.choose')} isBusy={uploads.isRunning} onPress={picker.mutate} />}
     >
       <ErrorBanner error={picker.error} />
       <UploadList uploads={uploads} />

@@ -3,8 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCommand } from '../../data/use-command';
 import { ErrorBanner } from '../../ui/error-banner';
-import { Row } from '../../ui/layout';
-import { ToggleChip } from '../../ui/toggle-chip';
+import { ChipGroup } from '../../ui/toggle-chip';
 
 /** Rates an unchecked room in one tap. */
 export function ConditionChips({ reportId, room }: { reportId: string; room: Room }): ReactNode {
@@ -16,17 +15,12 @@ export function ConditionChips({ reportId, room }: { reportId: string; room: Roo
 
   return (
     <>
-      <Row role="radiogroup" aria-label={name} gap="sm" shouldWrap>
-        {ROOM_CONDITIONS.map((condition) => (
-          <ToggleChip
-            key={condition}
-            role="radio"
-            label={t(`inspections.conditions.${condition}`)}
-            isSelected={false}
-            onPress={() => save.run(condition)}
-          />
-        ))}
-      </Row>
+      <ChipGroup
+        label={name}
+        options={ROOM_CONDITIONS.map((value) => ({ value, label: t(`inspections.conditions.${value}`) }))}
+        value={undefined}
+        onChange={save.run}
+      />
       <ErrorBanner error={save.error} />
     </>
   );

@@ -14,6 +14,7 @@ import { EmptyState } from '../../ui/empty-state';
 import { ErrorBanner } from '../../ui/error-banner';
 import { ErrorState } from '../../ui/error-state';
 import { FallbackScreen } from '../../ui/fallback-screen';
+import { Column } from '../../ui/layout';
 import { LoadingState } from '../../ui/loading-state';
 import { Screen } from '../../ui/screen';
 import { useConfirm } from '../../ui/use-confirm';
@@ -27,8 +28,15 @@ function ZoomablePhoto({ reportId, photoId, label }: { reportId: string; photoId
   if (error) {
     return <ErrorState error={error} onRetry={refetch} />;
   }
+  if (!data && !isOnline) {
+    return <EmptyState icon="cloud-offline-outline" title={t('common.offlineError')} />;
+  }
   if (!data) {
-    return isOnline ? <LoadingState /> : <EmptyState icon="cloud-offline-outline" title={t('common.offlineError')} />;
+    return (
+      <Column padding="lg">
+        <LoadingState />
+      </Column>
+    );
   }
   return (
     <View style={{ flex: 1, overflow: 'hidden' }} onLayout={(event) => setSize(event.nativeEvent.layout)}>

@@ -3,7 +3,7 @@ import type { Tenancy } from '@rental/domain/tenancies';
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useRecord, useRecords } from '../../data/use-records';
+import { useFirstRecord, useRecord } from '../../data/use-records';
 import { useRuntime } from '../../data/use-runtime';
 import { useUser } from '../../data/use-user';
 import { Banner } from '../../ui/banner';
@@ -36,10 +36,7 @@ function ReportDetails({ report, tenancy }: { report: ConditionReport; tenancy: 
   const { t } = useTranslation();
   const { stage, tone, message } = useReportStage(report, tenancy);
   const [isAddingRoom, setIsAddingRoom] = useState(false);
-  const moveInReport = useRecords('conditionReports', {
-    where: { tenancyId: tenancy.id, kind: 'move_in' },
-    limit: 1,
-  })?.[0];
+  const moveInReport = useFirstRecord('conditionReports', { where: { tenancyId: tenancy.id, kind: 'move_in' } });
   const isEditable = canEditReport(report, tenancy);
   const canAddRoom = useUser().id === report.authorId && isEditable && report.rooms.length < MAX_ROOM_COUNT;
   const nextStep = isReportComplete(report) ? <ConfirmButton report={report} /> : <ReportProgress report={report} />;
@@ -83,7 +80,7 @@ function ReportDetails({ report, tenancy }: { report: ConditionReport; tenancy: 
   );
 }
 
-export function ReportScreen(): ReactNode {
+export function ConditionReportScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   const report = useRecord('conditionReports', id);
   const tenancy = useRecord('tenancies', report?.tenancyId);

@@ -12,6 +12,7 @@ import { useRuntime } from '../../data/use-runtime';
 import { useUser } from '../../data/use-user';
 import { Card } from '../../ui/card';
 import { Divider } from '../../ui/divider';
+import { useLeaveGuard } from '../../ui/form/use-leave-guard';
 import { InlineButton } from '../../ui/inline-button';
 import { Row } from '../../ui/layout';
 import { StatusChip } from '../../ui/status-chip';
@@ -40,7 +41,7 @@ interface RoomCardProps {
   report: ConditionReport;
   room: Room;
   /** The report to compare a move-out report with. */
-  moveInReport: ConditionReport | undefined;
+  moveInReport: ConditionReport | null | undefined;
 }
 
 export function RoomCard({ tenancy, report, room, moveInReport }: RoomCardProps): ReactNode {
@@ -55,6 +56,7 @@ export function RoomCard({ tenancy, report, room, moveInReport }: RoomCardProps)
     await api.inspections.addPhoto({ reportId: report.id, roomId: room.id, uploadId: id });
     await sync.pull();
   });
+  useLeaveGuard(uploads.isRunning);
   const condition = room.condition ?? 'unchecked';
   const moveInRoom = moveInReport?.rooms.find(({ id }) => id === room.id);
   const addPhotosLabel = t('inspections.photos.add', { room: room.name });

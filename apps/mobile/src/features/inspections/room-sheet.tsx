@@ -9,13 +9,11 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCommand } from '../../data/use-command';
 import { useServices } from '../../data/use-runtime';
-import { Button } from '../../ui/button';
-import { ErrorBanner } from '../../ui/error-banner';
+import { DestructiveButton } from '../../ui/destructive-action';
 import { ChoiceField } from '../../ui/form/choice-field';
 import { FormSheet } from '../../ui/form/form-sheet';
 import { TextField } from '../../ui/form/text-field';
 import { useSchemaForm } from '../../ui/form/use-schema-form';
-import { useConfirm } from '../../ui/use-confirm';
 
 interface RoomSheetProps {
   report: ConditionReport;
@@ -26,7 +24,6 @@ interface RoomSheetProps {
 /** Edits `room`, or adds a room if there is none. */
 export function RoomSheet({ report, room, onClose }: RoomSheetProps): ReactNode {
   const { t } = useTranslation();
-  const confirmAction = useConfirm();
   const [newRoomId] = useState(useServices().createId);
   const ids = { reportId: report.id, roomId: room?.id ?? newRoomId };
   const form = useSchemaForm(RoomFields, {
@@ -64,15 +61,7 @@ export function RoomSheet({ report, room, onClose }: RoomSheetProps): ReactNode 
         isOptional
         multiline
       />
-      <ErrorBanner error={removal.error} />
-      {room && canRemoveRoom(report, room) && (
-        <Button
-          variant="danger"
-          label={question.confirmLabel}
-          isBusy={removal.isRunning}
-          onPress={() => confirmAction(question, removal.run)}
-        />
-      )}
+      {room && canRemoveRoom(report, room) && <DestructiveButton question={question} command={removal} />}
     </FormSheet>
   );
 }

@@ -4,16 +4,15 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCommand } from '../../data/use-command';
 import { RowGroup } from '../../ui/card';
+import { DestructiveRow } from '../../ui/destructive-action';
 import { ErrorBanner } from '../../ui/error-banner';
 import { ListRow } from '../../ui/list-row';
-import { useConfirm } from '../../ui/use-confirm';
 import { MessageRow } from '../conversations/message-row';
 import { LeasePdfRow } from './pdf-row';
 import { useCounterpartName, useIsOwner } from './use-party';
 
 export function LeaseMenu({ lease }: { lease: Lease }): ReactNode {
   const { t } = useTranslation();
-  const confirmAction = useConfirm();
   const counterpartName = useCounterpartName(lease);
   const cancelAction = useIsOwner() ? 'void' : 'decline';
   const cancel = useCommand((api) => api.leases[cancelAction]({ id: lease.id }));
@@ -33,13 +32,7 @@ export function LeaseMenu({ lease }: { lease: Lease }): ReactNode {
         )}
         <MessageRow thread={lease} recipientName={counterpartName} />
         {canApplyLeaseEvent(lease.status, 'void') && (
-          <ListRow
-            isDestructive
-            icon="close-circle-outline"
-            title={question.confirmLabel}
-            trailing={null}
-            onPress={() => confirmAction(question, cancel.run)}
-          />
+          <DestructiveRow icon="close-circle-outline" question={question} command={cancel} />
         )}
       </RowGroup>
       <ErrorBanner error={cancel.error} />

@@ -2,15 +2,14 @@ import { PENDING_LEASE_STATUSES } from '@rental/domain/leases';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useRecords } from '../../data/use-records';
+import { useFirstRecord } from '../../data/use-records';
 import { Button } from '../../ui/button';
 
 /** Opens the one first lease of an application that is not void. */
 export function OpenLeaseButton({ applicationId }: { applicationId: string }): ReactNode {
   const { t } = useTranslation();
-  const lease = useRecords('leases', {
+  const lease = useFirstRecord('leases', {
     where: { applicationId, previousLeaseId: null, status: [...PENDING_LEASE_STATUSES, 'fully_signed'] },
-    limit: 1,
-  })?.[0];
+  });
   return lease ? <Button label={t('leases.review')} onPress={() => router.navigate(`/leases/${lease.id}`)} /> : null;
 }

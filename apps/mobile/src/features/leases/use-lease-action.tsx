@@ -4,7 +4,7 @@ import { canRenewTenancy } from '@rental/domain/tenancies';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useRecord, useRecords } from '../../data/use-records';
+import { useFirstRecord, useRecord } from '../../data/use-records';
 import { Button } from '../../ui/button';
 import { SignButton } from './signing/sign-button';
 import { useParty } from './use-party';
@@ -17,7 +17,7 @@ export function useLeaseAction(lease: Lease): ReactNode {
   const application = useRecord('applications', applicationId);
   // A tenancy stays on its previous lease if the renewal is void.
   const leaseId = status === 'void' ? (previousLeaseId ?? id) : id;
-  const tenancy = useRecords('tenancies', { where: { leaseId }, limit: 1 })?.[0];
+  const tenancy = useFirstRecord('tenancies', { where: { leaseId } });
   const isOwnVoidLease = status === 'void' && party === 'owner';
 
   if (canApplyLeaseEvent(status, `${party}Sign`)) {

@@ -1,9 +1,9 @@
-import type { Lease, LeaseParty } from '@rental/domain/leases';
+import { getRoleParty, type Lease, type LeaseParty } from '@rental/domain/leases';
 import { useUser } from '../../data/use-user';
 
 /** Returns the side that the user is on in every lease, tenancy and thread. */
 export function useParty(): LeaseParty {
-  return useUser().role === 'renter' ? 'renter' : 'owner';
+  return getRoleParty(useUser().role);
 }
 
 export function useIsOwner(): boolean {

@@ -8,7 +8,7 @@ import { ListRow } from '../../ui/list-row';
 import { TermsSheet } from './terms-sheet';
 
 /** `tenancy` is the listing's latest one. */
-export function LettingRows({ listing, tenancy }: { listing: Listing; tenancy: Tenancy | undefined }): ReactNode {
+export function LettingRows({ listing, tenancy }: { listing: Listing; tenancy: Tenancy | null }): ReactNode {
   const { id, status, availableFrom } = listing;
   const { t } = useTranslation();
   const [isEditingTerms, setIsEditingTerms] = useState(false);

@@ -4,13 +4,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCommand } from '../../data/use-command';
 import { RowGroup } from '../../ui/card';
+import { DestructiveRow } from '../../ui/destructive-action';
 import { ErrorBanner } from '../../ui/error-banner';
 import { ListRow } from '../../ui/list-row';
-import { useConfirm } from '../../ui/use-confirm';
 
 export function ListingActions({ listing: { id, status } }: { listing: Listing }): ReactNode {
   const { t } = useTranslation();
-  const confirmAction = useConfirm();
   const archive = useCommand((api) => api.listings.archive({ id }));
   const deleteDraft = useCommand((api) => api.listings.deleteDraft({ id }), { onSuccess: () => router.back() });
   const archiveQuestion = t('listings.manage.archive', { returnObjects: true });
@@ -30,23 +29,9 @@ export function ListingActions({ listing: { id, status } }: { listing: Listing }
           onPress={() => router.navigate({ pathname: '/my-listings/new', params: { sourceId: id } })}
         />
         {canApplyListingEvent(status, 'archive') && (
-          <ListRow
-            isDestructive
-            icon="archive-outline"
-            title={archiveQuestion.confirmLabel}
-            trailing={null}
-            onPress={() => confirmAction(archiveQuestion, archive.run)}
-          />
+          <DestructiveRow icon="archive-outline" question={archiveQuestion} command={archive} />
         )}
-        {status === 'draft' && (
-          <ListRow
-            isDestructive
-            icon="trash-outline"
-            title={deleteQuestion.confirmLabel}
-            trailing={null}
-            onPress={() => confirmAction(deleteQuestion, deleteDraft.run)}
-          />
-        )}
+        {status === 'draft' && <DestructiveRow icon="trash-outline" question={deleteQuestion} command={deleteDraft} />}
       </RowGroup>
       <ErrorBanner error={archive.error ?? deleteDraft.error} />
     </>

@@ -32,7 +32,9 @@ export function ListingDetailScreen(): ReactNode {
   const markActions = useMarkActions();
 
   if (!listing) {
-    return <FallbackScreen isMissing={listing === null} error={error} onRetry={refetch} />;
+    return (
+      <FallbackScreen title={t('listings.detail.title')} isMissing={listing === null} error={error} onRetry={refetch} />
+    );
   }
   const isActive = listing.status === 'active';
   const headerAction = (

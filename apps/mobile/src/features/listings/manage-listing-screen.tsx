@@ -2,13 +2,14 @@ import { canApplyListingEvent, type Listing } from '@rental/domain/listings';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useRecord, useRecords } from '../../data/use-records';
+import { useRecord } from '../../data/use-records';
 import { Banner } from '../../ui/banner';
 import { FallbackScreen } from '../../ui/fallback-screen';
 import { Column, Row } from '../../ui/layout';
 import { Screen } from '../../ui/screen';
 import { TextButton } from '../../ui/text-button';
 import { ListingApplicantsSection } from '../applications/listing-applicants-section';
+import { useLatestTenancy } from '../tenancies/use-latest-tenancy';
 import { LettingRows } from './letting-rows';
 import { ListingActions } from './listing-actions';
 import { ListingHeadline } from './listing-headline';
@@ -30,18 +31,12 @@ export function ManageListingScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   const { t } = useTranslation();
   const listing = useRecord('listings', id);
-  const tenancies = useRecords('tenancies', {
-    where: { listingId: id },
-    orderBy: 'startDate',
-    direction: 'desc',
-    limit: 1,
-  });
+  const tenancy = useLatestTenancy(id);
 
-  if (!listing || !tenancies) {
+  if (!listing || tenancy === undefined) {
     return <FallbackScreen isMissing={listing === null} />;
   }
 
-  const [tenancy] = tenancies;
   return (
     <Screen
       title={t('listings.detail.title')}

@@ -10,7 +10,7 @@ import { matchesSearch } from '../../ui/matches-search';
 import { StatusChip } from '../../ui/status-chip';
 import { ListingRow } from './listing-row';
 import { ListingStatusChip } from './listing-status-chip';
-import { useApplicantCounts } from './use-applicant-counts';
+import { useUndecidedCountsByListing } from './use-undecided-counts-by-listing';
 
 export type ListingFilter = 'all' | 'toReview' | ListingStatus;
 
@@ -34,7 +34,7 @@ function OwnerListingRow({ listing, applicantCount }: { listing: Listing; applic
 export function OwnerListingList({ filter, query }: { filter: ListingFilter; query: string }): ReactNode {
   const { t } = useTranslation();
   const listingCount = useRecordCount('listings');
-  const applicantCounts = useApplicantCounts();
+  const applicantCounts = useUndecidedCountsByListing();
   const { records, loadMore } = usePagedRecords('listings', {
     where: {
       id: filter === 'toReview' ? Object.keys(applicantCounts ?? {}) : undefined,

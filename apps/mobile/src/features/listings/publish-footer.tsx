@@ -22,16 +22,18 @@ function PublishButton({ listingId }: { listingId: string }): ReactNode {
 }
 
 /** `tenancy` is the listing's latest one. While the listing still has the terms from before it, new ones are asked for. */
-export function PublishFooter({ listing, tenancy }: { listing: Listing; tenancy: Tenancy | undefined }): ReactNode {
+export function PublishFooter({ listing, tenancy }: { listing: Listing; tenancy: Tenancy | null }): ReactNode {
   const { t } = useTranslation();
   const today = getCalendarDate(useServices().clock.now(), listing.city.timeZone);
   const [isEditingTerms, setIsEditingTerms] = useState(false);
   const hasOutdatedTerms = tenancy && (tenancy.endDate === null || listing.availableFrom <= tenancy.endDate);
+  // An unverified owner gets the plain button, whose error leads to verification.
+  const shouldAskForTerms = hasOutdatedTerms && listing.isOwnerVerified;
   const suggestedDate = tenancy?.endDate ? getLatestDate(addDays(tenancy.endDate, 1), today) : null;
 
   return (
     <>
-      {hasOutdatedTerms ? (
+      {shouldAskForTerms ? (
         <Button label={t('listings.manage.letAgain')} onPress={() => setIsEditingTerms(true)} />
       ) : (
         <PublishButton listingId={listing.id} />

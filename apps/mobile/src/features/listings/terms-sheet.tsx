@@ -2,6 +2,7 @@ import { ListingFields, type Listing } from '@rental/domain/listings';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCommand } from '../../data/use-command';
+import { useServices } from '../../data/use-runtime';
 import { AmountField } from '../../ui/form/amount-field';
 import { DateField } from '../../ui/form/date-field';
 import { FormSheet } from '../../ui/form/form-sheet';
@@ -22,6 +23,7 @@ interface TermsSheetProps {
 export function TermsSheet({ listing, availableFrom, shouldPublish, onClose }: TermsSheetProps): ReactNode {
   const { id, rent, deposit, currency } = listing;
   const { t } = useTranslation();
+  const { playSuccessHaptic } = useServices();
   const form = useSchemaForm(TermsFields, { rent, deposit, availableFrom });
   const { control } = form;
   const save = useCommand(
@@ -29,6 +31,7 @@ export function TermsSheet({ listing, availableFrom, shouldPublish, onClose }: T
       await api.listings.update({ ...listing, ...terms });
       if (shouldPublish) {
         await api.listings.publish({ id });
+        playSuccessHaptic();
       }
     },
     { onSuccess: onClose },

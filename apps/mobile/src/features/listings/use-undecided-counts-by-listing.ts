@@ -11,7 +11,7 @@ const SELECT_COUNTS_STATEMENT = `
   GROUP BY listingId`;
 
 /** Counts the applications that wait for the owner's first decision, by listing id. Listings without any are left out. */
-export function useApplicantCounts(): Record<string, number> | undefined {
+export function useUndecidedCountsByListing(): Record<string, number> | undefined {
   return useLocalQuery('applications', ['counts-by-listing'], async (database) => {
     await database.query(CREATE_INDEX_STATEMENT);
     const rows = await database.query<{ listingId: string; applicantCount: number }>(SELECT_COUNTS_STATEMENT);

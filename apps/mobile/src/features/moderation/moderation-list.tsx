@@ -19,7 +19,9 @@ export function ModerationList<Item extends { id: string }>(props: ModerationLis
   const { pages, query, emptyState, renderItem } = props;
   const { t } = useTranslation();
   if (pages.error && !pages.items) {
-    return <ErrorState error={pages.error} onRetry={pages.refetch} />;
+    // Inside the list, the retry button can be scrolled to on a small screen.
+    const errorState = <ErrorState error={pages.error} onRetry={pages.refetch} />;
+    return <List<Item> items={[]} renderItem={renderItem} emptyState={errorState} onRefresh={pages.refetch} />;
   }
   const noResults = (
     <EmptyState icon="search-outline" title={t('moderation.noResultsTitle')} message={t('common.noResults')} />

@@ -29,6 +29,7 @@ export function ProfessionalsScreen(): ReactNode {
       />
 
       <ModerationList
+        key={status}
         pages={professionals}
         query={query}
         emptyState={

@@ -4,8 +4,8 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../data/use-runtime';
 import { Button } from '../../ui/button';
+import { ButtonRow } from '../../ui/button-row';
 import { ErrorBanner } from '../../ui/error-banner';
-import { Row } from '../../ui/layout';
 import { RefusalSheet, type RefusalEvent } from './refusal-sheet';
 import { useDecision } from './use-moderation';
 
@@ -31,20 +31,14 @@ export function SubmissionActions({ review }: { review: VerificationReview }): R
     <>
       <ErrorBanner error={approval.error} />
       {status === 'pending' && (
-        <Row>
+        <ButtonRow>
           <Button
-            flex={1}
             variant="danger"
             label={t('moderation.refusal.reject.action')}
             onPress={() => setRefusalEvent('reject')}
           />
-          <Button
-            flex={1}
-            label={t('moderation.submission.approve')}
-            isBusy={approval.isRunning}
-            onPress={approval.run}
-          />
-        </Row>
+          <Button label={t('moderation.submission.approve')} isBusy={approval.isRunning} onPress={approval.run} />
+        </ButtonRow>
       )}
       {isRevocable && (
         <Button

@@ -29,7 +29,9 @@ function FileTile({ verification, field }: { verification: Verification; field: 
       onPress={() => router.navigate(`/shared-documents/${documentId}`)}
       style={{ flex: 1, gap: spacing.xs }}
     >
-      <Text variant="label">{name}</Text>
+      <Text variant="label" numberOfLines={1} adjustsFontSizeToFit>
+        {name}
+      </Text>
       <Column
         align="center"
         justify="center"

@@ -2,7 +2,7 @@ import { PENDING_LEASE_STATUSES } from '@rental/domain/leases';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useRecords } from '../../data/use-records';
+import { useFirstRecord, useRecords } from '../../data/use-records';
 import { useRuntime } from '../../data/use-runtime';
 import { RowGroup } from '../../ui/card';
 import { EmptyState } from '../../ui/empty-state';
@@ -18,7 +18,7 @@ import { TenancyRow } from './tenancy-row';
 
 function EmptyHome(): ReactNode {
   const { t } = useTranslation();
-  const pendingLease = useRecords('leases', { where: { status: PENDING_LEASE_STATUSES }, limit: 1 })?.[0];
+  const pendingLease = useFirstRecord('leases', { where: { status: PENDING_LEASE_STATUSES } });
   const action = pendingLease
     ? { label: t('leases.review'), onPress: () => router.navigate(`/leases/${pendingLease.id}`) }
     : { label: t('applications.empty.action'), onPress: () => router.navigate('/matches') };

@@ -53,6 +53,7 @@ export function TenanciesScreen(): ReactNode {
         />
       )}
       <List
+        key={status}
         items={records?.filter(({ renterName, address }) => matchesSearch(`${renterName} ${address}`, query))}
         extraData={now}
         estimatedItemSize={96}

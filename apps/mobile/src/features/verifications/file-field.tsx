@@ -13,23 +13,24 @@ import { Text } from '../../ui/text';
 import { FileSourceSheet } from '../documents/file-source-sheet';
 import { DOCUMENT_MIME_TYPES, IMAGE_MIME_TYPES } from '../documents/mime-types';
 import { UploadList } from '../documents/upload-list';
-import { useDocumentUploads } from '../documents/use-document-uploads';
+import type { DocumentUploads } from '../documents/use-document-uploads';
 
 interface FileFieldProps {
   control: FormControl<VerificationFields>;
   name: VerificationFileField;
   category: DocumentCategory;
   icon: IconName;
+  documentUploads: DocumentUploads;
   isSelfie?: boolean;
 }
 
 /** Uploads one file to the Vault, and holds the id of its document. */
-export function FileField({ control, name, category, icon, isSelfie }: FileFieldProps): ReactNode {
+export function FileField({ control, name, category, icon, documentUploads, isSelfie }: FileFieldProps): ReactNode {
   const { t } = useTranslation();
   const { field, fieldState } = useController({ control, name });
   const { value: documentId, onChange } = field;
   const [isPicking, setIsPicking] = useState(false);
-  const { uploads, addFiles } = useDocumentUploads((document) => onChange(document.id));
+  const { uploads, addFiles } = documentUploads;
   const label = t(`verifications.fields.${name}`);
 
   // A file of the previous submission may have been deleted from the Vault since.
@@ -47,7 +48,7 @@ export function FileField({ control, name, category, icon, isSelfie }: FileField
     onChange(null);
   }
 
-  if (uploads.items.length > 0) {
+  if (uploads.hasUnfinished) {
     return <UploadList uploads={uploads} />;
   }
   return (

@@ -1,8 +1,7 @@
 import type { Verification } from '@rental/domain/verifications';
-import { useRecords } from '../../data/use-records';
+import { useFirstRecord } from '../../data/use-records';
 
 /** Returns undefined while it loads, and null if the professional has submitted none. */
 export function useLatestVerification(): Verification | null | undefined {
-  const verifications = useRecords('verifications', { orderBy: 'createdAt', direction: 'desc', limit: 1 });
-  return verifications && (verifications[0] ?? null);
+  return useFirstRecord('verifications', { orderBy: 'createdAt', direction: 'desc' });
 }

@@ -1,4 +1,4 @@
-import { VerificationFields, type Verification } from '@rental/domain/verifications';
+import { VerificationFields, type Verification, type VerificationFileField } from '@rental/domain/verifications';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCommand } from '../../data/use-command';
@@ -8,10 +8,11 @@ import { Card } from '../../ui/card';
 import { TextField } from '../../ui/form/text-field';
 import { useFormSteps, type FormStep } from '../../ui/form/use-form-steps';
 import { useLeaveGuard } from '../../ui/form/use-leave-guard';
-import { useSchemaForm, type FormControl } from '../../ui/form/use-schema-form';
+import { useSchemaForm, type Form, type FormControl } from '../../ui/form/use-schema-form';
 import { Column } from '../../ui/layout';
 import { StepScreen } from '../../ui/step-screen';
 import { Text } from '../../ui/text';
+import { useDocumentUploads, type DocumentUploads } from '../documents/use-document-uploads';
 import { FileField } from './file-field';
 import { VerificationStatusChip } from './verification-status-chip';
 
@@ -22,12 +23,34 @@ const STEPS: [VerificationStep, VerificationStep] = [
   { name: 'licence', fieldNames: ['licenceNumber', 'licenceRegion', 'licenceFileId'] },
 ];
 
-function IdentityFields({ control }: { control: FormControl<VerificationFields> }): ReactNode {
+interface StepFieldsProps {
+  control: FormControl<VerificationFields>;
+  uploadsByField: Record<VerificationFileField, DocumentUploads>;
+}
+
+function useFileUploads(form: Form<VerificationFields>, name: VerificationFileField): DocumentUploads {
+  return useDocumentUploads(({ id }) => form.setValue(name, id, { shouldDirty: true, shouldValidate: true }));
+}
+
+function IdentityFields({ control, uploadsByField }: StepFieldsProps): ReactNode {
   const { t } = useTranslation();
   return (
     <Column>
-      <FileField control={control} name="idDocFileId" category="id" icon="id-card-outline" />
-      <FileField control={control} name="selfieFileId" category="id" icon="happy-outline" isSelfie />
+      <FileField
+        control={control}
+        name="idDocFileId"
+        documentUploads={uploadsByField.idDocFileId}
+        category="id"
+        icon="id-card-outline"
+      />
+      <FileField
+        control={control}
+        name="selfieFileId"
+        documentUploads={uploadsByField.selfieFileId}
+        category="id"
+        icon="happy-outline"
+        isSelfie
+      />
       <TextField
         control={control}
         name="legalName"
@@ -41,11 +64,17 @@ function IdentityFields({ control }: { control: FormControl<VerificationFields> 
   );
 }
 
-function LicenceFields({ control }: { control: FormControl<VerificationFields> }): ReactNode {
+function LicenceFields({ control, uploadsByField }: StepFieldsProps): ReactNode {
   const { t } = useTranslation();
   return (
     <Column>
-      <FileField control={control} name="licenceFileId" category="other" icon="ribbon-outline" />
+      <FileField
+        control={control}
+        name="licenceFileId"
+        documentUploads={uploadsByField.licenceFileId}
+        category="other"
+        icon="ribbon-outline"
+      />
       <TextField
         control={control}
         name="licenceNumber"
@@ -84,12 +113,20 @@ export function VerificationForm({ displayName, refusal }: VerificationFormProps
     licenceFileId: refusal?.licenceFileId ?? null,
   });
   const { control } = form;
-  useLeaveGuard(form.formState.isDirty);
+  // The uploads are held here, so that they outlast moving between steps.
+  const uploadsByField = {
+    idDocFileId: useFileUploads(form, 'idDocFileId'),
+    selfieFileId: useFileUploads(form, 'selfieFileId'),
+    licenceFileId: useFileUploads(form, 'licenceFileId'),
+  };
+  const isUploading = Object.values(uploadsByField).some(({ uploads }) => uploads.isRunning);
+  useLeaveGuard(form.formState.isDirty || isUploading);
   const submit = useCommand((api, fields: VerificationFields) => api.verifications.submit({ ...fields, id }), {
     onSuccess: playSuccessHaptic,
   });
 
   const { step, isLastStep, screenProps } = useFormSteps(form, STEPS, submit);
+  const StepFields = step.name === 'identity' ? IdentityFields : LicenceFields;
 
   return (
     <StepScreen
@@ -97,6 +134,7 @@ export function VerificationForm({ displayName, refusal }: VerificationFormProps
       title={t('verifications.title')}
       heading={t(`verifications.steps.${step.name}.heading`)}
       message={t(refusal ? 'verifications.resubmitHint' : `verifications.steps.${step.name}.message`)}
+      isDisabled={isUploading}
       continueLabel={isLastStep ? t('verifications.submit') : undefined}
     >
       {refusal && (
@@ -105,7 +143,7 @@ export function VerificationForm({ displayName, refusal }: VerificationFormProps
           <Text>{refusal.reason}</Text>
         </Card>
       )}
-      {step.name === 'identity' ? <IdentityFields control={control} /> : <LicenceFields control={control} />}
+      <StepFields control={control} uploadsByField={uploadsByField} />
       <Banner tone="neutral" icon="lock-closed-outline" message={t('verifications.privacyHint')} />
     </StepScreen>
   );

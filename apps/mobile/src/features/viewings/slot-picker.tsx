@@ -1,10 +1,9 @@
 import type { OpenSlot } from '@rental/domain/viewings';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useFormat } from '../../i18n/use-format';
-import { Row } from '../../ui/layout';
+import { TIME_OPTIONS, useFormat } from '../../i18n/use-format';
 import { Section } from '../../ui/section';
-import { ToggleChip } from '../../ui/toggle-chip';
+import { ChipGroup } from '../../ui/toggle-chip';
 
 const DAY_OPTIONS: Intl.DateTimeFormatOptions = { weekday: 'long', day: 'numeric', month: 'long' };
 
@@ -20,27 +19,20 @@ export function SlotPicker({ slots, selectedId, onSelect }: SlotPickerProps): Re
   const { t } = useTranslation();
   const { formatInstant } = useFormat();
   const options = slots.map(({ id, startsAt, timeZone, isVideo }) => {
-    const time = formatInstant(startsAt, { hour: 'numeric', minute: '2-digit', timeZone });
+    const time = formatInstant(startsAt, { ...TIME_OPTIONS, timeZone });
     const label = isVideo ? t('viewings.booking.videoTime', { time }) : time;
-    return { id, label, day: formatInstant(startsAt, { ...DAY_OPTIONS, timeZone }) };
+    return { value: id, label, day: formatInstant(startsAt, { ...DAY_OPTIONS, timeZone }) };
   });
   const days = [...new Set(options.map(({ day }) => day))];
 
   return days.map((day) => (
     <Section key={day} title={day}>
-      <Row role="radiogroup" aria-label={day} gap="sm" shouldWrap>
-        {options
-          .filter((option) => option.day === day)
-          .map(({ id, label }) => (
-            <ToggleChip
-              key={id}
-              role="radio"
-              label={label}
-              isSelected={id === selectedId}
-              onPress={() => onSelect(id)}
-            />
-          ))}
-      </Row>
+      <ChipGroup
+        label={day}
+        options={options.filter((option) => option.day === day)}
+        value={selectedId}
+        onChange={onSelect}
+      />
     </Section>
   ));
 }

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../ui/empty-state';
@@ -15,7 +16,14 @@ export function UpcomingViewingsScreen(): ReactNode {
         items={viewings}
         onEndReached={loadMore}
         renderItem={(viewing) => <ViewingRow viewing={viewing} />}
-        emptyState={<EmptyState icon="calendar-outline" title={t('viewings.noneUpcoming')} />}
+        emptyState={
+          <EmptyState
+            icon="calendar-outline"
+            title={t('viewings.noneUpcoming')}
+            message={t('viewings.noneUpcomingHint')}
+            action={{ label: t('viewings.openListings'), onPress: () => router.dismissTo('/listings') }}
+          />
+        }
       />
     </Screen>
   );

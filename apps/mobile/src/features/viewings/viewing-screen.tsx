@@ -5,16 +5,14 @@ import { useTranslation } from 'react-i18next';
 import { useCommand } from '../../data/use-command';
 import { useRecord } from '../../data/use-records';
 import { useServices } from '../../data/use-runtime';
-import { Button } from '../../ui/button';
 import { RowGroup } from '../../ui/card';
-import { ErrorBanner } from '../../ui/error-banner';
+import { DestructiveButton } from '../../ui/destructive-action';
 import { FallbackScreen } from '../../ui/fallback-screen';
 import { Column } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
 import { Screen } from '../../ui/screen';
 import { StatusChip } from '../../ui/status-chip';
 import { Text } from '../../ui/text';
-import { useConfirm } from '../../ui/use-confirm';
 import { ListingRow } from '../listings/listing-row';
 import { MapRow } from '../listings/map-row';
 import { useListing } from '../listings/use-listing';
@@ -74,7 +72,6 @@ export function ViewingScreen(): ReactNode {
   const { t } = useTranslation();
   const { clock } = useServices();
   const formatViewing = useViewingFormat();
-  const confirmAction = useConfirm();
   const viewing = useRecord('viewings', id);
   const cancel = useCommand((api) => api.viewings.cancel({ id }));
   const cancelQuestion = t('viewings.detail.cancel', { returnObjects: true });
@@ -102,15 +99,7 @@ export function ViewingScreen(): ReactNode {
         </RowGroup>
       )}
       <ListingRows viewing={viewing} />
-      <ErrorBanner error={cancel.error} />
-      {isUpcoming && (
-        <Button
-          variant="danger"
-          label={cancelQuestion.confirmLabel}
-          isBusy={cancel.isRunning}
-          onPress={() => confirmAction(cancelQuestion, cancel.run)}
-        />
-      )}
+      {isUpcoming && <DestructiveButton question={cancelQuestion} command={cancel} />}
     </Screen>
   );
 }

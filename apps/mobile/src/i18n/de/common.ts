@@ -57,7 +57,8 @@ export const errors: GermanTexts<typeof english.errors> = {
   UNAUTHORIZED: 'Sitzung abgelaufen',
   FORBIDDEN: 'Das ist mit Ihrem Konto nicht möglich.',
   NOT_FOUND: 'Das ist nicht mehr verfügbar.',
-  ALREADY_SAVED: 'Ihr früherer Versuch wurde gespeichert, ohne Ihre letzten Änderungen. Schließen Sie das Formular und prüfen Sie den Stand.',
+  ALREADY_SAVED:
+    'Ihr früherer Versuch wurde gespeichert, ohne Ihre letzten Änderungen. Schließen Sie das Formular und prüfen Sie den Stand.',
   INVALID_STATE: 'Das hat sich inzwischen geändert. Prüfen Sie den aktuellen Stand.',
   PAYLOAD_TOO_LARGE: 'Das ist mehr als 1 MB Text. Kürzen Sie ihn und versuchen Sie es erneut.',
   INTERNAL_SERVER_ERROR: 'Etwas ist schiefgelaufen. Versuchen Sie es erneut.',

@@ -5,6 +5,8 @@ export const texts: GermanTexts<typeof english.texts> = {
   title: 'Besichtigungen',
   upcoming: 'Nächste Besichtigungen',
   noneUpcoming: 'Keine Besichtigung gebucht',
+  noneUpcomingHint: 'Öffnen Sie ein Inserat und bieten Sie Termine an. Buchungen erscheinen hier.',
+  openListings: 'Inserate ansehen',
   seeAll: 'Alle Besichtigungen',
   inPerson: 'Vor Ort',
   video: 'Videoanruf',

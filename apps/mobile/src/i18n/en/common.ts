@@ -50,7 +50,8 @@ export const errors = {
   UNAUTHORIZED: 'Session expired',
   FORBIDDEN: "Your account can't do this.",
   NOT_FOUND: 'This is no longer available.',
-  ALREADY_SAVED: 'Your earlier attempt was saved, without your latest changes. Close this form and check what was saved.',
+  ALREADY_SAVED:
+    'Your earlier attempt was saved, without your latest changes. Close this form and check what was saved.',
   INVALID_STATE: 'This has changed in the meantime. Check its current status.',
   PAYLOAD_TOO_LARGE: 'This is more than 1 MB of text. Shorten it and try again.',
   INTERNAL_SERVER_ERROR: 'Something went wrong. Try again.',

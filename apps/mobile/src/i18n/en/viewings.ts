@@ -2,6 +2,8 @@ export const texts = {
   title: 'Viewings',
   upcoming: 'Upcoming viewings',
   noneUpcoming: 'No viewings are booked',
+  noneUpcomingHint: 'Open a listing and offer a few times. Bookings appear here.',
+  openListings: 'See your listings',
   seeAll: 'See all viewings',
   inPerson: 'In person',
   video: 'Video call',

@@ -54,7 +54,8 @@ export const errors: SpanishTexts<typeof english.errors> = {
   UNAUTHORIZED: 'La sesión expiró',
   FORBIDDEN: 'Tu cuenta no puede hacer esto.',
   NOT_FOUND: 'Esto ya no está disponible.',
-  ALREADY_SAVED: 'Tu intento anterior se guardó, sin tus últimos cambios. Cierra este formulario y revisa lo que se guardó.',
+  ALREADY_SAVED:
+    'Tu intento anterior se guardó, sin tus últimos cambios. Cierra este formulario y revisa lo que se guardó.',
   INVALID_STATE: 'Esto cambió mientras tanto. Revisa su estado actual.',
   PAYLOAD_TOO_LARGE: 'El texto supera 1 MB. Acórtalo e inténtalo de nuevo.',
   INTERNAL_SERVER_ERROR: 'Algo salió mal. Inténtalo de nuevo.',

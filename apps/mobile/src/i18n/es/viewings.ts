@@ -5,6 +5,8 @@ export const texts: SpanishTexts<typeof english.texts> = {
   title: 'Visitas',
   upcoming: 'Próximas visitas',
   noneUpcoming: 'No hay visitas reservadas',
+  noneUpcomingHint: 'Abre un anuncio y ofrece algunos horarios. Las reservas aparecen aquí.',
+  openListings: 'Ver tus anuncios',
   seeAll: 'Ver todas las visitas',
   inPerson: 'En persona',
   video: 'Videollamada',

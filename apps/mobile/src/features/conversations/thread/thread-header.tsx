@@ -31,9 +31,9 @@ function IssueHeader({ issue, listingTitle }: { issue: Conversation; listingTitl
       <Text role="heading" variant="strong" numberOfLines={2}>
         {issue.issueTitle}
       </Text>
-      <Row gap="sm">
+      <Row gap="sm" shouldWrap>
         <IssueStatusChip conversation={issue} />
-        <Text variant="caption" color="neutral" numberOfLines={1} style={{ flex: 1 }}>
+        <Text variant="caption" color="neutral" numberOfLines={1} style={{ flex: 1, minWidth: '25%' }}>
           {listingTitle}
         </Text>
         {!issue.readOnlyReason && (

@@ -57,6 +57,9 @@ export function useDefaultsForm(
   }
 
   function changeCountry(country: string): void {
+    if (country === getValues('country')) {
+      return;
+    }
     setValue('country', country, { shouldDirty: true });
     setValue('currency', getCountryCurrency(country));
     setValue('areaUnit', areaUnit ?? getAreaUnit(country));

@@ -5,7 +5,7 @@ import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCommand } from '../../../data/use-command';
-import { useRecords } from '../../../data/use-records';
+import { useFirstRecord } from '../../../data/use-records';
 import { useServices } from '../../../data/use-runtime';
 import { Banner } from '../../../ui/banner';
 import { RowGroup } from '../../../ui/card';
@@ -33,10 +33,7 @@ export function OfferForm({ listing, facts, suggestedOffer, sendOffer }: OfferFo
   const { t } = useTranslation();
   const { createId } = useServices();
   const [id] = useState(createId);
-  const pendingLease = useRecords('leases', {
-    where: { listingId: listing.id, status: PENDING_LEASE_STATUSES },
-    limit: 1,
-  })?.[0];
+  const pendingLease = useFirstRecord('leases', { where: { listingId: listing.id, status: PENDING_LEASE_STATUSES } });
   const form = useSchemaForm(OfferFields, suggestedOffer);
   const { control } = form;
   const isRenewal = facts.previousLeaseId !== null;

@@ -1,15 +1,9 @@
 import type { Lease } from '@rental/domain/leases';
-import { useRecords } from '../../../data/use-records';
+import { useFirstRecord } from '../../../data/use-records';
 
 /** Returns null if no void lease matches. */
 export function useLastVoidLease(
   where: Partial<Pick<Lease, 'applicationId' | 'previousLeaseId'>>,
 ): Lease | null | undefined {
-  const leases = useRecords('leases', {
-    where: { ...where, status: 'void' },
-    orderBy: 'sentAt',
-    direction: 'desc',
-    limit: 1,
-  });
-  return leases && (leases[0] ?? null);
+  return useFirstRecord('leases', { where: { ...where, status: 'void' }, orderBy: 'sentAt', direction: 'desc' });
 }

@@ -9,6 +9,7 @@ import { ChoiceField } from '../../../ui/form/choice-field';
 import { DateField } from '../../../ui/form/date-field';
 import { TextField } from '../../../ui/form/text-field';
 import type { FormControl } from '../../../ui/form/use-schema-form';
+import { InlineButton } from '../../../ui/inline-button';
 import { Column } from '../../../ui/layout';
 import { CurrencyField } from '../../cities/currency-field';
 import type { ListingEditor } from './use-listing-editor';
@@ -38,7 +39,7 @@ function FeesField({ control, currency }: { control: FormControl<ListingFields>;
             label={t('listings.fees.frequency')}
             options={frequencyOptions}
           />
-          <Button variant="plain" label={t('listings.fees.remove')} onPress={() => fees.remove(index)} />
+          <InlineButton icon="trash-outline" text={t('listings.fees.remove')} onPress={() => fees.remove(index)} />
         </Card>
       ))}
       {fees.fields.length < MAX_FEE_COUNT && (

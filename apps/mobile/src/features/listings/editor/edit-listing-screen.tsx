@@ -4,12 +4,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCommand } from '../../../data/use-command';
 import { useRecord } from '../../../data/use-records';
+import { ErrorBanner } from '../../../ui/error-banner';
 import { FallbackScreen } from '../../../ui/fallback-screen';
-import { FilterBar } from '../../../ui/filter-bar';
 import { SubmitButton } from '../../../ui/form/submit-button';
 import { useFormSteps } from '../../../ui/form/use-form-steps';
-import { Column } from '../../../ui/layout';
 import { Screen } from '../../../ui/screen';
+import { ChipGroup } from '../../../ui/toggle-chip';
 import { EDITING_STEPS } from './editor-steps';
 import { useListingEditor } from './use-listing-editor';
 
@@ -24,20 +24,26 @@ function EditListingForm({ listing }: { listing: Listing }): ReactNode {
   });
 
   const { step, openStep } = useFormSteps(editor.form, EDITING_STEPS, save);
+  const uploadError = editor.photoUploads.items.find(({ error }) => error)?.error;
   const stepOptions = EDITING_STEPS.map((value) => ({ value, label: t(`listings.editor.${value.name}.label`) }));
 
   return (
     <Screen
       title={t('listings.editor.editTitle')}
-      layout="edge-to-edge"
       footer={
-        <SubmitButton label={t('common.save')} form={editor.form} command={save} isDisabled={editor.isUploading} />
+        <>
+          {step.name !== 'photos' && <ErrorBanner error={uploadError} />}
+          <SubmitButton
+            label={t('common.save')}
+            form={editor.form}
+            command={save}
+            isDisabled={editor.photoUploads.hasUnfinished}
+          />
+        </>
       }
     >
-      <FilterBar label={t('listings.editor.part')} options={stepOptions} value={step} onChange={openStep} />
-      <Column gap="xl" padding="lg">
-        <step.Fields {...editor} />
-      </Column>
+      <ChipGroup label={t('listings.editor.part')} options={stepOptions} value={step} onChange={openStep} />
+      <step.Fields {...editor} />
     </Screen>
   );
 }

@@ -58,7 +58,7 @@ function NewListingForm({
       heading={t(`listings.editor.${step.name}.heading`)}
       message={t(`listings.editor.${step.name}.message`)}
       continueLabel={isLastStep ? t('listings.editor.saveDraft') : undefined}
-      isDisabled={isLastStep && editor.isUploading}
+      isDisabled={isLastStep && editor.photoUploads.hasUnfinished}
     >
       <step.Fields {...editor} />
     </StepScreen>

@@ -74,8 +74,8 @@ export function PhotosField({ control, uploads }: PhotosFieldProps): ReactNode {
           </Text>
         </>
       )}
-      <UploadList uploads={uploads} />
       {hasExceededLimit && <Banner tone="neutral" message={t('listings.photos.limit', counts)} />}
+      <UploadList uploads={uploads} />
       {!isEmpty && remainingCount > 0 && (
         <Button
           variant="secondary"

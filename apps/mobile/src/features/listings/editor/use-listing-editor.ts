@@ -13,7 +13,6 @@ export interface ListingEditor {
   form: Form<ListingFields>;
   citySelection: CitySelection;
   photoUploads: Uploads;
-  isUploading: boolean;
   allowLeaving(): void;
 }
 
@@ -38,8 +37,7 @@ export function useListingEditor(initialValues: ListingFormValues, initialCity: 
       form.setValue('photoIds', [...form.getValues('photoIds'), id], { shouldDirty: true });
     }
   });
-  const isUploading = photoUploads.items.some((upload) => !upload.error);
-  const allowLeaving = useLeaveGuard(form.formState.isDirty || isUploading);
+  const allowLeaving = useLeaveGuard(form.formState.isDirty || photoUploads.hasUnfinished);
 
-  return { form, citySelection, photoUploads, isUploading, allowLeaving };
+  return { form, citySelection, photoUploads, allowLeaving };
 }

@@ -4,16 +4,18 @@ import { useTranslation } from 'react-i18next';
 import { useCommand } from '../../../data/use-command';
 import { useFormat } from '../../../i18n/use-format';
 import { Button } from '../../../ui/button';
+import { ButtonRow } from '../../../ui/button-row';
 import { ErrorBanner } from '../../../ui/error-banner';
 import { FormSheet } from '../../../ui/form/form-sheet';
 import { TextField } from '../../../ui/form/text-field';
 import { useSchemaForm } from '../../../ui/form/use-schema-form';
-import { Row } from '../../../ui/layout';
 import { useConfirm } from '../../../ui/use-confirm';
 import type { DepositProps } from './deposit-props';
 
 function DisputeSheet({ deposit, onClose }: { deposit: Deposit; onClose(): void }): ReactNode {
-  const { id, revision } = deposit;
+  const { id } = deposit;
+  // The dispute is about the deductions that were shown when the sheet opened.
+  const [revision] = useState(deposit.revision);
   const { t } = useTranslation();
   const form = useSchemaForm(DisputeFields, { reason: deposit.disputeReason ?? '' });
   const dispute = useCommand(
@@ -47,20 +49,18 @@ export function ResponseButtons({ deposit, tenancy }: DepositProps): ReactNode {
   return (
     <>
       <ErrorBanner error={acceptance.error} />
-      <Row gap="sm" align="stretch">
+      <ButtonRow>
         <Button
           variant="secondary"
-          flex={1}
           label={t(deposit.response === 'disputed' ? 'tenancies.dispute.edit' : 'tenancies.dispute.open')}
           onPress={() => setIsDisputing(true)}
         />
         <Button
-          flex={1}
           label={question.confirmLabel}
           isBusy={acceptance.isRunning}
           onPress={() => confirmAction(question, () => acceptance.run(revision))}
         />
-      </Row>
+      </ButtonRow>
       {isDisputing && <DisputeSheet deposit={deposit} onClose={() => setIsDisputing(false)} />}
     </>
   );

@@ -3,15 +3,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCommand } from '../../../data/use-command';
 import { useRecord, useRecords } from '../../../data/use-records';
-import { Button } from '../../../ui/button';
 import { RowGroup } from '../../../ui/card';
-import { ErrorBanner } from '../../../ui/error-banner';
+import { DestructiveButton } from '../../../ui/destructive-action';
 import { FallbackScreen } from '../../../ui/fallback-screen';
 import { Column } from '../../../ui/layout';
 import { Screen } from '../../../ui/screen';
 import { Section } from '../../../ui/section';
 import { Text } from '../../../ui/text';
-import { useConfirm } from '../../../ui/use-confirm';
 import { useCurrentTime } from '../../../ui/use-current-time';
 import { useIsOwner } from '../../leases/use-party';
 import { AttachReceiptButton } from './attach-receipt-button';
@@ -22,18 +20,11 @@ import { RecordPaymentButton } from './record-buttons';
 
 function CancelChargeButton({ paymentId }: { paymentId: string }): ReactNode {
   const { t } = useTranslation();
-  const confirmAction = useConfirm();
   const question = t('tenancies.charge.cancellation', { returnObjects: true });
   const cancellation = useCommand((api) => api.tenancies.cancelCharge({ id: paymentId }));
   return (
     <Column>
-      <ErrorBanner error={cancellation.error} />
-      <Button
-        variant="danger"
-        label={question.confirmLabel}
-        isBusy={cancellation.isRunning}
-        onPress={() => confirmAction(question, cancellation.run)}
-      />
+      <DestructiveButton question={question} command={cancellation} />
     </Column>
   );
 }

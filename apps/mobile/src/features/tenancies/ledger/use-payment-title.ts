@@ -1,8 +1,6 @@
 import type { Payment } from '@rental/domain/tenancies';
 import { useTranslation } from 'react-i18next';
-import { useFormat } from '../../../i18n/use-format';
-
-const DAY_AND_MONTH: Intl.DateTimeFormatOptions = { day: 'numeric', month: 'short' };
+import { DAY_AND_MONTH_OPTIONS, useFormat } from '../../../i18n/use-format';
 
 export function usePaymentTitle(payment: Payment | null | undefined): string {
   const { t } = useTranslation();
@@ -11,7 +9,7 @@ export function usePaymentTitle(payment: Payment | null | undefined): string {
     return payment?.note ?? '';
   }
   return t('tenancies.payments.rent', {
-    start: formatDate(payment.periodStart, DAY_AND_MONTH),
-    end: formatDate(payment.periodEnd, DAY_AND_MONTH),
+    start: formatDate(payment.periodStart, DAY_AND_MONTH_OPTIONS),
+    end: formatDate(payment.periodEnd, DAY_AND_MONTH_OPTIONS),
   });
 }

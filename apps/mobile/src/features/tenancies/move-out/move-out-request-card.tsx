@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { useCommand } from '../../../data/use-command';
 import { useFormat } from '../../../i18n/use-format';
 import { Button } from '../../../ui/button';
+import { ButtonRow } from '../../../ui/button-row';
 import { Card } from '../../../ui/card';
 import { ErrorBanner } from '../../../ui/error-banner';
-import { Row } from '../../../ui/layout';
 import { StatusChip } from '../../../ui/status-chip';
 import { Text } from '../../../ui/text';
 import { useConfirm } from '../../../ui/use-confirm';
@@ -31,23 +31,17 @@ export function MoveOutRequestCard({ tenancy }: { tenancy: Tenancy }): ReactNode
       <StatusChip tone="warning" icon="exit-outline" label={t('tenancies.moveOut.requestedLabel')} />
       <Text>{t(`tenancies.moveOut.requested.${party}`, { renterName, ownerName, date })}</Text>
       <ErrorBanner error={closing.error} />
-      <Row gap="sm" align="stretch">
+      <ButtonRow>
         <Button
           variant="plain"
-          flex={1}
           label={question.confirmLabel}
           isBusy={closing.isRunning}
           onPress={() => confirmAction(question, closing.run)}
         />
         {party === 'owner' && (
-          <Button
-            variant="secondary"
-            flex={1}
-            label={t('tenancies.moveOut.review')}
-            onPress={() => setIsReviewing(true)}
-          />
+          <Button variant="secondary" label={t('tenancies.moveOut.review')} onPress={() => setIsReviewing(true)} />
         )}
-      </Row>
+      </ButtonRow>
       {isReviewing && <MoveOutSheet tenancy={tenancy} onClose={() => setIsReviewing(false)} />}
     </Card>
   );

@@ -5,13 +5,11 @@ import { useTranslation } from 'react-i18next';
 import { useCommand } from '../../../data/use-command';
 import { useFormat } from '../../../i18n/use-format';
 import { Banner } from '../../../ui/banner';
-import { Button } from '../../../ui/button';
-import { ErrorBanner } from '../../../ui/error-banner';
+import { DestructiveButton } from '../../../ui/destructive-action';
 import { DateField } from '../../../ui/form/date-field';
 import { FormSheet } from '../../../ui/form/form-sheet';
 import { useSchemaForm } from '../../../ui/form/use-schema-form';
 import { Text } from '../../../ui/text';
-import { useConfirm } from '../../../ui/use-confirm';
 import { useIsOwner } from '../../leases/use-party';
 import { useTenancyLeases } from '../../leases/use-tenancy-leases';
 import { usePropertyDate } from '../use-property-date';
@@ -43,23 +41,11 @@ function LastRentPreview({ tenancy, moveOutDate }: { tenancy: Tenancy; moveOutDa
 
 function CancelMoveOutButton({ tenancy, onClose }: MoveOutSheetProps): ReactNode {
   const { t } = useTranslation();
-  const confirmAction = useConfirm();
   const question = t('tenancies.moveOut.cancellation', { returnObjects: true });
-  const { run, isRunning, error } = useCommand(
-    (api) => api.tenancies.recordMoveOut({ id: tenancy.id, moveOutDate: null }),
-    { onSuccess: onClose },
-  );
-  return (
-    <>
-      <ErrorBanner error={error} />
-      <Button
-        variant="plain"
-        label={question.confirmLabel}
-        isBusy={isRunning}
-        onPress={() => confirmAction(question, run)}
-      />
-    </>
-  );
+  const cancellation = useCommand((api) => api.tenancies.recordMoveOut({ id: tenancy.id, moveOutDate: null }), {
+    onSuccess: onClose,
+  });
+  return <DestructiveButton question={question} command={cancellation} />;
 }
 
 /** The owner records or corrects the date. The renter asks for one. */

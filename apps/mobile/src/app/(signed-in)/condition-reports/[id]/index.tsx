@@ -1,1 +1,1 @@
-export { ReportScreen as default } from '../../../../features/inspections/report-screen';
+export { ConditionReportScreen as default } from '../../../../features/inspections/report-screen';
