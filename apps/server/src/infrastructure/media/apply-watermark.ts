@@ -8,6 +8,8 @@ const STAMP_WIDTH_RATIO = 0.3;
 const STAMP_TEMPLATE = `
 #set text(size: 40pt, weight: "bold")
 #set page(width: auto, height: auto, margin: 0.5em, fill: none)
+// A word that is wider than the stamp would run into the next one.
+#show regex("[A-Za-zÀ-ž]{20,}"): word => word.text.clusters().join(sym.zws)
 #let lines(..style) = block(width: 14em, align(center, text(..style, data.lines.join(linebreak()))))
 #rotate(-25deg, reflow: true, block({
   place(lines(fill: rgb(0, 0, 0, 0), stroke: (paint: rgb(255, 255, 255, 40%), thickness: 0.1em, join: "round")))
