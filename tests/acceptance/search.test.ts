@@ -6,13 +6,16 @@ import {
   waitUntilTextIsGone,
 } from '@rental/mobile/testing/interactions';
 import { renderApp } from '@rental/mobile/testing/render-app';
-import { createEmail, createUnverifiedProfessional } from '@rental/server/testing/factories/accounts';
+import { createEmail, createRenter, createUnverifiedProfessional } from '@rental/server/testing/factories/accounts';
 import { findUnusedCity } from '@rental/server/testing/factories/cities';
 import { createActiveListing, createDraftListing } from '@rental/server/testing/factories/listings';
 import { createRenterWithPreference } from '@rental/server/testing/factories/matches';
 import { createPendingVerification, createVerifiedProfessional } from '@rental/server/testing/factories/verifications';
+import { pullRecords } from '@rental/server/testing/pull-records';
 import { getTestServer } from '@rental/server/testing/test-server';
-import { screen, userEvent, waitFor, within } from '@testing-library/react-native';
+import { act, screen, userEvent, waitFor, within } from '@testing-library/react-native';
+import { router } from 'expo-router';
+import { DeviceEventEmitter, Platform } from 'react-native';
 
 const EMPTY_TEXT = 'No units match yet — widen your rent or area';
 
@@ -146,4 +149,34 @@ test('a saved listing shows that its rent dropped', async () => {
   await pressControl('Saved and hidden');
 
   expect(await screen.findByText('Down from €1,400')).toBeOnTheScreen();
+});
+
+if (Platform.OS === 'android') {
+  test('the back button returns to the previous step of onboarding', async () => {
+    await renderApp({ user: await createRenter() });
+    await pickOption('City', 'berl', /^Berlin/);
+    await pressControl('Continue');
+    await screen.findByLabelText('Maximum rent');
+
+    await act(() => DeviceEventEmitter.emit('hardwareBackPress'));
+
+    expect(await screen.findByRole('button', { name: 'City' })).toBeOnTheScreen();
+  });
+}
+
+test('a save that ends after its screen was closed leaves the current screen open', async () => {
+  const release = Promise.withResolvers();
+  const device = await renderApp({ user: renter, path: '/edit-profile' });
+  device.network.intercept('/profile', (sendRequest) => release.promise.then(sendRequest));
+  await pressControl('Save');
+  router.replace('/saved');
+  await screen.findByText('Nothing saved yet');
+
+  release.resolve();
+  await waitFor(async () => expect(await pullRecords(renter, 'profiles')).toHaveLength(1));
+  // Pulls run in order, so this listing shows only after the save has ended.
+  const { id, title } = await createActiveListing(owner, { cityId, currency: 'CHF' });
+  await renter.api.matches.markListing({ id, kind: 'saved' });
+
+  expect(await screen.findByText(title)).toBeOnTheScreen();
 });
