@@ -22,7 +22,7 @@ export function CountryPicker({ country, onChange }: { country: string; onChange
   return (
     <SearchPicker
       label={t('cities.country')}
-      valueText={getCountryName(country, language)}
+      valueText={country ? getCountryName(country, language) : undefined}
       query={query}
       onQueryChange={setQuery}
       options={options}

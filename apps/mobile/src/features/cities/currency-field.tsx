@@ -28,7 +28,7 @@ export function CurrencyField<Values extends FieldValues>(
   return (
     <SearchPicker
       label={t('cities.currency')}
-      valueText={getCurrencyName(currency, language)}
+      valueText={currency ? getCurrencyName(currency, language) : undefined}
       query={query}
       onQueryChange={setQuery}
       options={options.map((option) => ({ ...option, subtitle: option.id }))}

@@ -24,7 +24,7 @@ export function ExportScreen(): ReactNode {
   );
   // The export holds the Vault's files, so the Vault's lock covers it.
   return (
-    <VaultGate>
+    <VaultGate title={t('privacy.export.title')}>
       <Screen title={t('privacy.export.title')} footer={footer}>
         <EmptyState icon="download-outline" title={t('privacy.export.heading')} message={t('privacy.export.message')} />
       </Screen>

@@ -146,3 +146,9 @@ test('chooses among cities of one name by region', async () => {
 
   expect(samples[0].city).toMatchObject({ name: 'Springfield', region: 'Illinois' });
 });
+
+test('asks nothing about a city while its country is unknown', async () => {
+  const { questions } = await previewTable(owner, ['address,rent,city,country', 'Weserstraße 5,900,Mnuchen,Atlantis']);
+
+  expect(questions).toMatchObject([{ field: 'country' }]);
+});

@@ -9,7 +9,7 @@ import { useHasBeenUnlocked } from './use-has-been-unlocked';
 import { useVaultLock } from './vault-lock-provider';
 
 /** Shows the lock screen in place of `children`, which are a whole screen, while the Vault is locked. */
-export function VaultGate({ children }: { children: ReactNode }): ReactNode {
+export function VaultGate({ title, children }: { title?: string; children: ReactNode }): ReactNode {
   const { t } = useTranslation();
   const { isUnlocked } = useVaultLock();
   const hasBeenUnlocked = useHasBeenUnlocked();
@@ -18,7 +18,7 @@ export function VaultGate({ children }: { children: ReactNode }): ReactNode {
     return <ProtectedView>{children}</ProtectedView>;
   }
   return (
-    <Screen title={t('documents.vault.title')}>
+    <Screen title={title ?? t('documents.vault.title')}>
       <Column justify="center" style={{ flexGrow: 1 }}>
         <UnlockPanel shouldPrompt={isFocused && !hasBeenUnlocked} />
       </Column>

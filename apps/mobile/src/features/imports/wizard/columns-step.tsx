@@ -90,6 +90,7 @@ export function ColumnsStep({
   const unmappedColumns = columns.filter((column) => !column.field);
   const canCreate = canCreateListings(mapping);
   const canUpdate = mapping.includes('reference');
+  const isIncomplete = !canCreate && !canUpdate;
   const fieldOptions = [
     { value: null, label: t('imports.columns.leaveOut') },
     ...IMPORT_FIELDS.map((value) => ({ value, label: t(`imports.fields.${value}`) })),
@@ -100,16 +101,13 @@ export function ColumnsStep({
       stepNumber={1}
       heading={t('imports.columns.heading')}
       message={t('imports.columns.message', { fileName, count: summary.rowCount })}
-      banner={
-        !canCreate && (
-          <Banner tone="neutral" message={t(canUpdate ? 'imports.columns.updateOnly' : 'imports.columns.incomplete')} />
-        )
-      }
-      isDisabled={!canCreate && !canUpdate}
+      banner={isIncomplete && <Banner tone="neutral" message={t('imports.columns.incomplete')} />}
+      isDisabled={isIncomplete}
       command={inspect}
       onBack={onBack}
       onContinue={onContinue}
     >
+      {!canCreate && canUpdate && <Banner tone="neutral" message={t('imports.columns.updateOnly')} />}
       {mappedColumns.length > 0 && <ColumnRows columns={mappedColumns} onSelect={setSelectedColumn} />}
       {mapping.includes('rooms') && !mapping.includes('beds') && (
         <Banner tone="neutral" message={t('imports.columns.roomsHint')} />

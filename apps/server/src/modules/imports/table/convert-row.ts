@@ -125,6 +125,10 @@ export function convertRow(findCell: (field: ImportField) => Cell | undefined, c
       return undefined;
     }
     const country = readOrAsk('country', ({ text }) => findCountry(text)) ?? defaults.country;
+    // A city is looked up within its country, so a question about it must wait for the country's answer.
+    if (faults.some(({ field }) => field === 'country')) {
+      return undefined;
+    }
     return { country, name, region: readText('region') ?? '', cityId };
   }
 
