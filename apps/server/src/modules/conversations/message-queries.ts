@@ -15,13 +15,14 @@ export function loadSyncedMessages(database: Database, userId: string, ids: stri
   const attachmentDocumentId = sql<string | null>`
     CASE WHEN sender_id = ${userId} THEN sender_document_id ELSE recipient_document_id END
   `;
+  // With a join, PostgreSQL reads all of an agency's conversations for each page of messages.
+  const isParty = sql<boolean>`(SELECT ${hasParty(userId)} FROM conversation WHERE conversation.id = conversation_id)`;
   return database
     .selectFrom('message')
-    .innerJoin('conversation', 'conversation.id', 'message.conversationId')
-    .selectAll('message')
+    .selectAll()
     .select(attachmentDocumentId.as('attachmentDocumentId'))
-    .where('message.id', 'in', ids)
-    .where(hasParty(userId))
+    .where('id', '=', sql<string>`ANY(${ids})`)
+    .where(isParty)
     .execute();
 }
 
