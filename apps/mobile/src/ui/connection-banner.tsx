@@ -6,6 +6,7 @@ import { Icon } from './icon';
 import { Row } from './layout';
 import { Text } from './text';
 import { useColors } from './theme';
+import { spacing } from './tokens';
 
 export function ConnectionBanner(): ReactNode {
   const { t } = useTranslation();
@@ -17,7 +18,7 @@ export function ConnectionBanner(): ReactNode {
     return null;
   }
   return (
-    <Row justify="center" gap="sm" padding="sm" style={{ backgroundColor }}>
+    <Row justify="center" gap="sm" padding="sm" style={{ backgroundColor, paddingHorizontal: spacing.lg }}>
       <Icon name={isExpired ? 'lock-closed-outline' : 'cloud-offline-outline'} color="warning" size={18} />
       <Text role="alert" variant="label" color="warning">
         {t(isExpired ? 'common.sessionExpired' : 'common.offlineBanner')}
