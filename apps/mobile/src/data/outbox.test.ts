@@ -58,7 +58,7 @@ test('500 messages each arrive once and in order through lost responses, outages
     }
     if (fault === 'restart') {
       // The killed app's request races the retry after the restart.
-      void sendRequest();
+      void Promise.allSettled([sendRequest()]);
       runtime.stop();
       isKilled = true;
       throw new TypeError('The app was killed');
