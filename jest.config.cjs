@@ -35,6 +35,8 @@ module.exports = {
   // Each worker holds up to a dozen of PostgreSQL's 100 default connections.
   maxWorkers: Math.min(4, availableParallelism()),
   workerIdleMemoryLimit: '1500MB',
+  // Some workers need more than the default of half a second.
+  workerGracefulExitTimeout: 5000,
   projects: [
     { ...nodeProject, displayName: 'domain', testMatch: ['<rootDir>/packages/**/*.test.ts'] },
     {

@@ -6,6 +6,8 @@ import getPort from 'get-port';
 import { writeSealCertificate } from '../src/infrastructure/seal-certificate.ts';
 import { waitUntil } from './wait-until.ts';
 
+export const COMPILE_CACHE_DIRECTORY = join(import.meta.dirname, '../../../.cache/node');
+
 export interface ProductionProcess {
   url: string;
   child: ChildProcess;
@@ -29,6 +31,8 @@ export async function createProductionVariables(
     SMTP_PORT: String(await getPort({ host: '127.0.0.1' })),
     SMTP_SECURITY: 'none',
     MAIL_FROM: 'app@example.com',
+    // Shortens each start.
+    NODE_COMPILE_CACHE: COMPILE_CACHE_DIRECTORY,
   };
 }
 

@@ -39,8 +39,6 @@ export async function createDeployment() {
     EXPO_BASE_URL: pushService.url,
     NODE_OPTIONS: `--import=${import.meta.resolve('./shift-clock.ts')}`,
     CLOCK_OFFSET_MS: String(clock.now().getTime() - Date.now()),
-    // Shortens each restart.
-    NODE_COMPILE_CACHE: join(directory, 'compile-cache'),
   };
   const cluster = createCluster(variables);
 
