@@ -1,5 +1,6 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Icon } from '../icon';
 import { List } from '../list';
 import { ListRow } from '../list-row';
 import { SearchBar } from '../search-bar';
@@ -65,7 +66,7 @@ export function SearchPicker<Option extends SearchOption>(props: SearchPickerPro
               <ListRow
                 title={option.title}
                 subtitle={option.subtitle}
-                trailing={null}
+                trailing={option.title === valueText && <Icon name="checkmark" color="accent" />}
                 onPress={() => selectOption(option)}
               />
             )}
