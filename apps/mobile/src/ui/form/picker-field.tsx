@@ -3,7 +3,6 @@ import { useController, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { useServices } from '../../data/use-runtime';
-import { DatePicker } from '../../device/date-picker';
 import { Field, type FieldProps } from './field';
 import { PickerButton } from './input';
 
