@@ -20,17 +20,17 @@ function getSealCertificate(): SealCertificate {
   return sealCertificate;
 }
 
-interface LocalAppOptions extends Pick<Dependencies, 'clock' | 'mailer' | 'pushSender'> {
+interface LocalAppOptions extends Pick<Dependencies, 'clock' | 'mailer' | 'pushSender' | 'publicUrl'> {
   databaseUrl: string;
   fileDirectory: string;
 }
 
 /** The real app on real PostgreSQL and real files, with the stand-ins that development and tests pass in. */
-export function createLocalApp({ databaseUrl, fileDirectory, ...standIns }: LocalAppOptions): App {
+export function createLocalApp({ databaseUrl, fileDirectory, ...dependencies }: LocalAppOptions): App {
   // Unlike the production logger, this one prints error messages.
   const logger = pino({ level: 'error' });
   const app = createApp({
-    ...standIns,
+    ...dependencies,
     logger,
     pool: createPool(databaseUrl, logger),
     media: createMediaPool(MEDIA_THREAD_COUNT),

@@ -25,7 +25,10 @@ const previewPort = await getFreePort('PREVIEW_PORT', 8082).catch(exitWithMessag
 const databaseName = decodeURIComponent(new URL(localDatabaseUrl).pathname.slice(1));
 await createDatabaseIfMissing(databaseName).catch(exitWithMessage);
 
+const lanAddress = getLanAddress();
+const publicUrl = `http://${lanAddress}:${apiPort}`;
 const { server, context } = createLocalApp({
+  publicUrl,
   databaseUrl: localDatabaseUrl,
   fileDirectory: join(import.meta.dirname, '../../../.data', databaseName),
   clock: systemClock,
@@ -38,10 +41,9 @@ await loadDemoData(context);
 await server.listen({ host: '0.0.0.0', port: apiPort });
 const jobRunner = startJobRunner(context, jobs, localDatabaseUrl);
 
-const lanAddress = getLanAddress();
 const bundlers = [
   startMetro('mobile', ['--dev-client', '--port', String(metroPort)], {
-    EXPO_PUBLIC_API_URL: `http://${lanAddress}:${apiPort}`,
+    EXPO_PUBLIC_API_URL: publicUrl,
     REACT_NATIVE_PACKAGER_HOSTNAME: lanAddress,
     APP_VARIANT: 'development',
   }),

@@ -1,3 +1,4 @@
+import accepts from '@fastify/accepts';
 import websocket from '@fastify/websocket';
 import type { FastifyInstance } from 'fastify';
 import { registerApiRoutes } from './http/api-routes.ts';
@@ -10,6 +11,7 @@ import { registerUploadRoute } from './modules/documents/upload-route.ts';
 import { registerListingExportRoute } from './modules/imports/file-routes.ts';
 import { registerPhotoFileRoutes } from './modules/listings/file-routes.ts';
 import { registerShareRoute } from './modules/listings/share-route.ts';
+import { registerEmailLinkRoute } from './modules/notifications/email-link-route.ts';
 import { registerAccountExportRoute } from './modules/privacy/export-route.ts';
 import { registerSyncSocketRoute } from './modules/sync/socket-route.ts';
 import { registerStatementFileRoutes } from './modules/tenancies/file-routes.ts';
@@ -26,6 +28,7 @@ export function createApp(dependencies: Dependencies, trustedProxies?: string): 
   const context: AppContext = { ...dependencies, database: createDatabase(dependencies.pool) };
   const server = createServer(context.logger, trustedProxies);
 
+  server.register(accepts);
   server.register(websocket, { options: SOCKET_OPTIONS });
   server.register(registerHealthRoutes, context);
   server.register(registerApiRoutes, context);
@@ -34,6 +37,7 @@ export function createApp(dependencies: Dependencies, trustedProxies?: string): 
   server.register(registerListingExportRoute, context);
   server.register(registerPhotoFileRoutes, context);
   server.register(registerShareRoute, context);
+  server.register(registerEmailLinkRoute);
   server.register(registerStatementFileRoutes, context);
   server.register(registerAccountExportRoute, context);
   server.register(registerSyncSocketRoute, context);

@@ -3,6 +3,7 @@ import type { EncryptionKeys } from './infrastructure/files/encrypted-file-store
 
 const Port = type('string.integer.parse').to('1 <= number <= 65535');
 const HttpUrl = type(/^https?:\/\//).describe('an http:// or https:// URL');
+const Origin = type(/^https?:\/\/[\w.-]+(?::\d+)?\/?$/).describe('a URL without a path, such as https://example.com');
 
 const EncryptionKeyList = type(/^[\da-f]{64}(?:,[\da-f]{64})*$/i)
   .describe('keys of 64 hexadecimal digits, separated by commas')
@@ -19,6 +20,7 @@ const CommonConfiguration = type({
   PROCESS_ROLE: "'all' | 'api' | 'worker' = 'all'",
   HOST: "string = '127.0.0.1'",
   PORT: Port.default('3000'),
+  PUBLIC_URL: Origin,
   'TRUSTED_PROXIES?': 'string',
   METRICS_HOST: "string = '127.0.0.1'",
   'METRICS_PORT?': Port,

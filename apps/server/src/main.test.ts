@@ -56,7 +56,7 @@ function cutBlockedJobFetches() {
 }
 
 describe('a failed start', () => {
-  test.each(['DATABASE_URL', 'FILE_DIRECTORY'])('names the missing variable %s', async (name) => {
+  test.each(['DATABASE_URL', 'FILE_DIRECTORY', 'PUBLIC_URL'])('names the missing variable %s', async (name) => {
     expect(await runEntry('main.ts', [], { [name]: '' })).toMatchObject({
       exitCode: 1,
       stderr: expect.stringContaining(`\n${name} must be`),

@@ -51,6 +51,7 @@ export function createProductionDependencies(configuration: Configuration): Depe
       createFileStore(configuration, 'private'),
       configuration.FILE_ENCRYPTION_KEYS,
     ),
+    publicUrl: configuration.PUBLIC_URL,
     signingSecret: configuration.SIGNING_SECRET,
     getSealCertificate: () => sealCertificate,
   };

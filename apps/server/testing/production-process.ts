@@ -7,6 +7,7 @@ import { writeSealCertificate } from '../src/infrastructure/seal-certificate.ts'
 import { waitUntil } from './wait-until.ts';
 
 export const COMPILE_CACHE_DIRECTORY = join(import.meta.dirname, '../../../.cache/node');
+export const TEST_PUBLIC_URL = 'https://rental.example';
 
 export interface ProductionProcess {
   url: string;
@@ -22,6 +23,7 @@ export async function createProductionVariables(
   const seal = writeSealCertificate(join(fileDirectory, `seal-${randomUUID()}.p12`), 'Rental Companion (test)');
   return {
     DATABASE_URL: databaseUrl,
+    PUBLIC_URL: TEST_PUBLIC_URL,
     FILE_DIRECTORY: fileDirectory,
     FILE_ENCRYPTION_KEYS: 'a'.repeat(64),
     SIGNING_SECRET: 's'.repeat(32),

@@ -15,7 +15,7 @@ import { createVerifier } from '../src/modules/accounts/create-verifier.ts';
 import { createFakeClock, type FakeClock } from './fake-clock.ts';
 import { createFakeMailer, type FakeMailer } from './fake-mailer.ts';
 import { createFakePushSender, type FakePushSender } from './fake-push-sender.ts';
-import { createProductionVariables, startProductionProcess } from './production-process.ts';
+import { createProductionVariables, startProductionProcess, TEST_PUBLIC_URL } from './production-process.ts';
 import { queryReadableRecords, type RecordsByKey } from './query-readable-records.ts';
 import { waitUntil } from './wait-until.ts';
 
@@ -87,7 +87,7 @@ export async function startTestServer(): Promise<TestServer> {
     mailer: createFakeMailer(),
     pushSender: createFakePushSender(),
   };
-  const app = createLocalApp(options);
+  const app = createLocalApp({ ...options, publicUrl: TEST_PUBLIC_URL });
   const { context } = app;
 
   return {

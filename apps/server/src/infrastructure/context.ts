@@ -20,6 +20,8 @@ export interface Dependencies {
   media: MediaPool;
   publicFiles: FileStore;
   privateFiles: EncryptedFileStore;
+  /** The origin at which users reach the server, for links in emails. */
+  publicUrl: string;
   /** The HMAC key for signed URLs and email codes. */
   signingSecret: string;
   getSealCertificate(): SealCertificate;

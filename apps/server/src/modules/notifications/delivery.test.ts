@@ -30,7 +30,7 @@ async function deliverMessage() {
 }
 
 function getThreadMails() {
-  return mailer.getMailsTo(professional.email).filter(({ text }) => text.includes('://conversations/'));
+  return mailer.getMailsTo(professional.email).filter(({ text }) => text.includes('/conversations/'));
 }
 
 async function pullMessageNotifications() {

@@ -6,6 +6,7 @@ interface NotificationTexts {
   titles: Record<NotificationType, string>;
   linkInstruction: string;
   emailFooter: string;
+  linkPage: { title: string; message: string };
 }
 
 export const notificationTexts: Record<Language, NotificationTexts> = {
@@ -58,6 +59,7 @@ export const notificationTexts: Record<Language, NotificationTexts> = {
     },
     linkInstruction: 'Open Rental Companion on your phone to see it:',
     emailFooter: 'You can turn these emails off in the app, under notification settings.',
+    linkPage: { title: 'Continue in the app', message: 'This button works on a phone that has Rental Companion.' },
   },
   de: {
     titles: {
@@ -108,6 +110,10 @@ export const notificationTexts: Record<Language, NotificationTexts> = {
     },
     linkInstruction: 'Öffnen Sie Rental Companion auf Ihrem Handy, um mehr zu sehen:',
     emailFooter: 'Sie können diese E-Mails in der App unter „Mitteilungen“ ausschalten.',
+    linkPage: {
+      title: 'Weiter in der App',
+      message: 'Diese Schaltfläche funktioniert auf einem Handy mit Rental Companion.',
+    },
   },
   es: {
     titles: {
@@ -158,5 +164,6 @@ export const notificationTexts: Record<Language, NotificationTexts> = {
     },
     linkInstruction: 'Abre Rental Companion en tu teléfono para verlo:',
     emailFooter: 'Puedes desactivar estos correos en los ajustes de notificaciones de la app.',
+    linkPage: { title: 'Continúa en la app', message: 'Este botón funciona en un teléfono con Rental Companion.' },
   },
 };
