@@ -7,8 +7,6 @@ CREATE TABLE city (
   population integer NOT NULL
 );
 
-CREATE INDEX ON city (country, population);
-
 -- One row for each spelling of a city. The C collation lets the primary key serve prefix searches.
 CREATE TABLE city_name (
   country text NOT NULL,

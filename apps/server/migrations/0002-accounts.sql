@@ -10,7 +10,6 @@ CREATE TABLE "user" (
   deleted_at timestamptz
 );
 CREATE UNIQUE INDEX user_email_key ON "user" (email) WHERE deleted_at IS NULL;
-CREATE INDEX suspended_user ON "user" (id) WHERE suspended_at IS NOT NULL;
 
 CREATE TABLE email_code (
   email text NOT NULL,

@@ -16,9 +16,8 @@ CREATE TABLE search_preference (
 CREATE INDEX ON search_preference (city_id, currency, max_rent);
 
 -- The first two hold every column that the match rules read, so that ranking never visits the table.
--- `currency` is last because PostgreSQL is slower to read the columns that follow one of variable length.
 CREATE INDEX listing_by_date
-  ON listing (city_id, available_from, rent, id, beds, furnished, pets_allowed, currency) WHERE status = 'active';
+  ON listing (city_id, currency, available_from, rent, id, beds, furnished, pets_allowed) WHERE status = 'active';
 -- Every rent is positive. The predicate keeps the scans of single dates, which do not state it, off this index:
 -- PostgreSQL estimates the same cost for both, and this one would read the whole city for each date.
 CREATE INDEX listing_by_rent ON listing (city_id, currency, rent, id, available_from, beds, furnished, pets_allowed)

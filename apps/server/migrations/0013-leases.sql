@@ -34,7 +34,6 @@ CREATE TABLE lease (
   CHECK ((voided_at IS NOT NULL) = (status = 'void'))
 );
 CREATE INDEX ON lease (application_id);
-CREATE INDEX ON lease (listing_id);
 CREATE INDEX ON lease (renter_id);
 CREATE INDEX ON lease (owner_id);
 CREATE INDEX ON lease (renter_document_id);
