@@ -62,6 +62,12 @@ export function listCoreCommands({ renters, professionals, users, verifier }, st
       selectRecords(professionals, 'listings', ['active', 'let']),
       ({ api }, { id }) => api.listings.archive({ id }),
     ],
+    restoreListings: [
+      selectRecords(professionals, 'listings').filter(
+        ([, listing]) => listing.wasAutoArchived && listing.isOwnerVerified,
+      ),
+      ({ api }) => api.listings.restoreAutoArchived(),
+    ],
     deleteDraft: [
       selectRecords(professionals, 'listings', ['draft']),
       ({ api }, { id }) => api.listings.deleteDraft({ id }),

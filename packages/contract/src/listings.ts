@@ -13,6 +13,7 @@ export const routes = {
   update: defineRoute('PUT', '/listings/{id}').input(ListingInput).output(Listing),
   publish: defineRoute('POST', '/listings/{id}/publish').input(ById).output(Listing),
   archive: defineRoute('POST', '/listings/{id}/archive').input(ById).output(Listing),
+  restoreAutoArchived: defineRoute('POST', '/auto-archived-listings/restore').output(NoContent),
   deleteDraft: defineRoute('DELETE', '/listings/{id}').input(ById).output(NoContent),
   confirmPhoto: defineRoute('POST', '/photos').input(ById).output(NoContent),
 };

@@ -19,7 +19,7 @@ export function suspendUser({ database, clock }: AppContext, email: string): Pro
   });
 }
 
-/** Allows sign-in again. Listings stay archived until their owner publishes them. */
+/** Allows sign-in again. Listings stay archived until their owner restores them. */
 export function unsuspendUser({ database }: AppContext, email: string): Promise<void> {
   return database.transaction().execute(async (transaction) => {
     const { id } = requireFound(await findUserByEmail(transaction, email), 'User', email);

@@ -29,9 +29,17 @@ export async function createPendingVerification(professional: TestUser): Promise
   return professional.api.verifications.submit(await createVerificationInput(professional));
 }
 
-export async function createVerifiedProfessional(displayName?: string): Promise<TestProfessional> {
-  const [professional, verifier] = await Promise.all([createUnverifiedProfessional(displayName), createVerifier()]);
-  const verification = await createPendingVerification(professional);
+export async function verifyProfessional(professional: TestUser): Promise<TestProfessional> {
+  const [verification, verifier] = await Promise.all([createPendingVerification(professional), createVerifier()]);
   await verifier.api.moderation.approveVerification({ id: verification.id });
   return { ...professional, isVerified: true, verificationId: verification.id };
+}
+
+export async function createVerifiedProfessional(displayName?: string): Promise<TestProfessional> {
+  return verifyProfessional(await createUnverifiedProfessional(displayName));
+}
+
+export async function revokeProfessional({ verificationId }: TestProfessional): Promise<void> {
+  const verifier = await createVerifier();
+  await verifier.api.moderation.revokeVerification({ id: verificationId, reason: 'The licence has expired.' });
 }

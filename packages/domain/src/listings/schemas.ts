@@ -89,6 +89,8 @@ export const Listing = ListingFields.merge({
   ownerName: 'string',
   isOwnerVerified: 'boolean',
   status: ListingStatus,
+  /** True while the listing is archived only because its owner was revoked or suspended. */
+  wasAutoArchived: 'boolean',
   city: City,
   coverThumbhash: 'string | null',
   publishedAt: Instant.or('null'),

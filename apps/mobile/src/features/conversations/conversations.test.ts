@@ -1,7 +1,7 @@
 import { HOUR_MS } from '@rental/domain/values';
 import { fillField, pressControl, waitUntilTextIsGone } from '@rental/mobile/testing/interactions';
 import { renderApp } from '@rental/mobile/testing/render-app';
-import { createVerifier, requestCode } from '@rental/server/testing/factories/accounts';
+import { requestCode } from '@rental/server/testing/factories/accounts';
 import {
   createIssue,
   createThreadScenario,
@@ -11,6 +11,7 @@ import {
 import { createImage } from '@rental/server/testing/factories/documents';
 import { createRenterWithPreference } from '@rental/server/testing/factories/matches';
 import { createTenancy } from '@rental/server/testing/factories/tenancies';
+import { revokeProfessional } from '@rental/server/testing/factories/verifications';
 import { pullRecords } from '@rental/server/testing/pull-records';
 import { getTestServer, setCurrentTime } from '@rental/server/testing/test-server';
 import { screen } from '@testing-library/react-native';
@@ -116,8 +117,7 @@ test('a refused first message stays reachable from the thread list', async () =>
 test('revocation replaces the composer with a banner', async () => {
   const { professional } = await openThread();
 
-  const verifier = await createVerifier();
-  await verifier.api.moderation.revokeVerification({ id: professional.verificationId, reason: 'Licence expired' });
+  await revokeProfessional(professional);
 
   expect(await screen.findByText(/this thread is read-only/)).toBeOnTheScreen();
   expect(screen.queryByLabelText('Write a message')).toBeNull();

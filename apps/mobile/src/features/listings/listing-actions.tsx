@@ -8,11 +8,12 @@ import { DestructiveRow } from '../../ui/destructive-action';
 import { ErrorBanner } from '../../ui/error-banner';
 import { ListRow } from '../../ui/list-row';
 
-export function ListingActions({ listing: { id, status } }: { listing: Listing }): ReactNode {
+export function ListingActions({ listing: { id, status, wasAutoArchived } }: { listing: Listing }): ReactNode {
   const { t } = useTranslation();
   const archive = useCommand((api) => api.listings.archive({ id }));
   const deleteDraft = useCommand((api) => api.listings.deleteDraft({ id }), { onSuccess: () => router.back() });
   const archiveQuestion = t('listings.manage.archive', { returnObjects: true });
+  const keepQuestion = t('listings.restore.keepArchived', { returnObjects: true });
   const deleteQuestion = t('listings.manage.deleteDraft', { returnObjects: true });
 
   return (
@@ -31,6 +32,7 @@ export function ListingActions({ listing: { id, status } }: { listing: Listing }
         {canApplyListingEvent(status, 'archive') && (
           <DestructiveRow icon="archive-outline" question={archiveQuestion} command={archive} />
         )}
+        {wasAutoArchived && <DestructiveRow icon="archive-outline" question={keepQuestion} command={archive} />}
         {status === 'draft' && <DestructiveRow icon="trash-outline" question={deleteQuestion} command={deleteDraft} />}
       </RowGroup>
       <ErrorBanner error={archive.error ?? deleteDraft.error} />

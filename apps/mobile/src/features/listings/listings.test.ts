@@ -17,7 +17,11 @@ import {
   createPhoto,
 } from '@rental/server/testing/factories/listings';
 import { createTenancy } from '@rental/server/testing/factories/tenancies';
-import { createVerifiedProfessional } from '@rental/server/testing/factories/verifications';
+import {
+  createVerifiedProfessional,
+  revokeProfessional,
+  verifyProfessional,
+} from '@rental/server/testing/factories/verifications';
 import { screen, waitFor } from '@testing-library/react-native';
 
 let owner;
@@ -143,6 +147,37 @@ test('letting a home again publishes it from the day after its tenancy', async (
 
   await screen.findByText('Active');
   expect(await owner.api.listings.get({ id: listing.id })).toMatchObject({ availableFrom: '2028-02-01' });
+});
+
+describe('after a revocation and a new approval', () => {
+  let listings;
+
+  beforeEach(async () => {
+    listings = [await createActiveListing(owner), await createActiveListing(owner)];
+    await revokeProfessional(owner);
+    await verifyProfessional(owner);
+  });
+
+  test('the approval leads to republishing all listings at once', async () => {
+    await renderApp({ user: owner, path: '/verification' });
+
+    await pressControl('Go to your listings');
+    await pressControl('Republish 2 listings');
+
+    await screen.findByRole('radio', { name: 'Active', checked: true });
+    const ids = listings.map(({ id }) => id);
+    expect(await owner.api.listings.getMany({ ids })).toMatchObject([{ status: 'active' }, { status: 'active' }]);
+  });
+
+  test('a listing can be kept archived', async () => {
+    const [{ id }] = listings;
+    await renderApp({ user: owner, path: `/my-listings/${id}` });
+
+    await pressControl('Keep archived');
+
+    await waitUntilTextIsGone('Keep archived');
+    expect(await owner.api.listings.get({ id })).toMatchObject({ status: 'archived', wasAutoArchived: false });
+  });
 });
 
 describe('the list', () => {

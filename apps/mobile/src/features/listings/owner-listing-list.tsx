@@ -17,14 +17,16 @@ export type ListingFilter = 'all' | 'toReview' | ListingStatus;
 function OwnerListingRow({ listing, applicantCount }: { listing: Listing; applicantCount?: number }): ReactNode {
   const { t } = useTranslation();
   const applicantsText = applicantCount ? t('listings.list.applicantCount', { applicantCount }) : '';
+  const autoArchivedText = listing.wasAutoArchived ? t('listings.restore.wasActive') : '';
   return (
     <ListingRow
       listing={listing}
-      statusText={[t(`listings.status.${listing.status}`), applicantsText].filter(Boolean).join(', ')}
+      statusText={[t(`listings.status.${listing.status}`), autoArchivedText, applicantsText].filter(Boolean).join(', ')}
       onPress={() => router.navigate(`/my-listings/${listing.id}`)}
     >
       <Row gap="xs" shouldWrap>
         <ListingStatusChip status={listing.status} />
+        {autoArchivedText !== '' && <StatusChip tone="warning" icon="time-outline" label={autoArchivedText} />}
         {applicantsText !== '' && <StatusChip tone="warning" icon="people-outline" label={applicantsText} />}
       </Row>
     </ListingRow>

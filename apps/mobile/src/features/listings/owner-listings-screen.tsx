@@ -12,6 +12,7 @@ import { SearchBar } from '../../ui/search-bar';
 import type { Option } from '../../ui/toggle-chip';
 import { BulkActionsSheet } from '../imports/bulk-actions-sheet';
 import { PublishDraftsButton } from '../imports/publish-drafts-button';
+import { BulkPublishButton } from './bulk-publish-button';
 import { NewListingButton } from './new-listing-button';
 import { OwnerListingList, type ListingFilter } from './owner-listing-list';
 
@@ -46,6 +47,7 @@ export function OwnerListingsScreen(): ReactNode {
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const listingCount = useRecordCount('listings');
   const draftCount = useRecordCount('listings', { status: 'draft' }) ?? 0;
+  const autoArchivedCount = useRecordCount('listings', { wasAutoArchived: true }) ?? 0;
 
   if (listingCount === 0) {
     return <NoListingsScreen />;
@@ -57,7 +59,18 @@ export function OwnerListingsScreen(): ReactNode {
     { value: 'toReview', label: t('listings.list.toReview') },
     ...LISTING_STATUSES.map((value) => ({ value, label: t(`listings.status.${value}`) })),
   ];
-  const isShowingAllDrafts = filter === 'draft' && query === '' && draftCount > 0;
+  const showActiveListings = (): void => setFilter('active');
+  const footersByFilter: Partial<Record<ListingFilter, ReactNode>> = {
+    draft: draftCount > 0 && <PublishDraftsButton draftCount={draftCount} onPublished={showActiveListings} />,
+    archived: autoArchivedCount > 0 && (
+      <BulkPublishButton
+        label={t('listings.restore.label', { count: autoArchivedCount })}
+        questionTitle={t('listings.restore.title', { count: autoArchivedCount })}
+        publishListings={(api) => api.listings.restoreAutoArchived()}
+        onPublished={showActiveListings}
+      />
+    ),
+  };
 
   function showAllDrafts(): void {
     setQuery('');
@@ -74,9 +87,7 @@ export function OwnerListingsScreen(): ReactNode {
           <NewListingButton />
         </Row>
       }
-      footer={
-        isShowingAllDrafts && <PublishDraftsButton draftCount={draftCount} onPublished={() => setFilter('active')} />
-      }
+      footer={query === '' && footersByFilter[filter]}
     >
       <SearchBar label={t('listings.list.search')} value={query} onChangeText={setQuery} />
 

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useRecord } from '../../data/use-records';
+import { useRecord, useRecordCount } from '../../data/use-records';
 import { useUser } from '../../data/use-user';
 import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
@@ -15,6 +15,8 @@ export function VerificationScreen(): ReactNode {
   const { t } = useTranslation();
   const user = useRecord('users', useUser().id);
   const verification = useLatestVerification();
+  const autoArchivedCount = useRecordCount('listings', { wasAutoArchived: true });
+  const listingsPath = autoArchivedCount ? '/listings?filter=archived' : '/listings';
   if (!user || verification === undefined) {
     return <FallbackScreen title={t('verifications.title')} />;
   }
@@ -24,7 +26,7 @@ export function VerificationScreen(): ReactNode {
   return (
     <Screen
       title={t('verifications.title')}
-      footer={<Button label={t('verifications.openListings')} onPress={() => router.dismissTo('/listings')} />}
+      footer={<Button label={t('verifications.openListings')} onPress={() => router.dismissTo(listingsPath)} />}
     >
       <EmptyState
         icon={verification.status === 'approved' ? 'shield-checkmark' : 'hourglass-outline'}

@@ -141,7 +141,6 @@ export const texts: GermanTexts<typeof english.texts> = {
     label_other: '{{count, number}} Entwürfe veröffentlichen',
     title_one: 'Diesen Entwurf veröffentlichen?',
     title_other: '{{count, number}} Entwürfe veröffentlichen?',
-    message: 'Wer eine passende Wohnung sucht, erhält eine Mitteilung.',
   },
 };
 

@@ -111,6 +111,19 @@ export const texts: GermanTexts<typeof english.texts> = {
     emptyMessage: 'Beginnen Sie mit einem Entwurf. Suchende sehen ihn erst, wenn Sie ihn veröffentlichen.',
     noResultsTitle: 'Keine Inserate gefunden',
     noResultsMessage: 'Ändern Sie die Suche oder den Status.',
+    bulkPublishMessage: 'Wer eine passende Wohnung sucht, erhält eine Mitteilung.',
+  },
+  restore: {
+    wasActive: 'War aktiv',
+    label_one: '{{count, number}} Inserat reaktivieren',
+    label_other: '{{count, number}} Inserate reaktivieren',
+    title_one: 'Das zuvor aktive Inserat wieder veröffentlichen?',
+    title_other: 'Die {{count, number}} zuvor aktiven Inserate wieder veröffentlichen?',
+    keepArchived: {
+      title: 'Inserat im Archiv lassen?',
+      message: 'Es wird nicht mit den anderen reaktiviert.',
+      confirmLabel: 'Im Archiv lassen',
+    },
   },
   editor: {
     newTitle: 'Neues Inserat',

@@ -136,7 +136,6 @@ export const texts = {
     label_other: 'Publish {{count, number}} drafts',
     title_one: 'Publish this draft?',
     title_other: 'Publish {{count, number}} drafts?',
-    message: 'Renters whose search matches will be alerted.',
   },
 } as const;
 

@@ -108,6 +108,19 @@ export const texts = {
     emptyMessage: 'Start with a draft. Renters see it only once you publish it.',
     noResultsTitle: 'No listings found',
     noResultsMessage: 'Try another search or status.',
+    bulkPublishMessage: 'Renters whose search matches will be alerted.',
+  },
+  restore: {
+    wasActive: 'Was active',
+    label_one: 'Republish {{count, number}} listing',
+    label_other: 'Republish {{count, number}} listings',
+    title_one: 'Republish the listing that was active?',
+    title_other: 'Republish the {{count, number}} listings that were active?',
+    keepArchived: {
+      title: 'Keep this listing archived?',
+      message: 'It will be left out when you republish the others.',
+      confirmLabel: 'Keep archived',
+    },
   },
   editor: {
     newTitle: 'New listing',

@@ -145,7 +145,6 @@ export const texts: SpanishTexts<typeof english.texts> = {
     title_one: '¿Publicar este borrador?',
     title_many: '¿Publicar {{count, number}} de borradores?',
     title_other: '¿Publicar {{count, number}} borradores?',
-    message: 'Avisaremos a los inquilinos cuya búsqueda coincida.',
   },
 };
 

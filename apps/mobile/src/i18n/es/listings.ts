@@ -113,6 +113,21 @@ export const texts: SpanishTexts<typeof english.texts> = {
     emptyMessage: 'Empieza con un borrador. Nadie lo verá hasta que lo publiques.',
     noResultsTitle: 'No se encontraron anuncios',
     noResultsMessage: 'Prueba con otra búsqueda u otro estado.',
+    bulkPublishMessage: 'Avisaremos a los inquilinos cuya búsqueda coincida.',
+  },
+  restore: {
+    wasActive: 'Estaba activo',
+    label_one: 'Reactivar {{count, number}} anuncio',
+    label_many: 'Reactivar {{count, number}} de anuncios',
+    label_other: 'Reactivar {{count, number}} anuncios',
+    title_one: '¿Volver a publicar el anuncio que estaba activo?',
+    title_many: '¿Volver a publicar {{count, number}} de anuncios que estaban activos?',
+    title_other: '¿Volver a publicar los {{count, number}} anuncios que estaban activos?',
+    keepArchived: {
+      title: '¿Dejar este anuncio archivado?',
+      message: 'No se reactivará con los demás.',
+      confirmLabel: 'Dejar archivado',
+    },
   },
   editor: {
     newTitle: 'Nuevo anuncio',

@@ -20,7 +20,7 @@ export async function closeOpenRecords(transaction: Transaction, clock: Clock, u
   const applications = await findOpenApplications(transaction, { listingIds, renterId: userId });
   const viewings = await findUpcomingViewings(transaction, { listingIds, renterId: userId }, getInstant(clock));
   return [
-    ...(await closeListings(transaction, clock, listings, 'archive')),
+    ...(await closeListings(transaction, clock, listings, 'archive', { wasAutoArchived: true })),
     ...(await closeApplications(transaction, clock, applications, 'withdrawn')),
     ...(await cancelViewings(transaction, clock, viewings, 'owner')),
     ...(await voidPendingRenewals(transaction, clock, userId)),

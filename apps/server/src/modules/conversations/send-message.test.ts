@@ -1,18 +1,17 @@
 import { randomUUID } from 'node:crypto';
 import { MINUTE_MS } from '@rental/domain/values';
-import { createVerifier } from '@rental/server/testing/factories/accounts';
 import { createApplicationScenario } from '@rental/server/testing/factories/applications';
 import { createThreadScenario, markReadUpTo, sendMessage } from '@rental/server/testing/factories/conversations';
 import { createDocument } from '@rental/server/testing/factories/documents';
-import { createPendingVerification, createVerifiedProfessional } from '@rental/server/testing/factories/verifications';
+import {
+  createVerifiedProfessional,
+  revokeProfessional,
+  verifyProfessional,
+} from '@rental/server/testing/factories/verifications';
 import { pullRecords } from '@rental/server/testing/pull-records';
 import { getTestServer } from '@rental/server/testing/test-server';
 
 const { clock, context } = getTestServer();
-
-async function revokeVerification({ verificationId }) {
-  await (await createVerifier()).api.moderation.revokeVerification({ id: verificationId, reason: 'Licence expired' });
-}
 
 describe('threads', () => {
   test('a first message starts a thread for the professional', async () => {
@@ -84,7 +83,7 @@ describe('retries', () => {
   test('a retry succeeds after the thread has become read-only', async () => {
     const { renter, professional, thread } = await createThreadScenario();
     const message = await sendMessage(renter, thread);
-    await revokeVerification(professional);
+    await revokeProfessional(professional);
 
     expect(await sendMessage(renter, thread, { id: message.id })).toEqual(message);
   });
@@ -102,7 +101,7 @@ describe('read-only threads', () => {
     const scenario = await createThreadScenario();
     await sendMessage(scenario.renter, scenario.thread);
 
-    await revokeVerification(scenario.professional);
+    await revokeProfessional(scenario.professional);
 
     await expect(sendMessage(scenario[role], scenario.thread)).rejects.toMatchObject({ code: 'THREAD_READ_ONLY' });
   });
@@ -110,10 +109,9 @@ describe('read-only threads', () => {
   test('a new approval reopens the thread', async () => {
     const { renter, professional, thread } = await createThreadScenario();
     await sendMessage(renter, thread);
-    await revokeVerification(professional);
+    await revokeProfessional(professional);
 
-    const { id } = await createPendingVerification(professional);
-    await (await createVerifier()).api.moderation.approveVerification({ id });
+    await verifyProfessional(professional);
 
     expect(await sendMessage(professional, thread)).toMatchObject({ sequence: 2 });
   });

@@ -1,7 +1,7 @@
 import { createSuggestedRenewal } from '@rental/domain/leases';
-import { createVerifier } from '@rental/server/testing/factories/accounts';
 import { createRenewal, signLease } from '@rental/server/testing/factories/leases';
 import { createTenancy, pullPayments } from '@rental/server/testing/factories/tenancies';
+import { revokeProfessional } from '@rental/server/testing/factories/verifications';
 import { pullRecords } from '@rental/server/testing/pull-records';
 
 async function createRenewalScenario(offer, options) {
@@ -15,8 +15,7 @@ async function signRenewal({ renter, professional, renewal }) {
 }
 
 async function revokeOwner({ professional }) {
-  const verifier = await createVerifier();
-  await verifier.api.moderation.revokeVerification({ id: professional.verificationId, reason: 'Licence expired' });
+  await revokeProfessional(professional);
 }
 
 const voidRenewal = ({ professional, renewal }) => professional.api.leases.void({ id: renewal.id });

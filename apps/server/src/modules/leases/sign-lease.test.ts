@@ -1,9 +1,9 @@
 import { createHash } from 'node:crypto';
-import { createVerifier } from '@rental/server/testing/factories/accounts';
 import { createSubmittedApplication } from '@rental/server/testing/factories/applications';
 import { createLeaseScenario, signLease } from '@rental/server/testing/factories/leases';
 import { createReadyRenter } from '@rental/server/testing/factories/profiles';
 import { createTenancy } from '@rental/server/testing/factories/tenancies';
+import { revokeProfessional } from '@rental/server/testing/factories/verifications';
 import { pullRecords } from '@rental/server/testing/pull-records';
 import { getTestServer, setCurrentTime } from '@rental/server/testing/test-server';
 
@@ -61,8 +61,7 @@ test('the owner cannot sign first', async () => {
 test('a revoked professional cannot countersign', async () => {
   const { professional, renter, lease } = await createLeaseScenario();
   await signLease(renter, lease);
-  const verifier = await createVerifier();
-  await verifier.api.moderation.revokeVerification({ id: professional.verificationId, reason: 'Licence expired' });
+  await revokeProfessional(professional);
 
   await expect(signLease(professional, lease)).rejects.toMatchObject({ code: 'INVALID_STATE' });
 });

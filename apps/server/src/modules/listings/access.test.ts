@@ -15,6 +15,7 @@ describeRouteAccess('listings', {
   update: { allowed: ['professional'], createInput: ({ professional }) => createDraftListing(professional) },
   publish: { allowed: ['professional'], createInput: createDraftInput },
   archive: { allowed: ['professional'], createInput: ({ professional }) => createActiveListing(professional) },
+  restoreAutoArchived: { allowed: ALL_PROFESSIONALS },
   deleteDraft: { allowed: ['professional'], createInput: createDraftInput },
   confirmPhoto: {
     allowed: ['professional'],

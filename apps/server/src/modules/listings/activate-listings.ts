@@ -15,6 +15,7 @@ export async function activateListings(
   const now = getInstant(clock);
   await updateListings(transaction, listingIds, {
     status: getNextListingStatus(status, 'publish'),
+    wasAutoArchived: false,
     publishedAt: now,
     updatedAt: now,
   });

@@ -18,11 +18,13 @@ export async function closeListings(
   clock: Clock,
   listings: Pick<Listing, 'id' | 'status'>[],
   event: 'archive' | 'let',
+  { wasAutoArchived = false }: { wasAutoArchived?: boolean } = {},
 ): Promise<SyncChange[]> {
   for (const [status, group] of Map.groupBy(listings, ({ status }) => status)) {
     const groupIds = group.map(({ id }) => id);
     await updateListings(transaction, groupIds, {
       status: getNextListingStatus(status, event),
+      wasAutoArchived,
       updatedAt: getInstant(clock),
     });
   }

@@ -81,6 +81,18 @@ export async function lockReadableListing(
   return getReadableListing(transaction, listingId, userId);
 }
 
+/** Returns the ids of the locked listings. */
+export async function lockAutoArchivedListings(transaction: Transaction, ownerId: string): Promise<string[]> {
+  const listings = await transaction
+    .selectFrom('listing')
+    .select('id')
+    .where(({ and }) => and({ ownerId, wasAutoArchived: true }))
+    .orderBy('id')
+    .forNoKeyUpdate()
+    .execute();
+  return listings.map(({ id }) => id);
+}
+
 export async function findOwnerListingIds(database: Database, ownerId: string): Promise<string[]> {
   const listings = await database.selectFrom('listing').select('id').where('ownerId', '=', ownerId).execute();
   return listings.map(({ id }) => id);
@@ -109,7 +121,6 @@ export async function findRelatedListingIds(database: Database, userId: string):
   return rows.map(({ id }) => id);
 }
 
-/** Does nothing if the id exists, so that a retried request creates one listing. */
 /** Returns false if the id exists. */
 export async function insertListing(
   transaction: Transaction,

@@ -5,6 +5,7 @@ import { createListing } from './create-listing.ts';
 import { deleteDraft } from './delete-draft.ts';
 import { publishListing } from './publish-listing.ts';
 import { findReadableListings, getPublishedListing, getReadableListing } from './queries.ts';
+import { restoreAutoArchivedListings } from './restore-auto-archived-listings.ts';
 import { updateListing } from './update-listing.ts';
 
 export const router = {
@@ -20,6 +21,9 @@ export const router = {
   update: professionalApi.listings.update.handler(({ context, input }) => updateListing(context, input)),
   publish: professionalApi.listings.publish.handler(({ context, input }) => publishListing(context, input.id)),
   archive: professionalApi.listings.archive.handler(({ context, input }) => archiveListing(context, input.id)),
+  restoreAutoArchived: professionalApi.listings.restoreAutoArchived.handler(({ context }) =>
+    restoreAutoArchivedListings(context),
+  ),
   deleteDraft: professionalApi.listings.deleteDraft.handler(({ context, input }) => deleteDraft(context, input.id)),
   confirmPhoto: professionalApi.listings.confirmPhoto.handler(({ context, input }) => confirmPhoto(context, input.id)),
 };

@@ -1,5 +1,5 @@
 import type { Fee, ListingFields, ListingStatus } from '@rental/domain/listings';
-import type { JSONColumnType } from 'kysely';
+import type { Generated, JSONColumnType } from 'kysely';
 
 export interface Tables {
   photo: { id: string; ownerId: string; thumbhash: string; createdAt: string };
@@ -7,6 +7,7 @@ export interface Tables {
     id: string;
     ownerId: string;
     status: ListingStatus;
+    wasAutoArchived: Generated<boolean>;
     /** pg writes a JavaScript array as a PostgreSQL array, so a JSON array must be passed as text. */
     fees: JSONColumnType<Fee[]>;
     coverThumbhash: string | null;
