@@ -4,7 +4,7 @@ import { useEffect, useState, type ComponentProps, type ReactNode } from 'react'
 import { startRuntime, type Runtime } from './data/runtime';
 import { RuntimeContext } from './data/use-runtime';
 import type { DeviceServices } from './device/device-services';
-import { StartupErrorScreen } from './features/navigation/startup-error-screen';
+import { AppErrorScreen } from './features/navigation/app-error-screen';
 import { initializeTranslations } from './i18n/translations';
 
 interface RootProps {
@@ -12,23 +12,30 @@ interface RootProps {
   routes: ComponentProps<typeof ExpoRoot>['context'];
 }
 
-export function Root({ services, routes }: RootProps): ReactNode {
+async function startApp(services: DeviceServices): Promise<Runtime | 'failed'> {
+  try {
+    await initializeTranslations(services);
+    return await startRuntime(services);
+  } catch (error) {
+    services.monitoring.captureError(error);
+    return 'failed';
+  }
+}
+
+function App({ services, routes, onRestart }: RootProps & { onRestart(): void }): ReactNode {
   const [runtime, setRuntime] = useState<Runtime | 'starting' | 'failed'>('starting');
 
   useEffect(() => {
-    const startup = initializeTranslations(services).then(() => startRuntime(services));
-    startup.then(setRuntime, (error: unknown) => {
-      services.monitoring.captureError(error);
-      setRuntime('failed');
-    });
-    return () => void startup.then((startedRuntime) => startedRuntime.stop());
+    const startup = startApp(services);
+    startup.then(setRuntime);
+    return () => void startup.then((result) => result !== 'failed' && result.stop());
   }, [services]);
 
   if (runtime === 'starting') {
     return null;
   }
   if (runtime === 'failed') {
-    return <StartupErrorScreen />;
+    return <AppErrorScreen kind="startupError" onRetry={onRestart} />;
   }
   return (
     <RuntimeContext value={runtime}>
@@ -37,4 +44,9 @@ export function Root({ services, routes }: RootProps): ReactNode {
       </QueryClientProvider>
     </RuntimeContext>
   );
+}
+
+export function Root(props: RootProps): ReactNode {
+  const [restartCount, setRestartCount] = useState(0);
+  return <App key={restartCount} {...props} onRestart={() => setRestartCount(restartCount + 1)} />;
 }

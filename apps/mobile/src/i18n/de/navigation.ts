@@ -22,7 +22,7 @@ export const texts: GermanTexts<typeof english.texts> = {
   },
   startupError: {
     title: 'Die App konnte nicht starten',
-    message: 'Prüfen Sie, ob Ihr Handy freien Speicher hat, und öffnen Sie die App erneut.',
+    message: 'Prüfen Sie, ob Ihr Handy freien Speicher hat.',
   },
   crash: { title: 'Etwas ist schiefgelaufen', message: 'Alles Gespeicherte ist noch da.' },
 };

@@ -19,7 +19,7 @@ export const texts = {
   },
   startupError: {
     title: "The app couldn't start",
-    message: 'Check that your phone has free storage, then open the app again.',
+    message: 'Check that your phone has free storage.',
   },
   crash: { title: 'Something went wrong', message: 'Everything you saved is safe.' },
 } as const;

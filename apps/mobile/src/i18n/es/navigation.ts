@@ -22,7 +22,7 @@ export const texts: SpanishTexts<typeof english.texts> = {
   },
   startupError: {
     title: 'La app no pudo iniciarse',
-    message: 'Comprueba que tu teléfono tenga espacio libre y vuelve a abrir la app.',
+    message: 'Comprueba que tu teléfono tenga espacio libre.',
   },
   crash: { title: 'Algo salió mal', message: 'Todo lo que guardaste está a salvo.' },
 };
