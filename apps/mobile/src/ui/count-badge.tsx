@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { FontScaleLimit } from './font-scale-limit';
 import { Text } from './text';
 import { createStylesHook } from './theme';
 import { radii, textVariants } from './tokens';
@@ -18,9 +19,11 @@ export function CountBadge({ count, style }: { count: number; style?: StyleProp<
   }
   return (
     <View aria-hidden style={[styles.badge, style]}>
-      <Text variant="label" color="onAccent" align="center" maxFontSizeMultiplier={1.4}>
-        {formatBadgeCount(count)}
-      </Text>
+      <FontScaleLimit>
+        <Text variant="label" color="onAccent" align="center">
+          {formatBadgeCount(count)}
+        </Text>
+      </FontScaleLimit>
     </View>
   );
 }

@@ -6,6 +6,8 @@ import { Text } from './text';
 import { useColors } from './theme';
 import { radii } from './tokens';
 
+const CIRCLE_SIZE = 84;
+
 interface EmptyStateProps {
   icon: IconName;
   title: string;
@@ -16,7 +18,16 @@ interface EmptyStateProps {
 export function EmptyState({ icon, title, message, action }: EmptyStateProps): ReactNode {
   return (
     <Column align="center" justify="center" gap="lg" padding="xl" style={{ flexGrow: 1 }}>
-      <Column padding="xl" style={{ borderRadius: radii.full, backgroundColor: useColors().accentTint }}>
+      <Column
+        align="center"
+        justify="center"
+        style={{
+          width: CIRCLE_SIZE,
+          height: CIRCLE_SIZE,
+          borderRadius: radii.full,
+          backgroundColor: useColors().accentTint,
+        }}
+      >
         <Icon name={icon} color="accent" size={36} />
       </Column>
       <Column gap="sm" style={{ alignSelf: 'stretch' }}>

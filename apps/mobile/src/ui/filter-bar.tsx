@@ -1,5 +1,6 @@
 import { useRef, type ComponentProps, type ComponentRef, type ReactNode } from 'react';
 import { ScrollView } from 'react-native';
+import { FontScaleLimit } from './font-scale-limit';
 import { ChipGroup } from './toggle-chip';
 import { spacing } from './tokens';
 
@@ -25,7 +26,9 @@ export function FilterBar<Value>(props: ComponentProps<typeof ChipGroup<Value>>)
       style={{ flexGrow: 0, flexShrink: 0 }}
       contentContainerStyle={{ paddingHorizontal: spacing.lg, paddingVertical: spacing.sm }}
     >
-      <ChipGroup {...props} />
+      <FontScaleLimit>
+        <ChipGroup {...props} />
+      </FontScaleLimit>
     </ScrollView>
   );
 }

@@ -5,6 +5,7 @@ import { RefreshControl, View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ConnectionBanner } from './connection-banner';
+import { FontScaleLimit } from './font-scale-limit';
 import { createStylesHook } from './theme';
 import { spacing } from './tokens';
 import { useRefresh } from './use-refresh';
@@ -39,12 +40,15 @@ export function Screen({
   const bottomInset = tabBarHeight === undefined ? insets.bottom : 0;
 
   useLayoutEffect(() => {
-    navigation.setOptions({ title, headerRight: headerAction ? () => headerAction : undefined });
+    const renderHeaderAction = (): ReactNode => <FontScaleLimit>{headerAction}</FontScaleLimit>;
+    navigation.setOptions({ title, headerRight: headerAction ? renderHeaderAction : undefined });
   }, [navigation, title, headerAction]);
 
   return (
     <View style={[styles.screen, !footer && { paddingBottom: bottomInset }]}>
-      <ConnectionBanner />
+      <FontScaleLimit>
+        <ConnectionBanner />
+      </FontScaleLimit>
       {layout === 'fixed' ? (
         <View style={styles.screen}>{children}</View>
       ) : (
@@ -64,7 +68,7 @@ export function Screen({
             style={[styles.footer, { paddingBottom: spacing.md + bottomInset }]}
             onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
           >
-            {footer}
+            <FontScaleLimit>{footer}</FontScaleLimit>
           </View>
         </KeyboardStickyView>
       )}

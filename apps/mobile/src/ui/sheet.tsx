@@ -5,6 +5,7 @@ import { Modal, Pressable } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './button';
+import { FontScaleLimit, LimitedFontScaleContext } from './font-scale-limit';
 import { Column, Row } from './layout';
 import { SheetScrollView } from './sheet-scroll-view';
 import { Text } from './text';
@@ -19,6 +20,14 @@ interface SheetProps {
   footer?: ReactNode;
   onClose(): void;
   children: ReactNode;
+}
+
+export function SheetFooter({ children }: { children: ReactNode }): ReactNode {
+  return (
+    <Column gap="sm" padding="lg">
+      <FontScaleLimit>{children}</FontScaleLimit>
+    </Column>
+  );
 }
 
 /** A bottom sheet for a menu, a picker or a short form. It is open while it is mounted. */
@@ -46,17 +55,18 @@ export function Sheet({ title, layout = 'padded', footer, onClose, children }: S
         />
         <Column gap="none" style={[styles.sheet, isFixed && styles.fixed, { paddingBottom: insets.bottom }]}>
           <Row justify="space-between" style={styles.header}>
-            <Text role="heading" variant="heading">
-              {title}
-            </Text>
+            <FontScaleLimit>
+              <Text role="heading" variant="heading">
+                {title}
+              </Text>
+            </FontScaleLimit>
             <IconButton label={t('common.close')} icon="close" onPress={onClose} />
           </Row>
-          {isFixed ? children : <SheetScrollView contentContainerStyle={styles.content}>{children}</SheetScrollView>}
-          {Boolean(footer) && (
-            <Column gap="sm" padding="lg">
-              {footer}
-            </Column>
-          )}
+          {/* A sheet that a footer opens would inherit the footer's limit. */}
+          <LimitedFontScaleContext value={null}>
+            {isFixed ? children : <SheetScrollView contentContainerStyle={styles.content}>{children}</SheetScrollView>}
+          </LimitedFontScaleContext>
+          {Boolean(footer) && <SheetFooter>{footer}</SheetFooter>}
         </Column>
       </KeyboardAvoidingView>
     </Modal>

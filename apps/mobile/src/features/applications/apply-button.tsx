@@ -9,13 +9,7 @@ export function ApplyButton({ listing }: { listing: Listing }): ReactNode {
   const { t } = useTranslation();
   const application = useOpenApplication(listing.id);
   if (application?.submittedAt) {
-    return (
-      <Button
-        flex={1}
-        label={t('applications.view')}
-        onPress={() => router.navigate(`/applications/${application.id}`)}
-      />
-    );
+    return <Button label={t('applications.view')} onPress={() => router.navigate(`/applications/${application.id}`)} />;
   }
-  return <Button flex={1} label={t('applications.apply')} onPress={() => router.navigate(`/apply/${listing.id}`)} />;
+  return <Button label={t('applications.apply')} onPress={() => router.navigate(`/apply/${listing.id}`)} />;
 }

@@ -6,6 +6,7 @@ import { useUser } from '../../data/use-user';
 import { Avatar } from '../../ui/avatar';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
+import { ButtonRow } from '../../ui/button-row';
 import { RowGroup } from '../../ui/card';
 import { FallbackScreen } from '../../ui/fallback-screen';
 import { Column, Row } from '../../ui/layout';
@@ -46,15 +47,14 @@ export function ListingDetailScreen(): ReactNode {
   const footer = (
     <>
       {markActions.notice}
-      <Row>
+      <ButtonRow>
         <Button
-          flex={1}
           variant="secondary"
           label={t('listings.detail.message')}
           onPress={() => router.navigate(`/listing-conversation/${id}`)}
         />
         <ApplyButton listing={listing} />
-      </Row>
+      </ButtonRow>
     </>
   );
   return (

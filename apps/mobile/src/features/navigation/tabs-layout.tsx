@@ -47,6 +47,9 @@ export function TabsLayout(): ReactNode {
         headerShadowVisible: false,
         headerTitleAlign: 'left',
         headerTitleStyle: textVariants.title,
+        // Like the system's own bars, these two have a fixed height, which larger text would overflow.
+        headerTitleAllowFontScaling: false,
+        tabBarAllowFontScaling: false,
         headerRightContainerStyle: { paddingRight: spacing.sm },
         tabBarInactiveTintColor: colors.neutral,
         tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom, backgroundColor: colors.surface },

@@ -19,7 +19,7 @@ export const texts: GermanTexts<typeof english.texts> = {
     recovered: 'Foto von vor dem Neustart verwenden',
   },
   permissionDenied:
-    'Die App darf darauf nicht zugreifen. Erlauben Sie es in den Einstellungen Ihres Handys oder wählen Sie eine Datei.',
+    'Die App darf nicht auf Kamera oder Fotos zugreifen. Erlauben Sie es in den Einstellungen Ihres Handys oder wählen Sie eine Datei.',
   upload: {
     progress: '{{name}} wird hochgeladen',
     cancel: 'Hochladen von {{name}} abbrechen',

@@ -15,7 +15,8 @@ export const texts = {
     files: 'Choose a file',
     recovered: 'Use the photo from before the app restarted',
   },
-  permissionDenied: "The app isn't allowed to use that. Allow it in your phone's settings, or choose a file instead.",
+  permissionDenied:
+    "The app isn't allowed to use your camera or photos. Allow it in your phone's settings, or choose a file instead.",
   upload: {
     progress: 'Uploading {{name}}',
     cancel: 'Cancel uploading {{name}}',

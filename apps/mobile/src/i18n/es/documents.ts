@@ -19,7 +19,8 @@ export const texts: SpanishTexts<typeof english.texts> = {
     files: 'Elegir un archivo',
     recovered: 'Usar la foto de antes del reinicio de la app',
   },
-  permissionDenied: 'La app no tiene permiso para eso. Actívalo en los ajustes del teléfono o elige un archivo.',
+  permissionDenied:
+    'La app no tiene permiso para usar la cámara o las fotos. Actívalo en los ajustes del teléfono o elige un archivo.',
   upload: {
     progress: 'Subiendo {{name}}',
     cancel: 'Cancelar la subida de {{name}}',

@@ -5,6 +5,7 @@ import { useRecord } from '../../../data/use-records';
 import { useRuntime } from '../../../data/use-runtime';
 import { FallbackScreen } from '../../../ui/fallback-screen';
 import { FilterBar } from '../../../ui/filter-bar';
+import { FontScaleLimit } from '../../../ui/font-scale-limit';
 import { Row } from '../../../ui/layout';
 import { Screen } from '../../../ui/screen';
 import { Text } from '../../../ui/text';
@@ -60,21 +61,25 @@ export function ApplicantsScreen(): ReactNode {
         selectedIds && <SelectionFooter listingId={listingId} selectedIds={selectedIds} onDecided={endSelection} />
       }
     >
-      <Row justify="space-between" style={{ paddingLeft: spacing.lg, paddingRight: spacing.sm }}>
-        {selectedIds ? (
-          <>
-            <Text variant="strong">{t('applications.list.selected', { count: selectedIds.length })}</Text>
-            <TextButton label={t('applications.list.selectAll')} onPress={selectAll} />
-          </>
-        ) : (
-          <>
-            <Text color="neutral" numberOfLines={1}>
-              {listing.title}
-            </Text>
-            <SortButton value={sortField} onChange={setSortField} />
-          </>
-        )}
-      </Row>
+      <FontScaleLimit>
+        <Row justify="space-between" style={{ paddingLeft: spacing.lg, paddingRight: spacing.sm }}>
+          {selectedIds ? (
+            <>
+              <Text variant="strong" numberOfLines={1}>
+                {t('applications.list.selected', { count: selectedIds.length })}
+              </Text>
+              <TextButton label={t('applications.list.selectAll')} onPress={selectAll} />
+            </>
+          ) : (
+            <>
+              <Text color="neutral" numberOfLines={1}>
+                {listing.title}
+              </Text>
+              <SortButton value={sortField} onChange={setSortField} />
+            </>
+          )}
+        </Row>
+      </FontScaleLimit>
       <FilterBar
         label={t('applications.list.filterLabel')}
         options={filterOptions}

@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCommand } from '../../../data/use-command';
 import { Button } from '../../../ui/button';
+import { ButtonRow } from '../../../ui/button-row';
 import { ErrorBanner } from '../../../ui/error-banner';
-import { Row } from '../../../ui/layout';
 import { useConfirm } from '../../../ui/use-confirm';
 
 interface DecisionButtonsProps {
@@ -47,9 +47,8 @@ export function DecisionButtons({
   return (
     <>
       <ErrorBanner error={decline.error ?? shortlist.error} />
-      <Row gap="sm">
+      <ButtonRow>
         <Button
-          flex={1}
           variant="danger"
           label={t('applications.decline.action')}
           isBusy={decline.isRunning}
@@ -58,14 +57,13 @@ export function DecisionButtons({
         />
         {/* It stays when it is disabled, so that Decline never moves under a second tap. */}
         <Button
-          flex={1}
           variant="secondary"
           label={t('applications.review.shortlist')}
           isBusy={shortlist.isRunning}
           isDisabled={undecidedIds.length === 0}
           onPress={shortlist.run}
         />
-      </Row>
+      </ButtonRow>
     </>
   );
 }

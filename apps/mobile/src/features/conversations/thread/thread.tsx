@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Banner } from '../../../ui/banner';
 import { EmptyState } from '../../../ui/empty-state';
+import { FontScaleLimit } from '../../../ui/font-scale-limit';
 import { Screen } from '../../../ui/screen';
 import { spacing } from '../../../ui/tokens';
 import { useIsOwner } from '../../leases/use-party';
@@ -43,7 +44,9 @@ export function Thread({ conversation, listing, ...destination }: ThreadProps): 
   );
   return (
     <Screen title={destination.counterpartName} layout={items?.length === 0 ? 'edge-to-edge' : 'fixed'} footer={footer}>
-      <ThreadHeader conversation={conversation} listing={listing} />
+      <FontScaleLimit>
+        <ThreadHeader conversation={conversation} listing={listing} />
+      </FontScaleLimit>
       {items?.length === 0 && (
         <EmptyState
           icon="chatbubbles-outline"

@@ -11,6 +11,7 @@ import { SwitchField } from '../../../ui/form/switch-field';
 import { TextField } from '../../../ui/form/text-field';
 import { useSchemaForm } from '../../../ui/form/use-schema-form';
 import { Column, Row } from '../../../ui/layout';
+import { SheetFooter } from '../../../ui/sheet';
 import { Text } from '../../../ui/text';
 import { ChipGroup } from '../../../ui/toggle-chip';
 import { spacing } from '../../../ui/tokens';
@@ -93,7 +94,7 @@ export function NewSignatureForm({ initialFields, command }: NewSignatureFormPro
         </Column>
       </ScrollView>
       <Divider />
-      <Column gap="sm" padding="lg">
+      <SheetFooter>
         {isConsentRequired && <SwitchField control={control} name="hasConsented" label={t('leases.signing.consent')} />}
         <SubmitButton
           label={t('leases.signing.confirm')}
@@ -101,7 +102,7 @@ export function NewSignatureForm({ initialFields, command }: NewSignatureFormPro
           command={command}
           isDisabled={!hasConsented || (method === 'draw' && !path)}
         />
-      </Column>
+      </SheetFooter>
     </>
   );
 }

@@ -45,7 +45,12 @@ export function RentChart({ totals, selectedMonth, onSelect }: RentChartProps): 
             <View style={[styles.bar, { height: Math.max(expectedAmount * scale, MIN_BAR_HEIGHT) }]}>
               <View style={[styles.fill, { height: collectedAmount * scale }]} />
             </View>
-            <Text variant={isSelected ? 'label' : 'caption'} color={isSelected ? 'text' : 'neutral'} numberOfLines={1}>
+            <Text
+              variant={isSelected ? 'label' : 'caption'}
+              color={isSelected ? 'text' : 'neutral'}
+              numberOfLines={1}
+              adjustsFontSizeToFit
+            >
               {formatDate(month, { month: 'short' })}
             </Text>
           </Touchable>
