@@ -39,7 +39,8 @@ export async function claimPendingAlerts(transaction: Transaction, maxUserCount:
     )
     SELECT user_id,
       coalesce(json_agg(json_build_object('id', id, 'title', title) ORDER BY title) FILTER (WHERE status = 'active'), '[]') AS listings
-    FROM alert JOIN listing ON listing.id = alert.listing_id
+    -- LIMIT forces a lookup by key. For a join, PostgreSQL can overestimate the alerts and scan every listing.
+    FROM alert, LATERAL (SELECT id, title, status FROM listing WHERE id = alert.listing_id LIMIT 1) AS listing
     GROUP BY user_id
   `.execute(transaction);
   return rows;
