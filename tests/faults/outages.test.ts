@@ -221,6 +221,25 @@ describe('the job queue', () => {
 
     expect(server.child.exitCode).toBeNull();
   });
+
+  test('jobs resume after the connections that store the results of two jobs are cut', async () => {
+    const [first, second] = [await createLeaseSignedByRenter(), await createLeaseSignedByRenter()];
+    const completionPattern = 'delete from%_private_jobs%';
+    const documentLock = await signAndPauseFiling(first.professional, first.lease);
+    await signLease(second.professional, second.lease);
+    await waitUntilRowExists(
+      'both jobs run',
+      `SELECT FROM graphile_worker.jobs WHERE task_identifier = 'store-lease-pdf' HAVING count(locked_at) = 2`,
+    );
+    const jobLock = await acquireLock('SELECT FROM graphile_worker._private_jobs FOR UPDATE');
+    documentLock.release();
+    await waitUntilStatementBlocks(completionPattern);
+
+    await deployment.cutConnections(completionPattern);
+    jobLock.release();
+
+    await expect(deployment.runQueuedJobs()).resolves.toBeUndefined();
+  });
 });
 
 describe('live updates', () => {
